@@ -1,0 +1,11 @@
+import { createRoot } from 'react-dom/client';
+import { App } from '../src/app';
+import { createBrowserServices } from './browser/create-browser-services';
+import { storedOutcomes } from './browser/stored-outcomes';
+
+export async function mountApp(rootElement) {
+  const services = await createBrowserServices(storedOutcomes);
+  // The panel and the end-to-end tests control the stand-ins through this object.
+  window.preview = { services, outcomes: storedOutcomes };
+  createRoot(rootElement).render(<App services={services} />);
+}
