@@ -1,0 +1,86 @@
+import { readFile } from 'node:fs/promises';
+
+/** Drives the preview as a person holding the phone would. */
+export class Phone {
+  constructor(page) {
+    this.page = page;
+  }
+
+  /** Starts the app. Calling it again is a relaunch with no warning, like a crash. */
+  async launchApp() {
+    await this.page.goto('/phone.html');
+    // Resolves when the entry module has finished, and rejects with the cause if it failed.
+    await this.page.evaluate("import(document.querySelector('body script').src).then(() => {})");
+  }
+
+  /** Sets stand-in outcomes: dev/stand-ins/outcomes.js. */
+  setOutcomes(outcomes) {
+    return this.page.evaluate(values => {
+      Object.assign(window.preview.outcomes, values);
+    }, outcomes);
+  }
+
+  getControl(name, role = 'button') {
+    return this.page.getByRole(role, { name, exact: true });
+  }
+
+  getText(text) {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+  }
+
+  tapControl(name, role) {
+    return this.getControl(name, role).first().tap();
+  }
+
+  /** Taps a button that opens a picker, and picks files, each a `{ name, bytes }`. */
+  async pickFiles(buttonName, files) {
+    const chooserPromise = this.page.waitForEvent('filechooser');
+    await this.tapControl(buttonName);
+    const chooser = await chooserPromise;
+    await chooser.setFiles(
+      files.map(({ name, bytes }) => ({
+        name,
+        mimeType: 'application/octet-stream',
+        buffer: Buffer.from(bytes),
+      })),
+    );
+  }
+
+  /** Another app sends a file to Inkfield. */
+  receiveFile({ name, bytes }) {
+    return this.page.evaluate(
+      ([fileName, base64]) =>
+        window.preview.services.incomingFileQueue.receiveFile(fileName, base64),
+      [name, Buffer.from(bytes).toString('base64')],
+    );
+  }
+
+  /** Taps a button that saves, shares or prints, and returns the file as `{ name, bytes }`. */
+  async captureFile(buttonName) {
+    const downloadPromise = this.page.waitForEvent('download');
+    await this.tapControl(buttonName);
+    const download = await downloadPromise;
+    return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
+  }
+
+  /** Moves one finger along each path at the same time. Paths are equally long lists of `{ x, y }`. */
+  async dragFingers(...paths) {
+    const session = await this.page.context().newCDPSession(this.page);
+    for (let step = 0; step < paths[0].length; step++) {
+      await session.send('Input.dispatchTouchEvent', {
+        type: step === 0 ? 'touchStart' : 'touchMove',
+        touchPoints: paths.map((path, id) => ({ ...path[step], id })),
+      });
+    }
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await session.detach();
+  }
+}
+
+/** Returns stepCount + 1 evenly spaced points from start to end. */
+export function interpolatePath(start, end, stepCount = 10) {
+  return Array.from({ length: stepCount + 1 }, (_, step) => ({
+    x: start.x + ((end.x - start.x) * step) / stepCount,
+    y: start.y + ((end.y - start.y) * step) / stepCount,
+  }));
+}
