@@ -1,10 +1,12 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import { draftHistoryReducer } from './draft-slice';
 import { entitlementSlice } from './entitlement-slice';
+import { pageAnalysisSlice } from './page-analysis-slice';
 import { settingsSlice } from './settings-slice';
 
 export const rootReducer = combineReducers({
   draftHistory: draftHistoryReducer,
   entitlement: entitlementSlice.reducer,
+  pageAnalysis: pageAnalysisSlice.reducer,
   settings: settingsSlice.reducer,
 });
