@@ -29,6 +29,14 @@ function describeSignature({ signatureId, width, height, color }, signatures) {
   };
 }
 
+function describeDetectedField(placement) {
+  const { fieldType, content, height } = placement;
+  if (fieldType === 'checkbox') {
+    return content === 'Yes' ? describeMark(CHECK_PATH, placement) : null;
+  }
+  return content ? describeText({ ...placement, fontSize: Math.min(11, 0.85 * height) }) : null;
+}
+
 const DESCRIBERS_BY_KIND = {
   text: describeText,
   date: describeText,
@@ -38,6 +46,7 @@ const DESCRIBERS_BY_KIND = {
   signature: describeSignature,
   initials: describeSignature,
   stamp: ({ imageId, width, height }) => ({ type: 'image', imageId, width, height }),
+  detected: describeDetectedField,
 };
 
 /**

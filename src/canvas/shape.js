@@ -1,0 +1,71 @@
+// Skia renders these components in its own React tree, which has none of the app's contexts.
+import { FilterMode, Glyphs, Group, Image, MipmapMode, Path } from '@shopify/react-native-skia';
+import { measureText } from '../fonts/page-font-metrics';
+import { getBoxToPageMatrix } from '../page-layout/page-geometry';
+
+const IMAGE_SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
+
+/** Converts a matrix of page-layout/matrix.js to Skia's row-major 3 x 3 form. */
+export function toSkiaMatrix([a, b, c, d, e, f]) {
+  'worklet';
+  return [a, c, e, b, d, f, 0, 0, 1];
+}
+
+// Glyphs advance by the layout's own metrics, because Skia's advances are rounded by hinting.
+function layoutGlyphs({ text, x, y }, font, scale) {
+  const glyphIds = font.getGlyphIDs(text);
+  const fontSize = font.getSize();
+  let glyphX = x / scale;
+  return [...text].flatMap((character, index) => {
+    const glyph = { id: glyphIds[index], pos: { x: glyphX, y: y / scale } };
+    glyphX += measureText(character, fontSize);
+    return glyph.id === 0 ? [] : [glyph];
+  });
+}
+
+function TextShape({ shape, resources: { font } }) {
+  const scale = shape.fontSize / font.getSize();
+  const glyphs = shape.runs.flatMap(run => (run.text ? layoutGlyphs(run, font, scale) : []));
+  return (
+    <Group transform={[{ scale }]}>
+      <Glyphs font={font} glyphs={glyphs} color={shape.color} />
+    </Group>
+  );
+}
+
+function PathShape({ shape }) {
+  return (
+    <Group transform={[{ scaleX: shape.scaleX }, { scaleY: shape.scaleY }]}>
+      <Path path={shape.path} color={shape.color} />
+    </Group>
+  );
+}
+
+function ImageShape({ shape: { imageId, width, height }, resources: { imagesById } }) {
+  return (
+    <Image
+      image={imagesById[imageId] ?? null}
+      rect={{ x: 0, y: 0, width, height }}
+      fit="fill"
+      sampling={IMAGE_SAMPLING}
+    />
+  );
+}
+
+const COMPONENTS_BY_TYPE = { text: TextShape, path: PathShape, image: ImageShape };
+
+/**
+ * Draws a shape of page-layout/placement-shapes.js (or null) in box, inside a Skia Canvas. Text and
+ * images need resources: `{ font, imagesById }`.
+ */
+export function Shape({ shape, box, resources }) {
+  if (shape === null) {
+    return null;
+  }
+  const Component = COMPONENTS_BY_TYPE[shape.type];
+  return (
+    <Group matrix={toSkiaMatrix(getBoxToPageMatrix(box))}>
+      <Component shape={shape} resources={resources} />
+    </Group>
+  );
+}
