@@ -1,0 +1,3 @@
+import { selectGuestSigning } from './guest-signing-slice';
+
+export const selectIsGuestSigning = state => selectGuestSigning(state).documentId !== null;
