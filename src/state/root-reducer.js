@@ -1,16 +1,20 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import { draftHistoryReducer } from './draft-slice';
+import { documentsSlice } from './documents-slice';
 import { editorSlice } from './editor-slice';
 import { entitlementSlice } from './entitlement-slice';
 import { guestSigningSlice } from './guest-signing-slice';
+import { openDocumentSlice } from './open-document-slice';
 import { pageAnalysisSlice } from './page-analysis-slice';
 import { settingsSlice } from './settings-slice';
 
 export const rootReducer = combineReducers({
   draftHistory: draftHistoryReducer,
+  documents: documentsSlice.reducer,
   editor: editorSlice.reducer,
   entitlement: entitlementSlice.reducer,
   guestSigning: guestSigningSlice.reducer,
+  openDocument: openDocumentSlice.reducer,
   pageAnalysis: pageAnalysisSlice.reducer,
   settings: settingsSlice.reducer,
 });
