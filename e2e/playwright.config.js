@@ -8,6 +8,7 @@ const baseURL = `http://localhost:${port}`;
 module.exports = defineConfig({
   testDir: __dirname,
   testMatch: '*.spec.js',
+  testIgnore: 'screenshots/**',
   outputDir: path.join(__dirname, '../test-results'),
   timeout: 180_000,
   expect: { timeout: 30_000 },

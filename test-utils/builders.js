@@ -1,4 +1,5 @@
 import { createDraft } from '../src/model/draft';
+import { EMPTY_DETAILS } from '../src/model/my-details';
 import { createPlacement } from '../src/model/placements';
 
 export const SOURCE_ID = 'source';
@@ -32,6 +33,23 @@ export function buildSignature(overrides) {
     color: '#1c3fa0',
     inkStyleId: 'pen',
     createdAt: '2027-01-04T10:00:00.000Z',
+    ...overrides,
+  };
+}
+
+export function buildDetails(overrides) {
+  return {
+    ...EMPTY_DETAILS,
+    name: 'Ana Rivera',
+    businessName: 'Rivera Studio LLC',
+    address1: '418 Pecan Street',
+    city: 'Austin',
+    state: 'TX',
+    zip: '78701',
+    phone: '(512) 555-0147',
+    email: 'ana@example.com',
+    ssn: '123-45-6789',
+    taxClassification: 'individual',
     ...overrides,
   };
 }

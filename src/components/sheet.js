@@ -35,7 +35,15 @@ export function Sheet({ isOpen, onClose, ...contentProps }) {
   return <SheetModal key={opening.count} isOpen={isOpen} onClose={onClose} {...contentProps} />;
 }
 
-function SheetModal({ isOpen, onClose, title, subtitle, leading, children }) {
+function SheetModal({
+  isOpen,
+  onClose,
+  title,
+  subtitle,
+  leading,
+  isContentPanEnabled = true,
+  children,
+}) {
   const { SheetTextInput } = useServices();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -59,6 +67,7 @@ function SheetModal({ isOpen, onClose, title, subtitle, leading, children }) {
       animationConfigs={ANIMATION_CONFIG}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
+      enableContentPanningGesture={isContentPanEnabled}
       handleComponent={SheetHandle}
       keyboardBlurBehavior="restore"
       onDismiss={() => isOpen && onClose()}

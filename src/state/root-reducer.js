@@ -4,6 +4,8 @@ import { documentsSlice } from './documents-slice';
 import { editorSlice } from './editor-slice';
 import { entitlementSlice } from './entitlement-slice';
 import { guestSigningSlice } from './guest-signing-slice';
+import { lockSlice } from './lock-slice';
+import { myDetailsSlice } from './my-details-slice';
 import { openDocumentSlice } from './open-document-slice';
 import { pageAnalysisSlice } from './page-analysis-slice';
 import { settingsSlice } from './settings-slice';
@@ -14,6 +16,8 @@ export const rootReducer = combineReducers({
   editor: editorSlice.reducer,
   entitlement: entitlementSlice.reducer,
   guestSigning: guestSigningSlice.reducer,
+  lock: lockSlice.reducer,
+  myDetails: myDetailsSlice.reducer,
   openDocument: openDocumentSlice.reducer,
   pageAnalysis: pageAnalysisSlice.reducer,
   settings: settingsSlice.reducer,
