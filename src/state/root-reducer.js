@@ -9,6 +9,7 @@ import { myDetailsSlice } from './my-details-slice';
 import { openDocumentSlice } from './open-document-slice';
 import { pageAnalysisSlice } from './page-analysis-slice';
 import { settingsSlice } from './settings-slice';
+import { templatesSlice } from './templates-slice';
 
 export const rootReducer = combineReducers({
   draftHistory: draftHistoryReducer,
@@ -21,4 +22,5 @@ export const rootReducer = combineReducers({
   openDocument: openDocumentSlice.reducer,
   pageAnalysis: pageAnalysisSlice.reducer,
   settings: settingsSlice.reducer,
+  templates: templatesSlice.reducer,
 });
