@@ -1,8 +1,11 @@
 // The controls beside the phone frame.
 import { toBase64 } from '@exodus/bytes/base64.js';
 import startCase from 'lodash/startCase';
+import * as renderer from './browser/pdfjs';
 import { storedOutcomes } from './browser/stored-outcomes';
 import { SAMPLE_DOCUMENTS } from './samples/sample-documents';
+import { SAMPLE_PHOTOS } from './samples/sample-photos';
+import { buildScannedLease } from './samples/scanned-lease';
 import { OUTCOME_OPTIONS } from './stand-ins/outcomes';
 
 const SCREEN_SIZES = {
@@ -24,14 +27,26 @@ function addSelect({ name, options, value, onChange }) {
   document.getElementById('outcomes').append(label);
 }
 
-function addSampleButton({ fileName, buildBytes }) {
+function addSampleButton(label, onClick) {
   const button = document.createElement('button');
-  button.textContent = fileName;
-  button.onclick = async () => {
+  button.textContent = label;
+  button.onclick = onClick;
+  document.getElementById('samples').append(button);
+}
+
+function addDocumentButton({ fileName, buildBytes }) {
+  addSampleButton(fileName, async () => {
     const { incomingFileQueue } = phoneFrame.contentWindow.preview.services;
     await incomingFileQueue.receiveFile(fileName, toBase64(await buildBytes()));
-  };
-  document.getElementById('samples').append(button);
+  });
+}
+
+// The photo picker's stand-in is the browser's file dialog, so a sample photo is a download.
+function addPhotoButton({ fileName, buildBytes }) {
+  addSampleButton(`Download ${fileName}`, async () => {
+    const href = URL.createObjectURL(new Blob([await buildBytes(renderer)]));
+    Object.assign(document.createElement('a'), { href, download: fileName }).click();
+  });
 }
 
 const resizePhone = sizeName => Object.assign(phoneFrame, SCREEN_SIZES[sizeName]);
@@ -47,4 +62,6 @@ for (const [name, options] of Object.entries(OUTCOME_OPTIONS)) {
   const onChange = value => Object.assign(storedOutcomes, { [name]: value });
   addSelect({ name, options, value: storedOutcomes[name], onChange });
 }
-Object.values(SAMPLE_DOCUMENTS).forEach(addSampleButton);
+Object.values(SAMPLE_DOCUMENTS).forEach(addDocumentButton);
+addDocumentButton({ fileName: 'Scanned lease.pdf', buildBytes: () => buildScannedLease(renderer) });
+Object.values(SAMPLE_PHOTOS).forEach(addPhotoButton);

@@ -24,6 +24,10 @@
         scrollbar-width: none;
         -webkit-tap-highlight-color: transparent;
       }
+      /* The browser would otherwise scroll the list and cancel the drag. */
+      [data-testid='drag-handle'] {
+        touch-action: none;
+      }
     </style>
   </head>
   <body>

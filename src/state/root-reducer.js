@@ -9,7 +9,6 @@ import { myDetailsSlice } from './my-details-slice';
 import { openDocumentSlice } from './open-document-slice';
 import { pageAnalysisSlice } from './page-analysis-slice';
 import { settingsSlice } from './settings-slice';
-import { templatesSlice } from './templates-slice';
 
 export const rootReducer = combineReducers({
   draftHistory: draftHistoryReducer,
@@ -22,5 +21,4 @@ export const rootReducer = combineReducers({
   openDocument: openDocumentSlice.reducer,
   pageAnalysis: pageAnalysisSlice.reducer,
   settings: settingsSlice.reducer,
-  templates: templatesSlice.reducer,
 });
