@@ -1,0 +1,26 @@
+// A field node is a widget or one of its ancestors: `{ ref, dict, parent, partialName, name }`.
+import { getEntry, getText, resolveNode } from '../objects/pdf-values';
+import { assertNestingDepth } from '../pdf-errors';
+
+/** Links a node to its ancestors. nodesByDict holds those already read, which widgets share. */
+export function readFieldNode({ ref, dict }, nodesByDict, depth = 1) {
+  if (!nodesByDict.has(dict)) {
+    assertNestingDepth('the field tree', depth);
+    const parentNode = resolveNode(dict.context, getEntry(dict, 'Parent'));
+    const parent = parentNode && readFieldNode(parentNode, nodesByDict, depth + 1);
+    const partialName = getText(dict, 'T');
+    const name = [parent?.name, partialName].filter(Boolean).join('.');
+    nodesByDict.set(dict, { ref, dict, parent, partialName, name });
+  }
+  return nodesByDict.get(dict);
+}
+
+/** Reads an inheritable entry with getter, such as getText, from the nearest node that has it. */
+export function getInherited(node, key, getter) {
+  return node && (getter(node.dict, key) ?? getInherited(node.parent, key, getter));
+}
+
+/** Returns the node that holds a widget's value: the nearest one with a name. */
+export function getTerminalNode(node) {
+  return node.partialName || !node.parent ? node : getTerminalNode(node.parent);
+}

@@ -1,0 +1,60 @@
+// Fields are found from the pages' annotations, because some producers leave /Fields incomplete.
+import { getEntries, getName, resolveNode } from '../objects/pdf-values';
+import { assertWithinLimit } from '../pdf-errors';
+import { readFieldNode } from './field-nodes';
+import { getFieldType, readField } from './read-field';
+import { readWidget } from './read-widget';
+
+async function readWidgetAnnotations({ pages, acroForm }, task) {
+  const annotationsByDict = new Map();
+  const nodesByDict = new Map();
+  const pageEntries = pages.flatMap((page, pageIndex) =>
+    getEntries(page.dict, 'Annots').map(entry => ({ entry, page, pageIndex })),
+  );
+  await task.forEach(pageEntries, ({ entry, page, pageIndex }, index) => {
+    const annotationNode = resolveNode(page.dict.context, entry);
+    if (getName(annotationNode?.dict, 'Subtype') !== 'Widget') {
+      return;
+    }
+    const node = readFieldNode(annotationNode, nodesByDict);
+    const fieldType = getFieldType(node);
+    const { widget, isVisible } = readWidget(node, { fieldType, page, pageIndex, acroForm });
+    const fieldName = node.name || `Unnamed${index + 1}`;
+    annotationsByDict.set(node.dict, { node, fieldName, fieldType, widget, isVisible });
+    assertWithinLimit('widgetCount', annotationsByDict.size);
+  });
+  return annotationsByDict;
+}
+
+/** Widgets with one name are one field. One of another type cannot share its value, so is renamed. */
+function groupByField(annotations) {
+  const groupsByName = new Map();
+  for (const annotation of annotations) {
+    const namesake = groupsByName.get(annotation.fieldName)?.[0];
+    if (namesake && namesake.fieldType !== annotation.fieldType) {
+      annotation.fieldName += `#${annotation.fieldType}`;
+    }
+    if (!groupsByName.has(annotation.fieldName)) {
+      groupsByName.set(annotation.fieldName, []);
+    }
+    groupsByName.get(annotation.fieldName).push(annotation);
+  }
+  return [...groupsByName.values()];
+}
+
+/**
+ * Returns the `fields` as plain data, and `widgetAnnotations`: for each widget's dictionary, its
+ * `{ node, field, widget, isVisible }`. Push buttons are only in the latter.
+ */
+export async function readForm({ pages, acroForm }, task) {
+  const widgetAnnotations = await readWidgetAnnotations({ pages, acroForm }, task);
+  const fields = [];
+  await task.forEach(groupByField(widgetAnnotations.values()), annotations => {
+    const field = readField(annotations);
+    annotations.forEach(annotation => {
+      annotation.field = field;
+    });
+    fields.push(field);
+  });
+  return { fields: fields.filter(field => field.type !== 'button'), widgetAnnotations };
+}

@@ -1,0 +1,60 @@
+import { transformRect } from '../../page-layout/matrix';
+import { OFF_STATE } from '../../model/field-values';
+import { decodeName, getDict, getNumber, getText, toName } from '../objects/pdf-values';
+import { getRect, intersectRects } from '../objects/rectangles';
+import { isAnnotationHidden } from '../pages/annotation-flags';
+import { parseDefaultAppearance } from './default-appearance';
+import { getInherited } from './field-nodes';
+
+const ALIGNMENTS = ['left', 'center', 'right'];
+const EMPTY_RECT = { x: 0, y: 0, width: 0, height: 0 };
+const DEFAULT_MARK_STYLES = { checkbox: 'check', radio: 'circle' };
+// A button's caption is one ZapfDingbats character.
+const MARK_STYLES_BY_CAPTION = new Map([
+  ['4', 'check'],
+  ['5', 'cross'],
+  ['8', 'cross'],
+  ['H', 'star'],
+  ['l', 'circle'],
+  ['n', 'square'],
+  ['u', 'diamond'],
+]);
+
+export function isToggleType(fieldType) {
+  return fieldType === 'checkbox' || fieldType === 'radio';
+}
+
+/** Returns the name object of the state in which a check box or radio widget is chosen. */
+export function getOnStateName(dict) {
+  const stateNames = getDict(getDict(dict, 'AP'), 'N')?.keys() ?? [];
+  return stateNames.find(name => name !== toName(OFF_STATE)) ?? toName('Yes');
+}
+
+/** Returns the style in the /DA that applies to a widget. */
+export function getDefaultAppearance(node, acroForm) {
+  return parseDefaultAppearance(getInherited(node, 'DA', getText) ?? getText(acroForm, 'DA') ?? '');
+}
+
+/** Returns `widget`, the plain data that the editor draws from, and whether it shows on the page. */
+export function readWidget(node, { fieldType, page, pageIndex, acroForm }) {
+  const userRect = getRect(node.dict, 'Rect') ?? EMPTY_RECT;
+  const characteristics = getDict(node.dict, 'MK');
+  const counterclockwiseTurns = Math.round((getNumber(characteristics, 'R') ?? 0) / 90) % 4;
+  const { fontSize, color } = getDefaultAppearance(node, acroForm);
+  const widget = {
+    pageIndex,
+    rect: transformRect(page.userToPageMatrix, userRect),
+    rotationDeg: (page.rotation - counterclockwiseTurns * 90 + 360) % 360,
+    fontSize,
+    color,
+    alignment: ALIGNMENTS[getInherited(node, 'Q', getNumber) ?? getNumber(acroForm, 'Q')] ?? 'left',
+    onState: null,
+  };
+  if (isToggleType(fieldType)) {
+    widget.onState = decodeName(getOnStateName(node.dict));
+    widget.markStyle =
+      MARK_STYLES_BY_CAPTION.get(getText(characteristics, 'CA')) ?? DEFAULT_MARK_STYLES[fieldType];
+  }
+  const isOnPage = intersectRects(userRect, page.visibleBox) !== undefined;
+  return { widget, isVisible: isOnPage && !isAnnotationHidden(node.dict) };
+}

@@ -1,0 +1,92 @@
+import { getDisplaySize } from '../../page-layout/page-geometry';
+import {
+  getEntries,
+  getEntry,
+  getName,
+  getNodes,
+  getNumber,
+  resolveNode,
+} from '../objects/pdf-values';
+import { getRect, hasArea, intersectRects } from '../objects/rectangles';
+import { assertNestingDepth, assertWithinLimit, createDamagedError } from '../pdf-errors';
+
+const DEFAULT_ATTRIBUTES = { mediaBox: { x: 0, y: 0, width: 612, height: 792 }, rotate: 0 };
+
+function getUserToPageMatrix({ x, y, width, height }, rotation) {
+  switch (rotation) {
+    case 90:
+      return [0, 1, 1, 0, -y, -x];
+    case 180:
+      return [-1, 0, 0, 1, x + width, -y];
+    case 270:
+      return [0, -1, -1, 0, y + height, x + width];
+    default:
+      return [1, 0, 0, -1, -x, y + height];
+  }
+}
+
+/** Describes a page node. width and height are in page space; the boxes are in user space. */
+export function describePage({ ref, dict }, { mediaBox, cropBox, rotate, resourcesEntry }) {
+  const visibleBox = (cropBox && intersectRects(mediaBox, cropBox)) ?? mediaBox;
+  const rotation = rotate % 90 === 0 ? ((rotate % 360) + 360) % 360 : 0;
+  const size = getDisplaySize({ width: visibleBox.width, height: visibleBox.height, rotation });
+  return {
+    ref,
+    dict,
+    mediaBox,
+    visibleBox,
+    rotation,
+    resourcesEntry,
+    width: size.width,
+    height: size.height,
+    userToPageMatrix: getUserToPageMatrix(visibleBox, rotation),
+  };
+}
+
+function readAttributes(dict, inherited) {
+  const mediaBox = getRect(dict, 'MediaBox');
+  return {
+    mediaBox: hasArea(mediaBox) ? mediaBox : inherited.mediaBox,
+    cropBox: getRect(dict, 'CropBox') ?? inherited.cropBox,
+    rotate: getNumber(dict, 'Rotate') ?? inherited.rotate,
+    resourcesEntry: getEntry(dict, 'Resources') ?? inherited.resourcesEntry,
+  };
+}
+
+function isPageNode(dict) {
+  const type = getName(dict, 'Type');
+  return type === 'Page' || (type !== 'Pages' && !getEntry(dict, 'Kids'));
+}
+
+/** Returns the pages in order, each with the attributes that it inherits (see describePage). */
+export async function readPages(catalog, task) {
+  const [root] = getNodes(catalog, 'Pages');
+  assertWithinLimit('pageCount', getNumber(root?.dict, 'Count'));
+  const pages = [];
+  const branchDicts = new Set();
+
+  function visitNode(entry, inherited, depth) {
+    const node = resolveNode(catalog.context, entry);
+    if (!node || branchDicts.has(node.dict)) {
+      throw createDamagedError(`page tree node ${entry} is missing or cyclic`);
+    }
+    const attributes = readAttributes(node.dict, inherited);
+    if (isPageNode(node.dict)) {
+      pages.push(describePage(node, attributes));
+      return assertWithinLimit('pageCount', pages.length);
+    }
+    assertNestingDepth('the page tree', depth);
+    branchDicts.add(node.dict);
+    return task.forEach(getEntries(node.dict, 'Kids'), kid =>
+      visitNode(kid, attributes, depth + 1),
+    );
+  }
+
+  if (root) {
+    await visitNode(root.dict, DEFAULT_ATTRIBUTES, 1);
+  }
+  if (pages.length === 0) {
+    throw createDamagedError('the file has no pages');
+  }
+  return pages;
+}

@@ -1,0 +1,40 @@
+import { assertNotCancelled } from '../services/cancellation';
+
+// Each yield costs a frame on a phone, so the task yields by elapsed time and not by item count.
+const TIME_SLICE_MS = 12;
+
+/** Shares the JavaScript thread between long work and the interface, and carries its cancellation. */
+export function createTask({ signal, onProgress } = {}) {
+  let sliceEndTime = Date.now() + TIME_SLICE_MS;
+
+  async function yieldIfDue() {
+    if (Date.now() >= sliceEndTime) {
+      await new Promise(resolve => setTimeout(resolve, 0));
+      sliceEndTime = Date.now() + TIME_SLICE_MS;
+    }
+    assertNotCancelled(signal);
+  }
+
+  /**
+   * Visits items in order, including those that visitItem appends. An await is slow on Hermes, so
+   * there is one only where visitItem returns a promise or the time slice has ended.
+   */
+  async function forEach(items, visitItem) {
+    for (let index = 0; index < items.length; index++) {
+      const result = visitItem(items[index], index);
+      if (result?.then) {
+        await result;
+      }
+      if (Date.now() >= sliceEndTime) {
+        await yieldIfDue();
+      }
+    }
+    assertNotCancelled(signal);
+  }
+
+  return {
+    forEach,
+    yieldIfDue,
+    reportProgress: (current, total) => onProgress?.({ current, total }),
+  };
+}
