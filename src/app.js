@@ -1,47 +1,62 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { useState } from 'react';
+import { useReducer } from 'react';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { DialogProvider } from './components/dialog-provider';
 import { PreferencesProvider } from './components/preferences-provider';
+import { RestartContext } from './components/restart-context';
 import { SheetProvider } from './components/sheet-provider';
 import { ToastProvider } from './components/toast-provider';
+import { createId } from './model/create-id';
+import { LockGate } from './screens/lock/lock-gate';
+import { useOwnershipSync } from './screens/pro/use-ownership-sync';
 import { RootNavigator } from './screens/root-navigator';
 import { ServicesContext } from './services/services-context';
 import { createStore } from './state/store';
 
+// The storage layer keys its caches by the services object, so each launch gets its own copy.
+function createLaunch(services) {
+  const launchServices = { ...services };
+  return { id: createId(), services: launchServices, store: createStore(launchServices) };
+}
+
 /** The whole app. services is everything that touches the device: docs/services.md. */
 export function App({ services }) {
-  const [store] = useState(() => createStore(services));
+  const [launch, restartApp] = useReducer(() => createLaunch(services), services, createLaunch);
   return (
-    <ServicesContext value={services}>
-      <StoreProvider store={store}>
-        <GestureHandlerRootView>
-          <SafeAreaProvider>
-            <StatusBar barStyle="light-content" />
-            <PreferencesProvider>
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <StatusBar barStyle="light-content" />
+        <RestartContext value={restartApp}>
+          <ServicesContext key={launch.id} value={launch.services}>
+            <StoreProvider store={launch.store}>
               <AppContent />
-            </PreferencesProvider>
-          </SafeAreaProvider>
-        </GestureHandlerRootView>
-      </StoreProvider>
-    </ServicesContext>
+            </StoreProvider>
+          </ServicesContext>
+        </RestartContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
   );
 }
 
-// An outer provider draws above an inner one.
+// An outer layer draws above an inner one.
 function AppContent() {
+  useOwnershipSync();
   return (
-    <NavigationContainer>
-      <DialogProvider>
-        <ToastProvider>
-          <SheetProvider>
-            <RootNavigator />
-          </SheetProvider>
-        </ToastProvider>
-      </DialogProvider>
-    </NavigationContainer>
+    <PreferencesProvider>
+      <LockGate>
+        <NavigationContainer>
+          <DialogProvider>
+            <ToastProvider>
+              <SheetProvider>
+                <RootNavigator />
+              </SheetProvider>
+            </ToastProvider>
+          </DialogProvider>
+        </NavigationContainer>
+      </LockGate>
+    </PreferencesProvider>
   );
 }

@@ -10,6 +10,7 @@ const VARIANT_COLORS = {
   secondary: { fill: 'surfaceSelected', content: 'textPrimary' },
   danger: { fill: 'danger', content: 'surface' },
   onHeader: { fill: 'onHeader', content: 'header' },
+  textOnHeader: { content: 'onHeader' },
   text: { content: 'accent' },
 };
 

@@ -25,9 +25,11 @@ export function Header({ title, left = <HeaderBackButton />, right }) {
   return (
     <HeaderBar>
       <View style={styles.slot}>{left}</View>
-      <HeaderText role="heading" variant="heading" style={styles.title}>
-        {title}
-      </HeaderText>
+      {Boolean(title) && (
+        <HeaderText role="heading" variant="heading" style={styles.title}>
+          {title}
+        </HeaderText>
+      )}
       <View style={[styles.slot, styles.rightSlot]}>{right}</View>
     </HeaderBar>
   );

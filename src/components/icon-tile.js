@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { createThemedStyles } from '../theme/theme-context';
-import { RADIUS } from '../theme/tokens';
+import { RADIUS, SPACING } from '../theme/tokens';
 import { Icon } from './icon';
 
 /** An icon on a tinted square, for the leading slot of a ListRow. */
@@ -16,6 +16,7 @@ const useStyles = createThemedStyles(colors => ({
   tile: {
     width: 38,
     height: 38,
+    marginVertical: SPACING.sm,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.card,

@@ -7,6 +7,7 @@ import { Touchable } from './touchable';
 /** A row of a ListGroup. It is a button when onPress is given. leading and trailing are elements. */
 export function ListRow({
   label,
+  labelWeight,
   description,
   leading,
   trailing,
@@ -20,7 +21,9 @@ export function ListRow({
     <Container style={styles.row} {...containerProps}>
       {leading}
       <View style={styles.text}>
-        <AppText color={color}>{label}</AppText>
+        <AppText color={color} weight={labelWeight}>
+          {label}
+        </AppText>
         {Boolean(description) && (
           <AppText variant="caption" color="textSecondary">
             {description}

@@ -22,7 +22,15 @@ function updateEntitlement(update) {
   return (dispatch, getState, services) => {
     const entitlement = update(getState().entitlement);
     dispatch(entitlementSlice.actions.entitlementChanged(entitlement));
-    writeEntitlement(services, entitlement);
+    try {
+      writeEntitlement(services, entitlement);
+    } catch (error) {
+      // A full disk must not fail the purchase or the fill that led here. The store reports
+      // ownership again at the next launch.
+      if (error.code !== 'storage-full') {
+        throw error;
+      }
+    }
   };
 }
 

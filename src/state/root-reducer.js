@@ -1,5 +1,6 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import { draftHistoryReducer } from './draft-slice';
+import { billingSlice } from './billing-slice';
 import { documentsSlice } from './documents-slice';
 import { editorSlice } from './editor-slice';
 import { entitlementSlice } from './entitlement-slice';
@@ -9,9 +10,11 @@ import { myDetailsSlice } from './my-details-slice';
 import { openDocumentSlice } from './open-document-slice';
 import { pageAnalysisSlice } from './page-analysis-slice';
 import { settingsSlice } from './settings-slice';
+import { themePreviewSlice } from './theme-preview-slice';
 
 export const rootReducer = combineReducers({
   draftHistory: draftHistoryReducer,
+  billing: billingSlice.reducer,
   documents: documentsSlice.reducer,
   editor: editorSlice.reducer,
   entitlement: entitlementSlice.reducer,
@@ -21,4 +24,5 @@ export const rootReducer = combineReducers({
   openDocument: openDocumentSlice.reducer,
   pageAnalysis: pageAnalysisSlice.reducer,
   settings: settingsSlice.reducer,
+  themePreview: themePreviewSlice.reducer,
 });

@@ -1,7 +1,7 @@
 import { INITIAL_ENTITLEMENT } from '../model/entitlement';
 import { readRecord, writeRecord } from './key-value-records';
 
-const ENTITLEMENT_KEY = 'entitlement';
+export const ENTITLEMENT_KEY = 'entitlement';
 
 export function readEntitlement(services) {
   return readRecord(services, ENTITLEMENT_KEY) ?? INITIAL_ENTITLEMENT;

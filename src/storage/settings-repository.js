@@ -1,3 +1,4 @@
+import { DEFAULT_THEME_ID } from '../theme/color-themes';
 import { readRecord, writeRecord } from './key-value-records';
 
 const SETTINGS_KEY = 'settings';
@@ -5,7 +6,7 @@ const SETTINGS_KEY = 'settings';
 export const DEFAULT_SETTINGS = {
   language: 'system',
   colorScheme: 'system',
-  themeId: 'inkfield',
+  themeId: DEFAULT_THEME_ID,
   accentColor: null,
   inkStyleId: 'pen',
   isAppLockEnabled: false,

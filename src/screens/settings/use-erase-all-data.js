@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { useDialogs } from '../../components/dialog-provider';
+import { useRestartApp } from '../../components/restart-context';
+import { useServices } from '../../services/services-context';
+import { eraseAllData } from '../../storage/erase-all-data';
+
+/** Returns a function that asks for confirmation, erases all stored data and restarts the app. */
+export function useEraseAllData() {
+  const { t } = useTranslation();
+  const services = useServices();
+  const restartApp = useRestartApp();
+  const { askConfirmation, runBusyTask } = useDialogs();
+
+  return async function confirmErasure() {
+    const isConfirmed = await askConfirmation({
+      title: t('settings.erase.title'),
+      message: t('settings.erase.message'),
+      confirmLabel: t('settings.erase.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await runBusyTask({ title: t('settings.erase.busy') }, async () => {
+        await eraseAllData(services);
+        restartApp();
+      });
+    }
+  };
+}
