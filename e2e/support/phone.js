@@ -20,6 +20,20 @@ export class Phone {
     }, outcomes);
   }
 
+  /** Sends the app to the background, lets durationMs pass on its clock, and returns to it. */
+  leaveAndReturn(durationMs) {
+    return this.page.evaluate(elapsedMs => {
+      // react-native-web derives AppState from the page's visibility.
+      function setVisibility(value) {
+        Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+        document.dispatchEvent(new Event('visibilitychange'));
+      }
+      setVisibility('hidden');
+      window.preview.services.monotonicClock.advanceTime(elapsedMs);
+      setVisibility('visible');
+    }, durationMs);
+  }
+
   getControl(name, role = 'button') {
     return this.page.getByRole(role, { name, exact: true });
   }
