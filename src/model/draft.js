@@ -26,3 +26,9 @@ export function createDraft({ sourceId, pageSizes }) {
 export function listSourceIds(draft) {
   return [...new Set(draft.pages.map(page => page.sourceId))].filter(sourceId => sourceId !== null);
 }
+
+/** Returns the ids of the images that the draft's stamps use. */
+export function listImageIds(draft) {
+  const stamps = draft.placements.filter(placement => placement.kind === 'stamp');
+  return [...new Set(stamps.map(stamp => stamp.imageId))];
+}

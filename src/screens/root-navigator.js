@@ -1,16 +1,30 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useSelector } from 'react-redux';
+import { selectIsGuestSigning } from '../state/signing-session';
 import { createThemedStyles } from '../theme/theme-context';
 import { SCREENS } from './routes';
+import { StartupGate } from './startup/startup-gate';
+import { useIncomingFiles } from './startup/use-incoming-files';
 
 const Stack = createStackNavigator();
 
 export function RootNavigator() {
+  return (
+    <StartupGate>
+      <ScreenStack />
+    </StartupGate>
+  );
+}
+
+function ScreenStack() {
   const styles = useStyles();
+  const isGuestSigning = useSelector(selectIsGuestSigning);
   const animation = useReducedMotion() ? 'none' : undefined;
+  useIncomingFiles();
   return (
     <Stack.Navigator
-      initialRouteName="Home"
+      initialRouteName={isGuestSigning ? 'GuestSigning' : 'Home'}
       screenOptions={{ headerShown: false, cardStyle: styles.card, animation }}
     >
       {Object.entries(SCREENS).map(([name, component]) => (

@@ -10,6 +10,8 @@ import { myDetailsSlice } from './my-details-slice';
 import { openDocumentSlice } from './open-document-slice';
 import { pageAnalysisSlice } from './page-analysis-slice';
 import { settingsSlice } from './settings-slice';
+import { startupSlice } from './startup-slice';
+import { templatesSlice } from './templates-slice';
 import { themePreviewSlice } from './theme-preview-slice';
 
 export const rootReducer = combineReducers({
@@ -24,5 +26,7 @@ export const rootReducer = combineReducers({
   openDocument: openDocumentSlice.reducer,
   pageAnalysis: pageAnalysisSlice.reducer,
   settings: settingsSlice.reducer,
+  startup: startupSlice.reducer,
+  templates: templatesSlice.reducer,
   themePreview: themePreviewSlice.reducer,
 });

@@ -1,0 +1,19 @@
+import { createI18n } from '../../src/i18n/create-i18n';
+import { readPdfPages } from '../../test-utils/pdfjs';
+import { resolveSampleFile } from '../../test-utils/sample-files';
+
+const translateToEnglish = createI18n('en').t;
+
+/** From Home, opens a `{ name, bytes }` file, or the sample with that key, in the editor. */
+export async function openFile(phone, file, { t = translateToEnglish } = {}) {
+  await phone.pickFiles(t('home.openFile'), [await resolveSampleFile(file)]);
+  await phone.page.getByRole('button', { name: t('common.done'), disabled: false }).waitFor();
+}
+
+/** From the editor, saves a PDF. Resolves with its name, bytes, and pages as pdf.js reads them. */
+export async function exportDocument(phone, { mode = 'Flat', action = 'Save to files' } = {}) {
+  await phone.tapControl('Done');
+  await phone.page.getByRole('radio', { name: mode }).tap();
+  const file = await phone.captureFile(action);
+  return { ...file, pages: await readPdfPages(file.bytes) };
+}
