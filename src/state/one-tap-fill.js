@@ -1,0 +1,29 @@
+import isEmpty from 'lodash/isEmpty';
+import { setFieldValues } from '../model/field-values';
+import { planOneTapFill } from '../tax-forms/one-tap-fill';
+import { listMissingInputs } from '../tax-forms/read-answers';
+import { editDraft, selectDraft } from './draft-slice';
+import { consumeFreeUse } from './entitlement-slice';
+import { selectMyDetails } from './my-details-slice';
+
+/**
+ * Fills a guided form from My details as one undo step, and consumes the free use if it wrote
+ * anything. Returns `{ hasFilled, detailKeys, obstacles, missingInputs }`.
+ */
+export function fillFromMyDetails(formSource) {
+  return (dispatch, getState) => {
+    const { values, ...report } = planOneTapFill(
+      selectDraft(getState()),
+      formSource,
+      selectMyDetails(getState()),
+    );
+    const hasFilled =
+      !isEmpty(values) &&
+      dispatch(editDraft(draft => setFieldValues(draft, formSource.sourceId, values)));
+    if (hasFilled) {
+      dispatch(consumeFreeUse({ feature: 'oneTapFill', formId: formSource.form.id }));
+    }
+    const missingInputs = listMissingInputs(selectDraft(getState()), formSource);
+    return { ...report, hasFilled, missingInputs };
+  };
+}

@@ -1,0 +1,80 @@
+// The answers that My details gives. Where the details allow two readings, the answer is ''.
+import { getDetailValue } from '../model/detail-suggestions';
+import { isUnitedStates } from '../model/my-details';
+
+const LLC_NAME_PATTERN = /\bl\.?l\.?c\b|\bpllc\b/i;
+
+const hasPerson = details => Boolean(details.name || details.ssn);
+const hasBusiness = details => Boolean(details.businessName || details.ein);
+const isAbroad = details => !isUnitedStates(details.country);
+
+function getClassification(details) {
+  if (details.taxClassification !== '') {
+    return details.taxClassification.startsWith('llc-') ? 'llc' : details.taxClassification;
+  }
+  return hasPerson(details) && !hasBusiness(details) ? 'individual' : '';
+}
+
+/** An individual's SSN always matches their name. Their saved EIN may be their LLC's, which does not. */
+function getTinType(details, { classification }) {
+  if (classification !== 'individual') {
+    return classification !== '' && details.ein !== '' ? 'ein' : '';
+  }
+  if (details.ssn !== '') {
+    return 'ssn';
+  }
+  return details.ein !== '' && !LLC_NAME_PATTERN.test(details.businessName) ? 'ein' : '';
+}
+
+/** An owner and their business are separate taxpayers, however the business is taxed. */
+function getTaxpayerType(details) {
+  if (hasPerson(details) === hasBusiness(details)) {
+    return '';
+  }
+  return hasPerson(details) ? 'individual' : 'business';
+}
+
+function getEinApplicantType(details) {
+  // An LLC applies in its own name even when it is taxed as its owner.
+  const classification = LLC_NAME_PATTERN.test(details.businessName)
+    ? 'llc'
+    : details.taxClassification;
+  if (classification === '') {
+    return '';
+  }
+  return classification === 'individual' ? 'individual' : 'business';
+}
+
+function getPersonalTinType({ ssn }) {
+  if (ssn === '') {
+    return '';
+  }
+  return ssn.startsWith('9') ? 'itin' : 'ssn';
+}
+
+const DERIVERS_BY_KEY = {
+  classification: getClassification,
+  tinType: getTinType,
+  taxpayerType: getTaxpayerType,
+  einApplicantType: getEinApplicantType,
+  personalTinType: getPersonalTinType,
+  isForeign: isAbroad,
+  state: details => (isAbroad(details) ? '' : details.state),
+  zip: details => (isAbroad(details) ? '' : details.zip),
+  province: details => (isAbroad(details) ? details.state : ''),
+  postalCode: details => (isAbroad(details) ? details.zip : ''),
+  country: details => (isAbroad(details) ? details.country : ''),
+};
+
+/** Returns the getDefault function of resolveQuestions that answers from details. */
+export function createDetailDefaults(details) {
+  return function getDetailAnswer({ detailKey, isForeignOnly }, earlierAnswers) {
+    if (!detailKey || (isForeignOnly && !isAbroad(details))) {
+      return undefined;
+    }
+    const deriveAnswer = DERIVERS_BY_KEY[detailKey];
+    return deriveAnswer
+      ? deriveAnswer(details, earlierAnswers)
+      : getDetailValue(details, detailKey);
+  };
+}
