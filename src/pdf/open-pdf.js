@@ -31,7 +31,6 @@ async function readPdf(fileSystem, path, task) {
   const form = await readForm({ pages, acroForm }, task);
   const pdf = { store, trailer, fileSize, catalog, acroForm, pages, ...form };
   assertNotDynamicXfa(pdf);
-  task.reportProgress(fileSize, fileSize);
   return {
     ...pdf,
     pageSizes: pages.map(({ width, height }) => ({ width, height })),

@@ -2,10 +2,12 @@ import { assertNotCancelled } from '../services/cancellation';
 
 // Each yield costs a frame on a phone, so the task yields by elapsed time and not by item count.
 const TIME_SLICE_MS = 12;
+const PROGRESS_INTERVAL_MS = 100;
 
 /** Shares the JavaScript thread between long work and the interface, and carries its cancellation. */
 export function createTask({ signal, onProgress } = {}) {
   let sliceEndTime = Date.now() + TIME_SLICE_MS;
+  let nextReportTime = 0;
 
   async function yieldIfDue() {
     if (Date.now() >= sliceEndTime) {
@@ -32,9 +34,13 @@ export function createTask({ signal, onProgress } = {}) {
     assertNotCancelled(signal);
   }
 
-  return {
-    forEach,
-    yieldIfDue,
-    reportProgress: (current, total) => onProgress?.({ current, total }),
-  };
+  /** current and total count pages. Each report renders, so most are skipped. */
+  function reportProgress(current, total) {
+    if (onProgress && (current === total || Date.now() >= nextReportTime)) {
+      nextReportTime = Date.now() + PROGRESS_INTERVAL_MS;
+      onProgress({ current, total });
+    }
+  }
+
+  return { forEach, yieldIfDue, reportProgress };
 }

@@ -86,9 +86,6 @@ async function loadLargeEntry(loader, entry) {
 export async function loadObjects(file, store, task) {
   const loader = { file, store, task };
   const orderedEntries = orderEntries(store.entries, file.size);
-  await task.forEach(planReads(orderedEntries), async read => {
-    await loadEntries(loader, read);
-    task.reportProgress(read.start, file.size);
-  });
+  await task.forEach(planReads(orderedEntries), read => loadEntries(loader, read));
   await task.forEach(orderedEntries.filter(isLargeEntry), entry => loadLargeEntry(loader, entry));
 }

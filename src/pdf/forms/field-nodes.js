@@ -1,4 +1,5 @@
-// A field node is a widget or one of its ancestors: `{ ref, dict, parent, partialName, name }`.
+// A field node is a widget or one of its ancestors:
+// `{ ref, dict, parent, partialName, name, defaultAppearance }`.
 import { getEntry, getText, resolveNode } from '../objects/pdf-values';
 import { assertNestingDepth } from '../pdf-errors';
 
@@ -10,7 +11,8 @@ export function readFieldNode({ ref, dict }, nodesByDict, depth = 1) {
     const parent = parentNode && readFieldNode(parentNode, nodesByDict, depth + 1);
     const partialName = getText(dict, 'T');
     const name = [parent?.name, partialName].filter(Boolean).join('.');
-    nodesByDict.set(dict, { ref, dict, parent, partialName, name });
+    const defaultAppearance = getText(dict, 'DA') ?? parent?.defaultAppearance;
+    nodesByDict.set(dict, { ref, dict, parent, partialName, name, defaultAppearance });
   }
   return nodesByDict.get(dict);
 }

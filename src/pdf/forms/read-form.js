@@ -44,7 +44,8 @@ function groupByField(annotations) {
 
 /**
  * Returns the `fields` as plain data, and `widgetAnnotations`: for each widget's dictionary, its
- * `{ node, field, widget, isVisible }`. Push buttons are only in the latter.
+ * `{ node, field, widget, isVisible, siblings }`, where siblings are all annotations of the field.
+ * Push buttons are only in the latter.
  */
 export async function readForm({ pages, acroForm }, task) {
   const widgetAnnotations = await readWidgetAnnotations({ pages, acroForm }, task);
@@ -53,6 +54,7 @@ export async function readForm({ pages, acroForm }, task) {
     const field = readField(annotations);
     annotations.forEach(annotation => {
       annotation.field = field;
+      annotation.siblings = annotations;
     });
     fields.push(field);
   });

@@ -30,17 +30,14 @@ export function getOnStateName(dict) {
   return stateNames.find(name => name !== toName(OFF_STATE)) ?? toName('Yes');
 }
 
-/** Returns the style in the /DA that applies to a widget. */
-export function getDefaultAppearance(node, acroForm) {
-  return parseDefaultAppearance(getInherited(node, 'DA', getText) ?? getText(acroForm, 'DA') ?? '');
-}
-
 /** Returns `widget`, the plain data that the editor draws from, and whether it shows on the page. */
 export function readWidget(node, { fieldType, page, pageIndex, acroForm }) {
   const userRect = getRect(node.dict, 'Rect') ?? EMPTY_RECT;
   const characteristics = getDict(node.dict, 'MK');
   const counterclockwiseTurns = Math.round((getNumber(characteristics, 'R') ?? 0) / 90) % 4;
-  const { fontSize, color } = getDefaultAppearance(node, acroForm);
+  const { fontSize, color } = parseDefaultAppearance(
+    node.defaultAppearance ?? getText(acroForm, 'DA') ?? '',
+  );
   const widget = {
     pageIndex,
     rect: transformRect(page.userToPageMatrix, userRect),

@@ -1,5 +1,6 @@
 // Typed access to dictionaries. Real files hold any type under any key, so each getter follows an
 // indirect reference and treats a missing dictionary or a value of another type as absent.
+import { latin1fromString } from '@exodus/bytes/single-byte.js';
 import { utf8toString } from '@exodus/bytes/utf8.js';
 import {
   PDFArray,
@@ -8,11 +9,13 @@ import {
   PDFHexString,
   PDFName,
   PDFNumber,
+  PDFRawStream,
   PDFStream,
   PDFString,
 } from 'pdf-lib';
 import { tryParse } from '../pdf-errors';
 
+const NUMBER_SCALE = 1e5;
 const UTF8_BYTE_ORDER_MARK = 'ï»¿';
 
 const literalContext = PDFContext.create();
@@ -21,6 +24,16 @@ const namesByText = new Map();
 /** Builds a pdf-lib object from plain data. A string becomes a name; undefined is left out. */
 export function createObject(literal) {
   return literalContext.obj(literal);
+}
+
+/** Rounds a number for output. The result never prints with an exponent, which PDF lacks. */
+export function roundNumber(value) {
+  return Math.round(value * NUMBER_SCALE) / NUMBER_SCALE;
+}
+
+/** Builds an unfiltered stream from Latin-1 text and a plain dictionary. */
+export function createStream(text, dictLiteral = {}) {
+  return PDFRawStream.of(createObject(dictLiteral), latin1fromString(text));
 }
 
 /** Returns the name that is written as `/text`. pdf-lib alone misreads lowercase `#xx` escapes. */

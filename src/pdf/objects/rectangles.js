@@ -1,5 +1,5 @@
 // A rect is `{ x, y, width, height }`. In user space, x and y are its bottom left corner.
-import { getNumbers } from './pdf-values';
+import { getNumbers, roundNumber } from './pdf-values';
 
 /** Reads a PDF rectangle, whose corners may be in any order. */
 export function getRect(dict, key) {
@@ -16,7 +16,7 @@ export function getRect(dict, key) {
 }
 
 export function toCorners({ x, y, width, height }) {
-  return [x, y, x + width, y + height];
+  return [x, y, x + width, y + height].map(roundNumber);
 }
 
 export function hasArea(rect) {

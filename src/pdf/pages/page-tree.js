@@ -61,7 +61,8 @@ function isPageNode(dict) {
 /** Returns the pages in order, each with the attributes that it inherits (see describePage). */
 export async function readPages(catalog, task) {
   const [root] = getNodes(catalog, 'Pages');
-  assertWithinLimit('pageCount', getNumber(root?.dict, 'Count'));
+  const declaredCount = getNumber(root?.dict, 'Count') ?? 0;
+  assertWithinLimit('pageCount', declaredCount);
   const pages = [];
   const branchDicts = new Set();
 
@@ -73,6 +74,7 @@ export async function readPages(catalog, task) {
     const attributes = readAttributes(node.dict, inherited);
     if (isPageNode(node.dict)) {
       pages.push(describePage(node, attributes));
+      task.reportProgress(pages.length, Math.max(pages.length, declaredCount));
       return assertWithinLimit('pageCount', pages.length);
     }
     assertNestingDepth('the page tree', depth);

@@ -1,0 +1,99 @@
+// An appearance is a form XObject and the rect, in user space, that it fills: `{ ref, stream, rect }`.
+// An annotation can show it, or it can be drawn into the page.
+import { latin1toString } from '@exodus/bytes/single-byte.js';
+import { PDFRef } from 'pdf-lib';
+import { composeMatrices, invertMatrix, transformRect } from '../../page-layout/matrix';
+import { getBoxToPageMatrix } from '../../page-layout/page-geometry';
+import { FileStream } from '../objects/file-stream';
+import {
+  createStream,
+  getDict,
+  getEntry,
+  getNumbers,
+  getStream,
+  getValue,
+  roundNumber,
+} from '../objects/pdf-values';
+import { getRect, hasArea, toCorners } from '../objects/rectangles';
+import { decodeStream } from '../objects/stream-decoding';
+import { tryParse } from '../pdf-errors';
+
+const IDENTITY_MATRIX = [1, 0, 0, 1, 0, 0];
+const TEXT_OPERATOR_PATTERN = /T[jJ]|Do\b|[)>]\s*['"]/;
+const PAINT_OPERATOR_PATTERN = /T[jJ]|Do\b|\s(?:[fFbBsS]|sh|EI)(?:[\s*]|$)/;
+
+function getFormBounds({ dict }) {
+  const box = getRect(dict, 'BBox');
+  const matrix = getNumbers(dict, 'Matrix');
+  return box && transformRect(matrix.length === 6 ? matrix : IDENTITY_MATRIX, box);
+}
+
+/** Returns an annotation's own appearance in a state (a name object), if it has a usable one. */
+export function findAppearance(annotationDict, stateName = getValue(annotationDict, 'AS')) {
+  const appearances = getDict(annotationDict, 'AP');
+  const states = getDict(appearances, 'N');
+  const [owner, key] = states ? [states, String(stateName).slice(1)] : [appearances, 'N'];
+  const ref = getEntry(owner, key);
+  const stream = ref instanceof PDFRef && getStream(owner, key);
+  const rect = stream && getRect(annotationDict, 'Rect');
+  return stream && hasArea(rect) && hasArea(getFormBounds(stream))
+    ? { ref, stream, rect }
+    : undefined;
+}
+
+/** A stream that is large enough to stay on disk is taken to draw something. */
+function matchesContent({ stream }, pattern) {
+  return (
+    stream instanceof FileStream ||
+    pattern.test(tryParse(() => latin1toString(decodeStream(stream))) ?? '')
+  );
+}
+
+/** An XObject counts as text, since it may hold some. */
+export function showsText(appearance) {
+  return matchesContent(appearance, TEXT_OPERATOR_PATTERN);
+}
+
+export function paintsAnything(appearance) {
+  return matchesContent(appearance, PAINT_OPERATOR_PATTERN);
+}
+
+/** Returns the `cm` matrix under which the form, after its own /Matrix, exactly fills its rect. */
+export function getFitMatrix({ stream, rect }) {
+  const bounds = getFormBounds(stream);
+  const scaleX = rect.width / bounds.width;
+  const scaleY = rect.height / bounds.height;
+  return [scaleX, 0, 0, scaleY, rect.x - bounds.x * scaleX, rect.y - bounds.y * scaleY];
+}
+
+/** Maps form space, whose origin is the bottom left of a box in page space, to user space. */
+export function getFormToUserMatrix(box, page) {
+  return composeMatrices(
+    [1, 0, 0, -1, 0, box.height],
+    getBoxToPageMatrix(box),
+    invertMatrix(page.userToPageMatrix),
+  );
+}
+
+/**
+ * Adds an appearance that draws content in form space, clipped at margin points outside the box.
+ * entries go into the form's dictionary.
+ */
+export function addAppearance(revision, { page, box, margin = 0, content, resources, entries }) {
+  const matrix = getFormToUserMatrix(box, page);
+  const bounds = {
+    x: -margin,
+    y: -margin,
+    width: box.width + 2 * margin,
+    height: box.height + 2 * margin,
+  };
+  const stream = createStream(content, {
+    Type: 'XObject',
+    Subtype: 'Form',
+    BBox: toCorners(bounds),
+    Matrix: [...matrix.slice(0, 4).map(roundNumber), 0, 0],
+    Resources: resources ?? {},
+    ...entries,
+  });
+  return { ref: revision.addObject(stream), stream, rect: transformRect(matrix, bounds) };
+}

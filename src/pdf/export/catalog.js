@@ -1,0 +1,65 @@
+import { copyDict, getDict, getEntry, getName, getNodes } from '../objects/pdf-values';
+
+/** Returns the shared references of a source's optional content groups, and of the hidden ones. */
+function listLayers({ pdf, revision }) {
+  const properties = getDict(pdf.catalog, 'OCProperties');
+  const configuration = getDict(properties, 'D');
+  const isListed = (key, { dict }) => getNodes(configuration, key).some(node => node.dict === dict);
+  const isHidden = node =>
+    getName(configuration, 'BaseState') === 'OFF' ? !isListed('ON', node) : isListed('OFF', node);
+  return getNodes(properties, 'OCGs').map(node => ({
+    ref: revision.shareRef(revision.getNodeRef(node)),
+    isHidden: isHidden(node),
+  }));
+}
+
+/** A layer that the catalog does not list is visible, so those of added sources are merged in. */
+function mergeOptionalContent(mainSource, sources) {
+  const properties = getDict(mainSource.pdf.catalog, 'OCProperties');
+  if (sources.every(source => source === mainSource || listLayers(source).length === 0)) {
+    return properties;
+  }
+  const layers = sources.flatMap(listLayers);
+  const hiddenRefs = layers.filter(layer => layer.isHidden).map(layer => layer.ref);
+  return {
+    OCGs: layers.map(layer => layer.ref),
+    D: copyDict(getDict(properties, 'D'), { BaseState: undefined, ON: undefined, OFF: hiddenRefs }),
+  };
+}
+
+function filterNameDictionary({ pdf, removesSignatures }, hasFields) {
+  const names = getDict(pdf.catalog, 'Names');
+  // Document scripts serve the form. Those of an XFA form ask for a newer Reader once /XFA is gone.
+  const keepsScripts = hasFields && !getEntry(pdf.acroForm, 'XFA');
+  const changes = {
+    ...(!keepsScripts && { JavaScript: undefined }),
+    ...(removesSignatures && { EmbeddedFiles: undefined }),
+  };
+  return names && copyDict(names, changes);
+}
+
+function hasOriginalPageNumbers({ sourceId }, draftPages) {
+  return draftPages.every(
+    (page, index) => page.sourceId === sourceId && page.sourcePageIndex === index,
+  );
+}
+
+/** Returns the main source's catalog, without the entries that rewriting the file invalidates. */
+export function buildCatalog({ mainSource, sources, draftPages, pageTreeRef, acroForm }) {
+  const { pdf, revision, catalogChanges, removesSignatures } = mainSource;
+  const keepsLabels = hasOriginalPageNumbers(mainSource, draftPages);
+  return copyDict(pdf.catalog, {
+    ...catalogChanges,
+    ...(removesSignatures && { Metadata: undefined, AF: undefined }),
+    Type: 'Catalog',
+    Pages: pageTreeRef,
+    AcroForm: acroForm && revision.addObject(acroForm),
+    Names: filterNameDictionary(mainSource, acroForm !== undefined),
+    OCProperties: mergeOptionalContent(mainSource, sources),
+    PageLabels: keepsLabels ? getEntry(pdf.catalog, 'PageLabels') : undefined,
+    // Usage rights, certification and signature validation data.
+    Perms: undefined,
+    DSS: undefined,
+    NeedsRendering: undefined,
+  });
+}

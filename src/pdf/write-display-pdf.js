@@ -1,0 +1,89 @@
+import { findAppearance } from './drawing/appearance';
+import { createShapePainter } from './drawing/shape-painter';
+import { writePdfFile } from './file/write-pdf-file';
+import { getEmptyAppearance, getOriginalAppearance } from './forms/widget-appearance';
+import { copyDict, createObject, getDict, getEntry, getName, getNodes } from './objects/pdf-values';
+import { Revision } from './objects/revision';
+import { getPageResources } from './page-content';
+import { isAnnotationHidden } from './pages/annotation-flags';
+import { drawAppearances } from './pages/draw-appearances';
+import { listContentResources } from './pages/drawn-resources';
+import { addPageTree, describePageEntries } from './pages/output-page-tree';
+import { rethrowWithCode } from './pdf-errors';
+import { createTask } from './task';
+
+function getWidgetAppearance(source, annotation) {
+  const { type, isReadOnly } = annotation.field;
+  const isDrawnByEditor = !isReadOnly && type !== 'signature' && type !== 'button';
+  return isDrawnByEditor
+    ? getEmptyAppearance(source, annotation)
+    : getOriginalAppearance(source, annotation);
+}
+
+function getDisplayAppearance(source, { dict }) {
+  const annotation = source.pdf.widgetAnnotations.get(dict);
+  if (annotation) {
+    return annotation.isVisible && getWidgetAppearance(source, annotation);
+  }
+  return !isAnnotationHidden(dict) && getName(dict, 'Subtype') !== 'Popup' && findAppearance(dict);
+}
+
+/** In a scan whose pages share their resources, each page would otherwise carry every image. */
+async function dropUndrawnXObjects(page) {
+  const resources = getPageResources(page);
+  const xObjects = getDict(resources, 'XObject')?.clone();
+  if (!xObjects) {
+    return page;
+  }
+  const drawnRefs = await listContentResources(page);
+  xObjects
+    .keys()
+    .filter(name => !drawnRefs.has(xObjects.get(name)))
+    .forEach(name => xObjects.delete(name));
+  return { ...page, resourcesEntry: copyDict(resources, { XObject: xObjects }) };
+}
+
+async function writePage({ fileSystem, assetReader }, { pdf, pageIndex, outputPath }) {
+  const task = createTask();
+  const revision = new Revision(pdf.store);
+  const source = { pdf, revision, task, painter: createShapePainter(revision) };
+  const page = await dropUndrawnXObjects(pdf.pages[pageIndex]);
+  const appearances = [];
+  await task.forEach(getNodes(page.dict, 'Annots'), node => {
+    const appearance = getDisplayAppearance(source, node);
+    if (appearance) {
+      appearances.push(appearance);
+    }
+  });
+  await source.painter.embedFont(assetReader, task);
+
+  const dict = createObject({
+    Contents: getEntry(page.dict, 'Contents'),
+    Group: getEntry(page.dict, 'Group'),
+  });
+  const pageTree = addPageTree(revision);
+  pageTree.addPage(
+    revision,
+    { dict },
+    {
+      ...describePageEntries(page),
+      ...(appearances.length > 0 && (await drawAppearances(source, page, appearances))),
+    },
+  );
+  const Root = revision.addObject({
+    Type: 'Catalog',
+    Pages: pageTree.finishTree(),
+    OCProperties: getEntry(pdf.catalog, 'OCProperties'),
+  });
+  await writePdfFile(fileSystem, { outputPath, task, revision, trailer: { Root } });
+}
+
+/**
+ * Writes one page as the editor shows it. Annotations are drawn into the page, because the phone's
+ * rasterizer skips them. The values of writable fields are left out: the editor draws those.
+ *
+ * options: `{ pdf, pageIndex, outputPath }`.
+ */
+export function writeDisplayPdf(services, options) {
+  return writePage(services, options).catch(rethrowWithCode);
+}
