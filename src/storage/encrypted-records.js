@@ -30,6 +30,12 @@ function decryptJson(key, bytes, path) {
   }
 }
 
+async function removeGenerations(fileSystem, directory, generations) {
+  for (const generation of generations) {
+    await removeTemporaryPath(fileSystem, `${directory}/${generation}`);
+  }
+}
+
 /** Runs operation(directory, generations) exclusively. generations is in ascending order. */
 function accessRecord(services, relativePath, operation) {
   const directory = `${services.fileSystem.appDirectory}/${relativePath}`;
@@ -50,7 +56,9 @@ export function readEncryptedRecord(services, relativePath) {
     }
     const path = `${directory}/${generations.at(-1)}`;
     const bytes = await readFileBytes(services.fileSystem, path);
-    return decodeRecord(decryptJson(await getEncryptionKey(services), bytes, path));
+    const record = decodeRecord(decryptJson(await getEncryptionKey(services), bytes, path));
+    await removeGenerations(services.fileSystem, directory, generations.slice(0, -1));
+    return record;
   });
 }
 
@@ -63,9 +71,7 @@ export function writeEncryptedRecord(services, relativePath, record) {
     await writeFileBytes(fileSystem, stagedPath, bytes);
     await fileSystem.makeDirectory(directory);
     await fileSystem.moveFile(stagedPath, `${directory}/${(generations.at(-1) ?? 0) + 1}`);
-    for (const generation of generations) {
-      await removeTemporaryPath(fileSystem, `${directory}/${generation}`);
-    }
+    await removeGenerations(fileSystem, directory, generations);
   });
 }
 
