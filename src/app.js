@@ -13,6 +13,7 @@ import { createId } from './model/create-id';
 import { LockGate } from './screens/lock/lock-gate';
 import { useOwnershipSync } from './screens/pro/use-ownership-sync';
 import { RootNavigator } from './screens/root-navigator';
+import { AppErrorBoundary } from './screens/startup/app-error-boundary';
 import { ServicesContext } from './services/services-context';
 import { createStore } from './state/store';
 
@@ -50,9 +51,11 @@ function AppContent() {
         <NavigationContainer>
           <DialogProvider>
             <ToastProvider>
-              <SheetProvider>
-                <RootNavigator />
-              </SheetProvider>
+              <AppErrorBoundary>
+                <SheetProvider>
+                  <RootNavigator />
+                </SheetProvider>
+              </AppErrorBoundary>
             </ToastProvider>
           </DialogProvider>
         </NavigationContainer>

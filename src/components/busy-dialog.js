@@ -14,7 +14,7 @@ export function BusyDialog({ title, progress, onCancel }) {
   return (
     <Dialog
       title={title}
-      message={progress && t('common.pageProgress', progress)}
+      message={progress && progress.unit !== 'bytes' && t('common.pageProgress', progress)}
       delayMs={BUSY_DELAY_MS}
       onDismiss={() => onCancel?.()}
     >

@@ -49,8 +49,8 @@ function createDialogActions(setDialogs, t) {
 
   /**
    * Runs task({ signal, onProgress }) behind a busy dialog, where onProgress takes
-   * `{ current, total }` in pages. Resolves with the task's result; after a failure, which it
-   * explains, or a cancellation it resolves with undefined.
+   * `{ current, total }` in pages, or with `unit: 'bytes'`. Resolves with the task's result; after
+   * a failure, which it explains, or a cancellation it resolves with undefined.
    */
   async function runBusyTask({ title, canCancel = false }, task) {
     const id = uniqueId();
