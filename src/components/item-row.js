@@ -1,15 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../theme/tokens';
+import { View } from 'react-native';
+import { createThemedStyles } from '../theme/theme-context';
+import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '../theme/tokens';
 import { AppText } from './app-text';
 import { Card } from './card';
-import { IconButton } from './icon-button';
+import { Icon } from './icon';
 import { ItemThumbnail } from './item-thumbnail';
 import { SwipeToDelete } from './swipe-to-delete';
 import { Touchable } from './touchable';
 
 /** A document or a template in a list. children describe it, below its title. */
 export function ItemRow({ collection, summary, onOpen, onOpenMenu, onDelete, children }) {
+  const styles = useStyles();
   return (
     <SwipeToDelete onDelete={onDelete}>
       <Card style={styles.card}>
@@ -33,20 +35,23 @@ export function ItemRow({ collection, summary, onOpen, onOpenMenu, onDelete, chi
   );
 }
 
-export function ItemMenuButton({ title, ...iconButtonProps }) {
+export function ItemMenuButton({ title, onPress, style }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   return (
-    <IconButton
-      icon="dots-horizontal-circle-outline"
-      size={30}
-      color="textPrimary"
-      label={t('home.openMenu', { title })}
-      {...iconButtonProps}
-    />
+    <Touchable
+      aria-label={t('home.openMenu', { title })}
+      onPress={onPress}
+      style={[styles.menuButton, style]}
+    >
+      <View style={styles.ring}>
+        <Icon name="dots-horizontal" size={22} />
+      </View>
+    </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(colors => ({
   card: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs },
   content: {
     flex: 1,
@@ -57,4 +62,16 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.md,
   },
   text: { flex: 1, gap: SPACING.xs },
-});
+  menuButton: {
+    width: MIN_TOUCH_TARGET,
+    height: MIN_TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  ring: {
+    padding: 3,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: colors.textSecondary,
+  },
+}));

@@ -1,5 +1,6 @@
 // The summary of each document, which is all that Home needs: docs/storage-format.md.
 import { createEntityAdapter, createSlice } from '@reduxjs/toolkit';
+import { selectOpenDocument } from './open-document-slice';
 
 const adapter = createEntityAdapter();
 
@@ -18,3 +19,7 @@ export const { documentsLoaded, documentStored, documentRemoved } = documentsSli
 export const { selectAll: selectDocuments, selectById: selectDocument } = adapter.getSelectors(
   state => state.documents,
 );
+
+/** Returns '' while no document is open. */
+export const selectOpenDocumentTitle = state =>
+  selectDocument(state, selectOpenDocument(state).documentId)?.title ?? '';
