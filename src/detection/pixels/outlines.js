@@ -1,0 +1,130 @@
+// Finds small closed outlines with nothing inside: squares and circles.
+import range from 'lodash/range';
+import { getHeight, getOverlapArea, getWidth } from '../box';
+
+const MIN_HOLE_PIXELS = 6;
+const MAX_HOLE_PIXELS = 32;
+const MAX_LETTER_HOLE_PIXELS = 12;
+const MAX_ASPECT_RATIO = 1.55;
+const CORNER_SIZE_RATIO = 1 / 8;
+const ROUNDNESS_TOLERANCE_RATIO = 1 / 5;
+const MIN_LETTER_SPACING_PIXELS = 2;
+
+/** Counts the consecutive pixels of value from (x, y) in a direction, up to just over a hole's size. */
+function countPixels({ width, ink }, value, x, y, stepX, stepY) {
+  const step = stepY * width + stepX;
+  let count = 0;
+  for (let index = y * width + x; count <= MAX_HOLE_PIXELS && ink[index] === value; index += step) {
+    count++;
+  }
+  return count;
+}
+
+const getMiddle = (start, end) => Math.floor((start + end) / 2);
+
+/** Returns the paper between left and right as a box, if row y passes through its middle. */
+function findHole(mask, left, right, y) {
+  const x = getMiddle(left, right);
+  const countAbove = countPixels(mask, 0, x, y - 1, 0, -1);
+  const aspectRatio = (2 * countAbove + 1.5) / (right - left);
+  if (aspectRatio > MAX_ASPECT_RATIO || aspectRatio < 1 / MAX_ASPECT_RATIO) {
+    return null;
+  }
+  const countBelow = countPixels(mask, 0, x, y + 1, 0, 1);
+  const isCentered = countBelow === countAbove || countBelow === countAbove + 1;
+  const hole = { left, top: y - countAbove, right, bottom: y + 1 + countBelow };
+  return isCentered && getHeight(hole) >= MIN_HOLE_PIXELS ? hole : null;
+}
+
+/** Returns, for each pixel of each side of the hole's box, how far inside it the ink is. */
+function measureInsets(mask, { left, top, right, bottom }) {
+  const [x, y] = [getMiddle(left, right), getMiddle(top, bottom)];
+  const [rows, columns] = [range(top, bottom), range(left, right)];
+  return [
+    rows.map(row => x + 1 - left - countPixels(mask, 0, x, row, -1, 0)),
+    rows.map(row => right - x - countPixels(mask, 0, x, row, 1, 0)),
+    columns.map(column => y + 1 - top - countPixels(mask, 0, column, y, 0, -1)),
+    columns.map(column => bottom - y - countPixels(mask, 0, column, y, 0, 1)),
+  ];
+}
+
+function isStraight(insets) {
+  const cornerSize = Math.round(CORNER_SIZE_RATIO * insets.length);
+  return insets.slice(cornerSize, -cornerSize).every(inset => Math.abs(inset) <= 1);
+}
+
+function isRound(insets) {
+  const radius = insets.length / 2;
+  return insets.every((inset, index) => {
+    const expectedInset = radius - Math.sqrt(radius ** 2 - (index + 0.5 - radius) ** 2);
+    return Math.abs(inset - expectedInset) <= 1 + ROUNDNESS_TOLERANCE_RATIO * radius;
+  });
+}
+
+const hasSharpCorner = insets => insets[0] <= 0 || insets.at(-1) <= 0;
+
+function getOuterBox(mask, { left, top, right, bottom }) {
+  const [x, y] = [getMiddle(left, right), getMiddle(top, bottom)];
+  // A side may touch other print, so the thinner of two opposite sides gives the stroke's width.
+  const strokeX = Math.min(
+    countPixels(mask, 1, left - 1, y, -1, 0),
+    countPixels(mask, 1, right, y, 1, 0),
+  );
+  const strokeY = Math.min(
+    countPixels(mask, 1, x, top - 1, 0, -1),
+    countPixels(mask, 1, x, bottom, 0, 1),
+  );
+  return {
+    left: left - strokeX,
+    top: top - strokeY,
+    right: right + strokeX,
+    bottom: bottom + strokeY,
+  };
+}
+
+/** Returns the smaller of the gaps to the print on the left and on the right. */
+function measureSpacing(mask, hole, box) {
+  const gaps = range(hole.top + 1, hole.bottom - 1).flatMap(y => [
+    countPixels(mask, 0, box.left - 2, y, -1, 0),
+    countPixels(mask, 0, box.right + 1, y, 1, 0),
+  ]);
+  return Math.min(...gaps);
+}
+
+/** The letters O and D have holes too, but they are upright, curved and close to other letters. */
+function findOutline(mask, hole) {
+  const sides = measureInsets(mask, hole);
+  const isSquare = sides.every(isStraight);
+  if (!isSquare && !sides.every(isRound)) {
+    return null;
+  }
+  const box = getOuterBox(mask, hole);
+  const [width, height] = [getWidth(hole), getHeight(hole)];
+  if (getWidth(box) > 2 * width || getHeight(box) > 2 * height) {
+    return null;
+  }
+  if (isSquare && width > MAX_LETTER_HOLE_PIXELS) {
+    return box;
+  }
+  const minSpacing = isSquare && sides.every(hasSharpCorner) ? 1 : MIN_LETTER_SPACING_PIXELS + 1;
+  return height - width <= 1 && measureSpacing(mask, hole, box) >= minSpacing ? box : null;
+}
+
+/** Returns the outer boxes of the mask's outlines, from top to bottom. */
+export async function findOutlines(mask, task) {
+  const outlines = [];
+  await task.forEach(mask.runsByRow, (runs, y) => {
+    for (let index = 1; index < runs.length; index++) {
+      const left = runs[index - 1].right;
+      const right = runs[index].left;
+      if (right - left >= MIN_HOLE_PIXELS && right - left <= MAX_HOLE_PIXELS) {
+        const hole = findHole(mask, left, right, y);
+        const outline = hole && findOutline(mask, hole);
+        if (outline && !outlines.some(other => getOverlapArea(other, hole) > 0)) {
+          outlines.push(outline);
+        }
+      }
+    }
+  });
+  return outlines;
+}

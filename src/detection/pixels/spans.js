@@ -1,0 +1,92 @@
+// A span is the part of a rule between two borders that stand on it, or the rule's ends. Its box
+// reaches up to the next rule, so in a table it is a cell.
+import { getOverlapWidth, getWidth } from '../box';
+import { groupConsecutive } from '../group-consecutive';
+import { countInkAbove, countPaperAbove } from './ink-mask';
+import { findLargestBlank, MIN_BLANK_HEIGHT_PIXELS } from './largest-blank';
+
+const EDGE_ROUGHNESS_PIXELS = 1;
+const MIN_BORDER_HEIGHT_PIXELS = 14;
+const MAX_TICK_WIDTH_PIXELS = 4;
+const MIN_SPAN_WIDTH_PIXELS = 7;
+const MIN_COVERAGE_RATIO = 0.8;
+
+/** Measures what is above each pixel of the rule: a stroke that touches it, or paper. */
+function measureColumns(mask, rule) {
+  const columns = [];
+  for (const { left, right, y } of rule.segments) {
+    const startY = y - 1 - EDGE_ROUGHNESS_PIXELS;
+    for (let x = left; x < right; x++) {
+      const paperCount = countPaperAbove(mask, x, startY);
+      columns.push({
+        x,
+        clearance: rule.y - 1 - startY + paperCount,
+        strokeHeight: paperCount > 0 ? 0 : EDGE_ROUGHNESS_PIXELS + countInkAbove(mask, x, startY),
+      });
+    }
+  }
+  return columns;
+}
+
+const isStroke = column => column.strokeHeight > 0;
+const isClear = column => column?.clearance >= MIN_BLANK_HEIGHT_PIXELS;
+
+/** Groups the columns into parts: a 'border', the 'tick' of a comb, or an 'interior' stretch. */
+function listParts(columns) {
+  const groups = groupConsecutive(columns, (a, b) => isStroke(a) === isStroke(b));
+  return groups.map((group, index) => {
+    const height = isStroke(group[0]) ? Math.max(...group.map(column => column.strokeHeight)) : 0;
+    if (height >= MIN_BORDER_HEIGHT_PIXELS) {
+      return { type: 'border', columns: group, height };
+    }
+    // Unlike the descender of a letter, a tick has room on both sides.
+    const isTick =
+      height > 0 &&
+      group.length <= MAX_TICK_WIDTH_PIXELS &&
+      isClear(groups[index - 1]?.at(-2)) &&
+      isClear(groups[index + 1]?.[1]);
+    return { type: isTick ? 'tick' : 'interior', columns: group };
+  });
+}
+
+function findRuleAbove(rules, ruleIndex, extent) {
+  const minOverlapWidth = MIN_COVERAGE_RATIO * getWidth(extent);
+  for (let index = ruleIndex - 1; index >= 0; index--) {
+    if (getOverlapWidth(rules[index], extent) >= minOverlapWidth) {
+      return rules[index];
+    }
+  }
+  return null;
+}
+
+/**
+ * Returns the spans of one rule. A span is a box with its `rule`, the `ruleAbove`, the heights of
+ * its borders (0 for none), the x of its `ticks`, and its largest `blank` box or null.
+ */
+export function listSpans(mask, rules, ruleIndex) {
+  const rule = rules[ruleIndex];
+  const isBorder = part => part.type === 'border';
+  const groups = groupConsecutive(
+    listParts(measureColumns(mask, rule)),
+    (a, b) => !isBorder(a) && !isBorder(b),
+  );
+  return groups.flatMap((parts, index) => {
+    const columns = parts.filter(part => part.type === 'interior').flatMap(part => part.columns);
+    if (columns.length < MIN_SPAN_WIDTH_PIXELS) {
+      return [];
+    }
+    const extent = { left: columns[0].x, right: columns.at(-1).x + 1 };
+    const ruleAbove = findRuleAbove(rules, ruleIndex, extent);
+    return {
+      ...extent,
+      top: ruleAbove?.y ?? 0,
+      bottom: rule.y,
+      rule,
+      ruleAbove,
+      leftBorderHeight: groups[index - 1]?.[0].height ?? 0,
+      rightBorderHeight: groups[index + 1]?.[0].height ?? 0,
+      ticks: parts.filter(part => part.type === 'tick').map(part => part.columns[0].x),
+      blank: findLargestBlank(columns, rule.y),
+    };
+  });
+}

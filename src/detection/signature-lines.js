@@ -1,0 +1,60 @@
+import minBy from 'lodash/minBy';
+import { areOverlapping, getOverlapWidth, getWidth, toBox, toRect } from './box';
+import { classifyLabel } from './label-text';
+import { isOnSameRow } from './neighbor-phrases';
+import { groupPhrases } from './phrases';
+
+const MIN_WIDTHS_POINTS = { signature: 50, initials: 12 };
+const MAX_DATE_DISTANCE_BELOW_POINTS = 80;
+const KEYWORD_PATTERN = /sign|firm|ini[tc]ial|unterschrift|^(?:by|fdo|x)\b/i;
+
+/** Returns whether the page's text asks for a signature or initials. It needs no pixels. */
+export function hasSignatureLabel(words) {
+  return groupPhrases(words).some(
+    ({ text }) => KEYWORD_PATTERN.test(text) && classifyLabel(text) in MIN_WIDTHS_POINTS,
+  );
+}
+
+/** Prefers the nearest date on the same row, then one below it and above the next line. */
+function findDateBox(line, lines, dateBoxes) {
+  const isBelow = box => box.top > line.top && getOverlapWidth(box, line) > 0;
+  const maxBottom = Math.min(
+    line.bottom + MAX_DATE_DISTANCE_BELOW_POINTS,
+    ...lines.filter(isBelow).map(other => other.top),
+  );
+  const rowBoxes = dateBoxes.filter(box => isOnSameRow(box, line));
+  return (
+    minBy(rowBoxes, box => -getOverlapWidth(box, line)) ??
+    dateBoxes.find(box => isBelow(box) && box.bottom <= maxBottom)
+  );
+}
+
+/**
+ * Returns the signature and initials lines among detectedFields, each with the date line that goes
+ * with it. A line that has a signature widget is left to that field.
+ */
+export function findSignatureLines({ pageId, detectedFields, widgetBoxes }) {
+  const boxes = detectedFields.map(field => ({ ...field, ...toBox(field.rect) }));
+  const findWidget = (box, type) =>
+    widgetBoxes.find(widget => widget.type === type && areOverlapping(widget, box));
+  const lines = boxes.filter(box => getWidth(box) >= MIN_WIDTHS_POINTS[box.purpose]);
+  const freeDateBoxes = new Set(boxes.filter(box => box.purpose === 'date'));
+
+  return lines.flatMap((line, index) => {
+    const dateBox = line.purpose === 'signature' && findDateBox(line, lines, [...freeDateBoxes]);
+    freeDateBoxes.delete(dateBox);
+    if (findWidget(line, 'signature')) {
+      return [];
+    }
+    return {
+      id: `${pageId}/printed/${index}`,
+      pageId,
+      kind: line.purpose,
+      rect: line.rect,
+      dateRect: dateBox ? toRect(dateBox) : null,
+      dateFieldName: (dateBox && findWidget(dateBox, 'text')?.fieldName) || null,
+      label: line.label,
+      isForOtherParty: false,
+    };
+  });
+}

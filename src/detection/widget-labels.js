@@ -1,0 +1,40 @@
+import { toBox } from './box';
+import { cleanLabel } from './label-text';
+import { findLabels } from './labels';
+import { groupPhrases } from './phrases';
+
+/** Returns the widgets of fields on one page as boxes, with `type`, `fieldName` and `onState`. */
+export function listWidgetBoxes(fields, pageIndex) {
+  return fields.flatMap(field =>
+    field.widgets
+      .filter(widget => widget.pageIndex === pageIndex)
+      .map(widget => ({
+        ...toBox(widget.rect),
+        type: field.type === 'radio' ? 'checkbox' : field.type,
+        fieldName: field.name,
+        onState: widget.onState,
+      })),
+  );
+}
+
+/**
+ * Returns the printed labels of a page's widgets: fieldLabels by field name, and widgetLabels as
+ * `{ fieldName, onState, label }` for each check box and radio button.
+ */
+export function findWidgetLabels(widgetBoxes, words) {
+  const fieldLabels = new Map();
+  const widgetLabels = [];
+  for (const [{ type, fieldName, onState }, { text }] of findLabels(
+    widgetBoxes,
+    groupPhrases(words),
+  )) {
+    const label = cleanLabel(text);
+    if (!fieldLabels.has(fieldName)) {
+      fieldLabels.set(fieldName, label);
+    }
+    if (type === 'checkbox') {
+      widgetLabels.push({ fieldName, onState, label });
+    }
+  }
+  return { fieldLabels: Object.fromEntries(fieldLabels), widgetLabels };
+}
