@@ -5,7 +5,7 @@ import { getGrouping, parseEin, parseSsn } from '../model/input-parsers';
 import { addParser, INPUT_SCHEMAS, requireInput } from '../model/input-schemas';
 import { foldText, normalizeLine } from '../model/text-normalization';
 import { flattenInputs } from './questions';
-import { canFitText, isMultilineInput } from './text-fitting';
+import { canFitText } from './text-fitting';
 
 const ALL_PERIODS_PATTERN = /\b(all|any|every|tod[oa]s?|cualquier)\b/;
 
@@ -38,10 +38,9 @@ function addRule(schema, isValid, messageKey) {
   return addParser(schema, text => (isValid(text) ? text : null), messageKey);
 }
 
-const multilineSchema = Joi.string().min(0).custom(normalizeLines);
-
 const SCHEMAS_BY_TYPE = {
   ...INPUT_SCHEMAS,
+  multiline: Joi.string().min(0).custom(normalizeLines),
   foreignTin: INPUT_SCHEMAS.text,
   itin: addRule(INPUT_SCHEMAS.ssn, itin => itin.startsWith('9'), 'wizard.invalid.itin'),
   tin: addParser(INPUT_SCHEMAS.text, parseTin, 'wizard.invalid.tin'),
@@ -55,9 +54,8 @@ const SCHEMAS_BY_TYPE = {
 };
 
 function getTextSchema(form, input) {
-  const typeSchema = isMultilineInput(form, input) ? multilineSchema : SCHEMAS_BY_TYPE[input.type];
   const printableSchema = addRule(
-    typeSchema,
+    SCHEMAS_BY_TYPE[input.type],
     text => findUnsupportedCharacters(text).length === 0,
     'wizard.invalid.characters',
   );

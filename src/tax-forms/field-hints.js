@@ -1,6 +1,7 @@
 // What the editor knows about a recognized form's fields.
 import countBy from 'lodash/countBy';
 import keyBy from 'lodash/keyBy';
+import sortBy from 'lodash/sortBy';
 import { getFullLabel, isTinInput, listFieldNames } from './questions';
 import { readQuestions } from './read-answers';
 
@@ -41,7 +42,7 @@ function listTextHints(input, hint) {
   ]);
 }
 
-function listInputHints({ question, input, applicableInput, language }) {
+function listInputHints({ question, input, applicableInput }, language) {
   const label = getFullLabel(question, input, language);
   const { isRequired = false, value } = applicableInput ?? {};
   if (input.type === 'choice') {
@@ -68,10 +69,16 @@ function buildMappedHints(draft, formSource, language) {
     readQuestions(draft, formSource).flatMap(question => question.inputs),
     'key',
   );
-  const inputHints = fieldMap.questions.flatMap(question =>
-    question.inputs.flatMap(input =>
-      listInputHints({ question, input, applicableInput: applicableInputs[input.key], language }),
-    ),
+  const entries = fieldMap.questions.flatMap(question =>
+    question.inputs.map(input => ({
+      question,
+      input,
+      applicableInput: applicableInputs[input.key],
+    })),
+  );
+  // Two inputs can share a field. The one that applies comes last, so its hint is kept.
+  const inputHints = sortBy(entries, entry => Boolean(entry.applicableInput)).flatMap(entry =>
+    listInputHints(entry, language),
   );
   const otherHints = fieldMap.otherFields.map(({ field, label, ...hint }) => [
     field,

@@ -22,7 +22,10 @@ const ADDRESS_KEYS_BY_DETAIL_KEY = { street: 'address1', province: 'state', post
 
 /** Returns the first answer that is not empty for each detailKey. */
 function getAnswersByDetailKey(form, inputs) {
-  const answeredInputs = flattenInputs(inputs).filter(input => input.detailKey && input.value);
+  // An answer of type 'tin' can be an SSN or an EIN, so it is saved as neither.
+  const answeredInputs = flattenInputs(inputs).filter(
+    input => input.detailKey && input.value && input.type !== 'tin',
+  );
   return Object.fromEntries(
     uniqBy(answeredInputs, 'detailKey').map(input => [
       input.detailKey,

@@ -82,7 +82,8 @@ export function planOneTapFill(draft, formSource, details) {
     obstacles: [
       isFilerUnknown && 'unknownFiler',
       !isFilerUnknown && conflicts.length > 0 && 'conflict',
-      questions.some(question => question.hasAmbiguousAddress) && 'ambiguousAddress',
+      formSource.form.fieldMap.questions.some(question => question.hasAmbiguousAddress) &&
+        'ambiguousAddress',
     ].filter(Boolean),
   };
 }

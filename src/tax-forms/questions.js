@@ -57,12 +57,13 @@ export function resolveQuestions(fieldMap, answers, getDefault = () => undefined
   const isApplicable = ({ when, whenAny }) => (whenAny ? whenAny.some(isMet) : isMet(when));
 
   function resolveJoin({ parts, ...join }) {
-    const resolvedParts = resolveInputs(parts);
     const isRequired = parts.some(part => part.isRequired);
+    if (answers[join.key] === undefined) {
+      return { ...join, isRequired, parts: resolveInputs(parts) };
+    }
     // Text that is already in the field cannot be split reliably, so it is edited as a whole.
-    return answers[join.key] === undefined
-      ? { ...join, isRequired, parts: resolvedParts }
-      : resolveAnswer({ ...join, isRequired, type: 'text', detailKey: undefined });
+    const type = parts.some(part => part.separator === '\n') ? 'multiline' : 'text';
+    return resolveAnswer({ ...join, isRequired, type, detailKey: undefined });
   }
 
   function resolveAnswer(mapInput) {

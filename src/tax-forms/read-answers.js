@@ -1,6 +1,8 @@
 // Turns what a form already holds into answers.
 import castArray from 'lodash/castArray';
 import keyBy from 'lodash/keyBy';
+import mapValues from 'lodash/mapValues';
+import pickBy from 'lodash/pickBy';
 import { getAnswerPlacementId, getFormValues } from './form-source';
 import { flattenInputs, getChosenOption, listFieldNames, resolveQuestions } from './questions';
 
@@ -28,6 +30,12 @@ function isWrittenToField(input, value) {
   return Boolean(target.field);
 }
 
+function getImpliedAnswers(condition, inputsByKey) {
+  const findImpliedValue = (values, key) =>
+    castArray(values).find(value => value && !isWrittenToField(inputsByKey[key], value));
+  return pickBy(mapValues(condition, findImpliedValue));
+}
+
 /**
  * Returns the answers that a guided form in draft already gives. An answer that has no field of its
  * own follows from the filled inputs that depend on it: an EIN implies the kind of number.
@@ -39,22 +47,19 @@ export function readAnswers(draft, formSource) {
     question.inputs.map(input => ({ ...input, when: { ...question.when, ...input.when } })),
   );
   const inputsByKey = keyBy(flattenInputs(inputs), 'key');
-  const answers = {};
+  const writtenAnswers = {};
+  const impliedAnswers = {};
 
-  // Conditions name earlier inputs, so one backward pass follows a chain of them.
+  // Conditions name earlier inputs, so one backward pass follows a chain of them. Where two inputs
+  // imply different answers, the earlier input decides.
   for (const input of inputs.reverse()) {
     const hasPlacements = placementIds.has(getAnswerPlacementId(formSource.sourceId, input.key, 0));
-    const answer = readAnswer(input, { fieldValues, hasPlacements }) || answers[input.key];
-    if (answer) {
-      answers[input.key] = answer;
-      for (const [key, values] of Object.entries(input.when)) {
-        answers[key] ??= castArray(values).find(
-          value => value && !isWrittenToField(inputsByKey[key], value),
-        );
-      }
+    writtenAnswers[input.key] = readAnswer(input, { fieldValues, hasPlacements });
+    if (writtenAnswers[input.key] || impliedAnswers[input.key]) {
+      Object.assign(impliedAnswers, getImpliedAnswers(input.when, inputsByKey));
     }
   }
-  return answers;
+  return { ...impliedAnswers, ...pickBy(writtenAnswers) };
 }
 
 function getAssumedAnswer(input) {
@@ -69,7 +74,7 @@ export function readQuestions(draft, formSource) {
 
 /** Returns `{ question, input }` for each required input whose fields are empty. */
 export function listMissingInputs(draft, formSource) {
-  const isMissing = input => input.isRequired && (!input.value || input.isDefault);
+  const isMissing = input => input.isRequired && input.value === '';
   return readQuestions(draft, formSource).flatMap(question =>
     question.inputs
       .filter(input => isMissing(input) && listFieldNames(input).length > 0)

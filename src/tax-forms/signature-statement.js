@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 import { addPlacements, createTextPlacement } from '../model/placements';
 import { findFormPage } from './form-source';
 
-const FONT_SIZE_POINTS = 6;
+const FONT_SIZE_POINTS = 7;
 
 const getStatementId = sourceId => `${sourceId}-signature-statement`;
 

@@ -3,14 +3,10 @@ import { layoutMultiline, layoutSingleLine } from '../page-layout/field-text-lay
 import { getLayoutField } from './catalog';
 
 /** The size that the IRS gives its text fields. */
-export const FIELD_FONT_SIZE_POINTS = 8;
+const FIELD_FONT_SIZE_POINTS = 8;
 const HORIZONTAL_PADDING_POINTS = 4;
 const MAX_PART_LENGTH = 100;
 const MAX_TEXT_LENGTH = 1000;
-
-export function isMultilineInput(form, { type, field }) {
-  return type === 'text' && Boolean(getLayoutField(form, field)?.isMultiline);
-}
 
 /** Distributes text's words over the fields of consecutive printed lines. The last takes the rest. */
 export function wrapAcrossFields(form, fieldNames, text) {

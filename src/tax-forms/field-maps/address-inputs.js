@@ -1,10 +1,18 @@
 // The ways in which the forms print an address. Input keys start with keyPrefix, and isOwn
 // connects the address to My details.
+import mapValues from 'lodash/mapValues';
+import pick from 'lodash/pick';
+
+const FOREIGN_PIECE_NAMES = ['street', 'city', 'province', 'postalCode', 'country'];
 
 export const ADDRESS_LABELS = {
   address: { en: 'Address', es: 'Dirección' },
   street: { en: 'Street and apartment or suite', es: 'Calle y apartamento u oficina' },
   cityLine: { en: 'City, state and ZIP code', es: 'Ciudad, estado y código postal' },
+  foreignCityLine: {
+    en: 'City, province and postal code',
+    es: 'Ciudad, provincia y código postal',
+  },
   city: { en: 'City', es: 'Ciudad' },
   state: { en: 'State', es: 'Estado' },
   zip: { en: 'ZIP code', es: 'Código postal (ZIP)' },
@@ -15,7 +23,7 @@ export const ADDRESS_LABELS = {
 };
 
 /** Returns one input for each piece of a US or foreign address. */
-export function defineAddressPieces({ keyPrefix, isOwn = false }) {
+function defineAddressPieces({ keyPrefix, isOwn = false }) {
   const definePiece = (name, properties) => ({
     key: `${keyPrefix}_${name}`,
     type: 'text',
@@ -37,6 +45,12 @@ export function defineAddressPieces({ keyPrefix, isOwn = false }) {
   };
 }
 
+/** The same for an address that always has a country and never a ZIP code. */
+export function defineForeignAddressPieces(address) {
+  const pieces = pick(defineAddressPieces(address), FOREIGN_PIECE_NAMES);
+  return mapValues(pieces, piece => ({ ...piece, when: undefined, isForeignOnly: true }));
+}
+
 /** The street in one field and everything else in a second. */
 export function defineTwoLineAddress({ streetField, cityField, ...address }) {
   const { isForeign, street, ...cityLinePieces } = defineAddressPieces(address);
@@ -54,13 +68,13 @@ export function defineTwoLineAddress({ streetField, cityField, ...address }) {
   ];
 }
 
-/** The parts of a join that holds a whole address. lineSeparator precedes the street and the city. */
-export function defineAddressParts({ lineSeparator, ...address }) {
+/** The parts of a join that holds a whole address, on two lines. */
+export function defineAddressParts(address) {
   const { isForeign, street, city, ...otherPieces } = defineAddressPieces(address);
   return [
     isForeign,
-    { ...street, separator: lineSeparator },
-    { ...city, separator: lineSeparator },
+    { ...street, separator: '\n' },
+    { ...city, separator: '\n' },
     ...Object.values(otherPieces),
   ];
 }

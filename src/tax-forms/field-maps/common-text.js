@@ -11,3 +11,7 @@ export const PHONE = { en: 'Phone', es: 'Teléfono' };
 export const FAX = { en: 'Fax', es: 'Fax' };
 export const SIGNER_NAME = { en: 'Name of the signer', es: 'Nombre de quien firma' };
 export const SIGNER_TITLE = { en: 'Title of the signer', es: 'Cargo de quien firma' };
+export const BIRTH_DATE = { en: 'Date of birth', es: 'Fecha de nacimiento' };
+export const FOREIGN_TIN = { en: 'Foreign tax ID', es: 'Número tributario extranjero' };
+export const ANY_TIN = { en: 'SSN, ITIN or EIN', es: 'SSN, ITIN o EIN' };
+export const DAYTIME_PHONE = { en: 'Daytime phone', es: 'Teléfono durante el día' };

@@ -14,7 +14,7 @@ const C_CORPORATION = { en: 'C corporation', es: 'Corporación C' };
 const S_CORPORATION = { en: 'S corporation', es: 'Corporación S' };
 const PARTNERSHIP = { en: 'Partnership', es: 'Sociedad colectiva' };
 
-export const W_9 = {
+export const FORM_W_9 = {
   questions: [
     {
       id: 'usPerson',
@@ -368,7 +368,7 @@ export const W_9 = {
       inputs: [
         {
           key: 'requester',
-          type: 'text',
+          type: 'multiline',
           label: { en: 'Requester’s name and address', es: 'Nombre y dirección del solicitante' },
           field: `${PAGE}.f1_09[0]`,
         },

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { useDialogs } from '../../components/dialog-provider';
+import { useToast } from '../../components/toast-provider';
+import { useProGate } from '../../components/use-pro-gate';
+import { undoEdit } from '../../state/draft-slice';
+import { selectMyDetails } from '../../state/my-details-slice';
+import { fillFromMyDetails } from '../../state/one-tap-fill';
+import { describeDetails } from '../../tax-forms/describe-details';
+
+/** Returns fillForm() and the props of the FillReportSheet that says what it left. */
+export function useOneTapFill(formSource) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const checkProGate = useProGate();
+  const showToast = useToast();
+  const { askConfirmation, showError } = useDialogs();
+  const hasDetails = useSelector(state => Object.values(selectMyDetails(state)).some(Boolean));
+  const [report, setReport] = useState(null);
+  const [isReportOpen, setIsReportOpen] = useState(false);
+  const undoFill = () => dispatch(undoEdit());
+
+  async function offerMyDetails() {
+    const isAccepted = await askConfirmation({
+      title: t('taxForms.oneTap.noDetailsTitle'),
+      message: t('taxForms.oneTap.noDetailsMessage'),
+      confirmLabel: t('details.sheet.add'),
+    });
+    if (isAccepted) {
+      navigation.navigate('MyDetails');
+    }
+  }
+
+  function showReport(newReport) {
+    if (newReport.missingInputs.length > 0) {
+      setReport(newReport);
+      setIsReportOpen(true);
+    } else {
+      const details = describeDetails(t, newReport.detailKeys);
+      showToast(t('taxForms.oneTap.complete', { details }), {
+        label: t('common.undo'),
+        onPress: undoFill,
+      });
+    }
+  }
+
+  async function fillForm() {
+    if (!checkProGate({ feature: 'oneTapFill', formId: formSource.form.id })) {
+      return;
+    }
+    if (!hasDetails) {
+      await offerMyDetails();
+    } else {
+      showReport(dispatch(fillFromMyDetails(formSource)));
+    }
+  }
+
+  return {
+    fillForm: () => fillForm().catch(showError),
+    reportSheetProps: {
+      report,
+      isOpen: isReportOpen,
+      onClose: () => setIsReportOpen(false),
+      onUndo: undoFill,
+    },
+  };
+}
