@@ -25,8 +25,12 @@ export function createTextPlacement({
   });
 }
 
+export function findPlacement(draft, placementId) {
+  return draft.placements.find(placement => placement.id === placementId);
+}
+
 /** Replaces the placements and drops the draft's copy of each signature that none of them uses. */
-function setPlacements(draft, placements) {
+export function setPlacements(draft, placements) {
   const usedSignatureIds = new Set(placements.map(placement => placement.signatureId));
   const isUsed = signature => usedSignatureIds.has(signature.id);
   const signatures = Object.values(draft.signatures).every(isUsed)

@@ -1,4 +1,6 @@
 // Each kind of placement is described once, here. The editor and the PDF writer both draw the result.
+import { toDetectedField } from './detected-field';
+import { describeWidgetValue } from './field-shapes';
 import { layoutPlacedText } from './placed-text-layout';
 
 // Outlines in a unit square.
@@ -30,11 +32,8 @@ function describeSignature({ signatureId, width, height, color }, signatures) {
 }
 
 function describeDetectedField(placement) {
-  const { fieldType, content, height } = placement;
-  if (fieldType === 'checkbox') {
-    return content === 'Yes' ? describeMark(CHECK_PATH, placement) : null;
-  }
-  return content ? describeText({ ...placement, fontSize: Math.min(11, 0.85 * height) }) : null;
+  const field = toDetectedField(placement);
+  return describeWidgetValue(field, field.widgets[0], placement.content);
 }
 
 const DESCRIBERS_BY_KIND = {

@@ -1,0 +1,107 @@
+// An input is a form field or a detected placement, as the editor fills it: `{ id, label, field,
+// hint, locations, segmentFields, exclusiveFields }` with a sourceId or a placementId. locations
+// lists `{ pageId, widget }`. segmentFields are the fields that one number is split across, and
+// exclusiveFields the check boxes of which one may be checked; both include the input's own field.
+import groupBy from 'lodash/groupBy';
+import keyBy from 'lodash/keyBy';
+import lowerCase from 'lodash/lowerCase';
+import sortBy from 'lodash/sortBy';
+import upperFirst from 'lodash/upperFirst';
+import { toDetectedField } from '../page-layout/detected-field';
+import { findSegmentRuns, sortInReadingOrder } from './input-order';
+import { isFillable } from './page-widgets';
+
+export function getInputId(sourceId, field) {
+  return `${sourceId}/${field.name}`;
+}
+
+/** Turns 'form[0].firstName[0]' into 'First name'. */
+function humanizeFieldName(name) {
+  return (
+    upperFirst(
+      lowerCase(
+        name
+          .split('.')
+          .at(-1)
+          .replace(/\[\d+\]/g, ''),
+      ),
+    ) || name
+  );
+}
+
+function listFieldInputs({ pages, widgetsByPageId, hints, nearbyLabels }) {
+  const entries = pages.flatMap(page =>
+    widgetsByPageId[page.id]
+      .filter(({ field }) => isFillable(field))
+      .map(entry => ({ ...entry, page })),
+  );
+  const entriesById = groupBy(entries, ({ page, field }) => getInputId(page.sourceId, field));
+  return Object.entries(entriesById).map(([id, fieldEntries]) => {
+    const [{ field, page }] = fieldEntries;
+    const hint = hints[page.sourceId]?.[field.name] ?? {};
+    const nearbyLabel = nearbyLabels[page.sourceId]?.[field.name];
+    return {
+      id,
+      sourceId: page.sourceId,
+      field,
+      hint,
+      nearbyLabel,
+      label: hint.label || field.tooltip || nearbyLabel || humanizeFieldName(field.name),
+      locations: fieldEntries.map(entry => ({ pageId: entry.page.id, widget: entry.widget })),
+    };
+  });
+}
+
+function createDetectedInput(placement) {
+  const field = toDetectedField(placement);
+  return {
+    id: placement.id,
+    placementId: placement.id,
+    field,
+    hint: {},
+    label: placement.label,
+    locations: [{ pageId: placement.pageId, widget: field.widgets[0] }],
+  };
+}
+
+function orderPageInputs(inputs) {
+  const hasKnownOrder = inputs.every(input => input.hint.order !== undefined);
+  return hasKnownOrder ? sortBy(inputs, 'hint.order') : sortInReadingOrder(inputs);
+}
+
+function linkRelatedFields(inputs) {
+  const inputsById = keyBy(inputs, 'id');
+  const getGroupKey = ({ id, sourceId, hint }) =>
+    hint.exclusiveGroup ? `${sourceId}:${hint.exclusiveGroup}` : id;
+  const inputsByGroupKey = groupBy(inputs, getGroupKey);
+  const runsByInput = new Map(
+    findSegmentRuns(inputs.filter(input => input.sourceId)).flatMap(run =>
+      run.map(input => [input, run]),
+    ),
+  );
+
+  function listSegments(input) {
+    const hintedSegments = input.hint.segmentFieldNames
+      ?.map(name => inputsById[getInputId(input.sourceId, { name })])
+      .filter(Boolean);
+    return hintedSegments ?? runsByInput.get(input) ?? [input];
+  }
+
+  return inputs.map(input => ({
+    ...input,
+    segmentFields: listSegments(input).map(({ field }) => field),
+    exclusiveFields: inputsByGroupKey[getGroupKey(input)].map(({ field }) => field),
+  }));
+}
+
+/** Returns the inputs of pages in the order that a person fills them. */
+export function listFormInputs({ detectedPlacements, ...form }) {
+  const inputs = [...listFieldInputs(form), ...detectedPlacements.map(createDetectedInput)];
+  const inputsByPageId = groupBy(
+    inputs.filter(input => isFillable(input.field)),
+    input => input.locations[0].pageId,
+  );
+  return linkRelatedFields(
+    form.pages.flatMap(page => orderPageInputs(inputsByPageId[page.id] ?? [])),
+  );
+}

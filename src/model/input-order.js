@@ -1,0 +1,57 @@
+import sortBy from 'lodash/sortBy';
+
+// An SSN, an EIN and a phone number, as forms split them into boxes.
+const SEGMENT_LENGTH_PATTERNS = [
+  [3, 2, 4],
+  [2, 7],
+  [3, 3, 4],
+];
+const MAX_SEGMENT_GAP_POINTS = 20;
+
+const getRect = input => input.locations[0].widget.rect;
+
+function isOnSameRow(first, second) {
+  return Math.abs(second.y - first.y) < Math.min(first.height, second.height) / 2;
+}
+
+/** Sorts one page's inputs into rows from the top, and each row from the left. */
+export function sortInReadingOrder(inputs) {
+  const rows = [];
+  for (const input of sortBy(inputs, candidate => getRect(candidate).y)) {
+    const row = rows.at(-1);
+    if (row && isOnSameRow(getRect(row[0]), getRect(input))) {
+      row.push(input);
+    } else {
+      rows.push([input]);
+    }
+  }
+  return rows.flatMap(row => sortBy(row, input => getRect(input).x));
+}
+
+/** Returns whether nextInput continues input on the same row. */
+export function areInputsAdjacent(input, nextInput) {
+  const [rect, nextRect] = [getRect(input), getRect(nextInput)];
+  return (
+    input.locations[0].pageId === nextInput.locations[0].pageId &&
+    isOnSameRow(rect, nextRect) &&
+    Math.abs(nextRect.x - rect.x - rect.width) <= MAX_SEGMENT_GAP_POINTS
+  );
+}
+
+function matchesPattern(run, lengths) {
+  return lengths.every(
+    (length, index) =>
+      run[index]?.field.maxLength === length &&
+      (index === 0 || areInputsAdjacent(run[index - 1], run[index])),
+  );
+}
+
+/** Returns the runs of consecutive inputs that hold one number between them. */
+export function findSegmentRuns(inputs) {
+  return inputs.flatMap((_, index) =>
+    SEGMENT_LENGTH_PATTERNS.flatMap(lengths => {
+      const run = inputs.slice(index, index + lengths.length);
+      return matchesPattern(run, lengths) ? [run] : [];
+    }),
+  );
+}

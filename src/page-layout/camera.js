@@ -1,0 +1,80 @@
+// A camera is `{ x, y, scale }`: the point of document space at the viewport's top left, and the
+// screen points per document unit. bounds is the viewport's `width` and `height` in screen points,
+// with the `documentHeight` and a `bottomInset` of screen points that scrolling can uncover.
+import { centerBox, clampValue, getCenter } from './box-geometry';
+import { DOCUMENT_WIDTH } from './document-layout';
+import { composeMatrices, invertMatrix, transformPoint, transformRect } from './matrix';
+
+const MAX_ZOOM = 10;
+
+/** Returns the camera's scale when pages are fitted to the viewport's width. */
+export function getFittedScale(bounds) {
+  'worklet';
+  return bounds.width / DOCUMENT_WIDTH;
+}
+
+export function clampScale(scale, bounds) {
+  'worklet';
+  return clampValue(scale, getFittedScale(bounds), MAX_ZOOM * getFittedScale(bounds));
+}
+
+export function getMaxCameraOffset(scale, bounds) {
+  'worklet';
+  return {
+    x: Math.max(0, DOCUMENT_WIDTH - bounds.width / scale),
+    y: Math.max(0, bounds.documentHeight - (bounds.height - bounds.bottomInset) / scale),
+  };
+}
+
+export function clampCamera({ x, y, scale }, bounds) {
+  'worklet';
+  const maxOffset = getMaxCameraOffset(scale, bounds);
+  return { x: clampValue(x, 0, maxOffset.x), y: clampValue(y, 0, maxOffset.y), scale };
+}
+
+export function toDocumentPoint({ x, y, scale }, screenPoint) {
+  'worklet';
+  return { x: x + screenPoint.x / scale, y: y + screenPoint.y / scale };
+}
+
+/** Changes the scale and keeps the document still under focalPoint, which is on the screen. */
+export function zoomCamera(camera, { scale: requestedScale, focalPoint }, bounds) {
+  'worklet';
+  const scale = clampScale(requestedScale, bounds);
+  const { x, y } = toDocumentPoint(camera, focalPoint);
+  return clampCamera({ x: x - focalPoint.x / scale, y: y - focalPoint.y / scale, scale }, bounds);
+}
+
+/**
+ * The large offsets of a long document cancel here, in double precision. Native views and Skia
+ * hold 32-bit floats, so they receive only this result and never a document offset.
+ */
+export function getPageToScreenMatrix({ x, y, scale }, frame) {
+  'worklet';
+  return composeMatrices(frame.matrix, [scale, 0, 0, scale, -x * scale, -y * scale]);
+}
+
+/** Converts a box or rectangle on the frame's page to a box on the screen. */
+export function getScreenBox(camera, frame, box) {
+  'worklet';
+  const scale = camera.scale * frame.scale;
+  return centerBox(
+    {
+      width: box.width * scale,
+      height: box.height * scale,
+      rotationDeg: (box.rotationDeg ?? 0) + frame.page.rotation,
+    },
+    transformPoint(getPageToScreenMatrix(camera, frame), getCenter(box)),
+  );
+}
+
+/** Returns the part of the frame's page that is in the viewport, in page space, or null. */
+export function getVisiblePageRect(camera, frame, bounds) {
+  const screenToPage = invertMatrix(getPageToScreenMatrix(camera, frame));
+  const view = transformRect(screenToPage, { ...bounds, x: 0, y: 0 });
+  const x = Math.max(0, view.x);
+  const y = Math.max(0, view.y);
+  const width = Math.min(frame.page.width, view.x + view.width) - x;
+  const height = Math.min(frame.page.height, view.y + view.height) - y;
+  return width >= 1 && height >= 1 ? { x, y, width, height } : null;
+}
