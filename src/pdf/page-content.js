@@ -1,20 +1,17 @@
-import { concatBytes } from '@noble/ciphers/utils.js';
 import { PDFStream } from 'pdf-lib';
+import { convertTextToBytes } from './objects/latin1';
 import { getValues, resolveNode } from './objects/pdf-values';
-import { readStreamBytes } from './objects/stream-decoding';
-
-const LINE_FEED = Uint8Array.of(0x0a);
+import { readStreamText } from './objects/stream-decoding';
 
 /** Returns the page's own or inherited resource dictionary, if it has one. */
 export function getPageResources(page) {
   return resolveNode(page.dict.context, page.resourcesEntry)?.dict;
 }
 
-/** Returns the page's content streams, decoded and joined. */
-export async function readContentBytes(page) {
+/** Returns the page's content streams, decoded and joined, as Latin-1 text. */
+export async function readContentText(page) {
   const streams = getValues(page.dict, 'Contents').filter(value => value instanceof PDFStream);
-  const parts = await Promise.all(streams.map(readStreamBytes));
-  return concatBytes(...parts.flatMap(part => [part, LINE_FEED]));
+  return (await Promise.all(streams.map(readStreamText))).join('\n');
 }
 
 /**
@@ -24,7 +21,7 @@ export async function readContentBytes(page) {
 export async function readPageContent(pdf, pageIndex) {
   const page = pdf.pages[pageIndex];
   return {
-    bytes: await readContentBytes(page),
+    bytes: convertTextToBytes(await readContentText(page)),
     resources: getPageResources(page),
     userToPageMatrix: page.userToPageMatrix,
   };

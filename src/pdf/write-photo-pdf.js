@@ -1,9 +1,10 @@
 import { addJpegImage } from './drawing/images';
 import { formatXObject } from './drawing/operators';
 import { writePdfFile } from './file/write-pdf-file';
-import { createObject, createStream } from './objects/pdf-values';
+import { createObject } from './objects/pdf-values';
 import { toCorners } from './objects/rectangles';
 import { Revision } from './objects/revision';
+import { createStream } from './objects/streams';
 import { addPageTree } from './pages/output-page-tree';
 import { createTask } from './task';
 

@@ -1,12 +1,9 @@
 // An appearance is a form XObject and the rect, in user space, that it fills: `{ ref, stream, rect }`.
 // An annotation can show it, or it can be drawn into the page.
-import { latin1toString } from '@exodus/bytes/single-byte.js';
 import { PDFRef } from 'pdf-lib';
 import { composeMatrices, invertMatrix, transformRect } from '../../page-layout/matrix';
 import { getBoxToPageMatrix } from '../../page-layout/page-geometry';
-import { FileStream } from '../objects/file-stream';
 import {
-  createStream,
   getDict,
   getEntry,
   getNumbers,
@@ -15,7 +12,8 @@ import {
   roundNumber,
 } from '../objects/pdf-values';
 import { getRect, hasArea, toCorners } from '../objects/rectangles';
-import { decodeStream } from '../objects/stream-decoding';
+import { decodeStreamText } from '../objects/stream-decoding';
+import { createStream, FileStream } from '../objects/streams';
 import { tryParse } from '../pdf-errors';
 
 const IDENTITY_MATRIX = [1, 0, 0, 1, 0, 0];
@@ -44,8 +42,7 @@ export function findAppearance(annotationDict, stateName = getValue(annotationDi
 /** A stream that is large enough to stay on disk is taken to draw something. */
 function matchesContent({ stream }, pattern) {
   return (
-    stream instanceof FileStream ||
-    pattern.test(tryParse(() => latin1toString(decodeStream(stream))) ?? '')
+    stream instanceof FileStream || pattern.test(tryParse(() => decodeStreamText(stream)) ?? '')
   );
 }
 

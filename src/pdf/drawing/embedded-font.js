@@ -1,10 +1,11 @@
 // The page font as a composite font. Characters get their codes in order of first use, so text can
 // be encoded before the font file is read. There is no shaping, as there is none on screen.
 import chunk from 'lodash/chunk';
-import { PDFRawStream, PDFString } from 'pdf-lib';
+import { PDFString } from 'pdf-lib';
 import { PAGE_FONT_NAME, readFontBytes } from '../../fonts/font-files';
 import { ASCENT, CAP_HEIGHT, DESCENT, measureText } from '../../fonts/page-font-metrics';
-import { createObject, createStream } from '../objects/pdf-values';
+import { convertBytesToText } from '../objects/latin1';
+import { createStream } from '../objects/streams';
 import { createFontSubset } from './font-subset';
 
 const UNITS_PER_EM = 1000;
@@ -58,7 +59,9 @@ function describeFont(revision, characters, { bytes, glyphIds }) {
     Descent: -DESCENT * UNITS_PER_EM,
     CapHeight: CAP_HEIGHT * UNITS_PER_EM,
     StemV: STEM_WIDTH,
-    FontFile2: revision.addObject(PDFRawStream.of(createObject({ Length1: bytes.length }), bytes)),
+    FontFile2: revision.addObject(
+      createStream(convertBytesToText(bytes), { Length1: bytes.length }),
+    ),
   };
   const descendantFont = {
     Type: 'Font',

@@ -1,8 +1,9 @@
 // Image data is already in a format that PDF reads, so the writer copies it from file to file.
 import { JpegEmbedder } from 'pdf-lib';
 import { openInputFile } from '../file/input-file';
-import { FileStream } from '../objects/file-stream';
+import { convertTextToBytes } from '../objects/latin1';
 import { createObject } from '../objects/pdf-values';
+import { FileStream } from '../objects/streams';
 
 const JPEG_HEADER_BYTES = 128 * 1024;
 
@@ -22,7 +23,7 @@ function createImageStream(file, dictLiteral) {
  */
 export async function addJpegImage(fileSystem, revision, { jpegPath, maskPath }) {
   const file = await openInputFile(fileSystem, jpegPath);
-  const header = await file.readBytes(0, JPEG_HEADER_BYTES);
+  const header = convertTextToBytes(await file.readText(0, JPEG_HEADER_BYTES));
   const { width, height, colorSpace } = await JpegEmbedder.for(header);
   const size = { Width: width, Height: height };
   const mask =

@@ -1,8 +1,9 @@
-import { PDFHexString, PDFRawStream } from 'pdf-lib';
+import { PDFHexString } from 'pdf-lib';
 import { describePlacement } from '../../page-layout/placement-shapes';
 import { addAppearance } from '../drawing/appearance';
-import { copyDict, getDict, getEntry, getStream } from '../objects/pdf-values';
+import { getDict, getEntry, getStream } from '../objects/pdf-values';
 import { toCorners } from '../objects/rectangles';
+import { createStream } from '../objects/streams';
 import { getPageResources } from '../page-content';
 import { PRINT_FLAG } from '../pages/annotation-flags';
 
@@ -59,8 +60,8 @@ export function erasePersonalXObjects(revision, page) {
   for (const key of keys) {
     const dict = getStream(xObjects, key)?.dict;
     if (getEntry(dict, PERSONAL_KEY)) {
-      const emptyDict = copyDict(dict, { Resources: {}, Filter: undefined });
-      revision.setObject(getEntry(xObjects, key), PDFRawStream.of(emptyDict, new Uint8Array()));
+      const emptyForm = createStream('', { Subtype: 'Form', BBox: [0, 0, 1, 1], Resources: {} });
+      revision.setObject(getEntry(xObjects, key), emptyForm);
     }
   }
 }

@@ -34,7 +34,7 @@ async function scanMarkers(file, task, visitMarker) {
 }
 
 async function readTrailer(file, { offset, keyword }) {
-  const parser = new ObjectParser(await file.readBytes(offset, offset + TRAILER_BYTES));
+  const parser = new ObjectParser(await file.readText(offset, offset + TRAILER_BYTES));
   return tryParse(() =>
     keyword === 'trailer' ? parser.parseObjectAt(keyword.length) : parser.parseIndirectObjectAt(0),
   );

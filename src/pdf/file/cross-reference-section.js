@@ -1,21 +1,20 @@
 // A section is `{ trailer, entries, freeNumbers }`. An entry is `{ objectNumber, offset }` or, for
 // an object in an object stream, `{ objectNumber, streamNumber }`.
-import { latin1toString } from '@exodus/bytes/single-byte.js';
 import chunk from 'lodash/chunk';
 import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
 import { parseIndirectObject } from '../objects/indirect-object';
 import { ObjectParser } from '../objects/object-parser';
 import { getName, getNumber, getNumbers } from '../objects/pdf-values';
-import { decodeStream } from '../objects/stream-decoding';
+import { decodeStreamText } from '../objects/stream-decoding';
 import { assertWithinLimit } from '../pdf-errors';
 
 const FIRST_READ_BYTES = 8 * 1024;
 const ENTRY_TYPES = { uncompressed: 1, compressed: 2 };
 
-async function parseTable(bytes, text, task) {
+async function parseTable(text, task) {
   const trailerIndex = text.indexOf('trailer');
-  const trailer = new ObjectParser(bytes).parseObjectAt(trailerIndex + 'trailer'.length);
+  const trailer = new ObjectParser(text).parseObjectAt(trailerIndex + 'trailer'.length);
   const section = { trailer, entries: [], freeNumbers: [] };
   let objectNumber = 0;
   await task.forEach(text.slice(0, trailerIndex).match(/\d+ +\d+(?: +[nf])?/g), line => {
@@ -42,15 +41,15 @@ function listStreamObjectNumbers(dict) {
   return subsections.flatMap(([first, count = 0]) => range(first, first + count));
 }
 
-async function parseStream(bytes, task) {
+async function parseStream(text, task) {
   const stream = parseIndirectObject({
-    parser: new ObjectParser(bytes),
+    parser: new ObjectParser(text),
     start: 0,
-    end: bytes.length,
+    end: text.length,
   });
   const [typeWidth, locationWidth, indexWidth] = getNumbers(stream.dict, 'W').map(Math.abs);
   const objectNumbers = listStreamObjectNumbers(stream.dict);
-  const data = decodeStream(stream);
+  const data = decodeStreamText(stream);
   const hasAllRows = objectNumbers.length * (typeWidth + locationWidth + indexWidth) <= data.length;
   if (getName(stream.dict, 'Type') !== 'XRef' || !hasAllRows) {
     throw new SyntaxError('the object is not a complete cross-reference stream');
@@ -60,7 +59,7 @@ async function parseStream(bytes, task) {
   function readField(width) {
     let value = 0;
     for (let index = 0; index < width; index++) {
-      value = value * 256 + data[position++];
+      value = value * 256 + data.charCodeAt(position++);
     }
     return value;
   }
@@ -87,14 +86,13 @@ export async function readSection(file, offset, task) {
     throw new SyntaxError(`cross-reference offset ${offset} is outside the file`);
   }
   for (let length = FIRST_READ_BYTES; ; length *= 8) {
-    const bytes = await file.readBytes(offset, offset + length);
-    const text = latin1toString(bytes);
+    const text = await file.readText(offset, offset + length);
     const isTable = /^\s*xref/.test(text);
     if (!isTable && !/^\s*\d+\s+\d+\s+obj/.test(text)) {
       throw new SyntaxError(`no cross-reference section starts at offset ${offset}`);
     }
-    if (text.includes(isTable ? 'startxref' : 'endstream') || bytes.length < length) {
-      return isTable ? parseTable(bytes, text, task) : parseStream(bytes, task);
+    if (text.includes(isTable ? 'startxref' : 'endstream') || text.length < length) {
+      return isTable ? parseTable(text, task) : parseStream(text, task);
     }
   }
 }

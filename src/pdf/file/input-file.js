@@ -1,5 +1,4 @@
-import { fromBase64 } from '@exodus/bytes/base64.js';
-import { latin1toString } from '@exodus/bytes/single-byte.js';
+/* global atob */
 
 /** The most that crosses the base64 file interface in one call. */
 export const CHUNK_BYTES = 384 * 1024;
@@ -10,23 +9,23 @@ export async function openInputFile(fileSystem, path, origin = 0) {
 
   /** Returns the base64 of at most CHUNK_BYTES from start. */
   function readChunk(start, end) {
-    const length = Math.min(end - start, CHUNK_BYTES);
+    const length = Math.min(end - start, size - start, CHUNK_BYTES);
     return fileSystem.readBase64(path, { position: origin + start, length });
   }
 
-  async function readBytes(start, end) {
-    const bytes = new Uint8Array(Math.max(0, Math.min(end, size) - start));
-    for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
-      bytes.set(fromBase64(await readChunk(start + offset, start + bytes.length)), offset);
+  /** Returns Latin-1 text. */
+  async function readText(start, end) {
+    let text = '';
+    for (let position = start; position < Math.min(end, size); position += CHUNK_BYTES) {
+      text += atob(await readChunk(position, end));
     }
-    return bytes;
+    return text;
   }
 
   return {
     size,
     readChunk,
-    readBytes,
-    readText: async (start, end) => latin1toString(await readBytes(start, end)),
+    readText,
     hasPosition: position => Number.isInteger(position) && position >= 0 && position < size,
   };
 }

@@ -1,6 +1,6 @@
 // Reads the bytes of all objects, so that they can be parsed synchronously, except for the data of
 // large streams. Images and fonts stay on disk, and so memory does not grow with them.
-import { FileStream } from '../objects/file-stream';
+import { FileStream } from '../objects/streams';
 import {
   findStreamStart,
   KEYWORD_WINDOW_BYTES,
@@ -44,10 +44,10 @@ function planReads(orderedEntries) {
 }
 
 async function loadEntries({ file, store, task }, { start, end, entries }) {
-  const parser = new ObjectParser(await file.readBytes(start, end), store);
+  const parser = new ObjectParser(await file.readText(start, end), store);
   await task.forEach(entries, entry => {
     entry.location = { parser, start: entry.offset - start, end: entry.end - start };
-    if (parser.parseIntegerAt(entry.location.start) !== entry.objectNumber) {
+    if (parser.parseHeaderAt(entry.location.start) !== entry.objectNumber) {
       throw new SyntaxError(`object ${entry.objectNumber} is not at offset ${entry.offset}`);
     }
   });

@@ -1,8 +1,7 @@
 // The one writer. It walks the objects that the trailer reaches, so whatever an edit has
 // disconnected, such as a deleted page or a replaced value, is absent from the output.
-import { latin1toString } from '@exodus/bytes/single-byte.js';
 import { PDFStream } from 'pdf-lib';
-import { FileStream } from '../objects/file-stream';
+import { FileStream } from '../objects/streams';
 import { copyDict } from '../objects/pdf-values';
 import { copyObjectText, serializeObject } from './object-serializer';
 import { writeOutputFile } from './output-file';
@@ -58,7 +57,7 @@ class PdfWriter {
     if (stream instanceof FileStream) {
       return this.copyFileStream(stream);
     }
-    this.output.writeText(latin1toString(stream.contents) + STREAM_FOOTER);
+    this.output.writeText(stream.text + STREAM_FOOTER);
     return this.flushIfFull();
   }
 

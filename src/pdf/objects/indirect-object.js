@@ -1,35 +1,33 @@
-import { PDFDict, PDFRawStream } from 'pdf-lib';
+import { PDFDict } from 'pdf-lib';
 import { getNumber } from './pdf-values';
+import { MemoryStream } from './streams';
 
 export const KEYWORD_WINDOW_BYTES = 32;
 export const STREAM_END_PATTERN = /^\s*endstream/;
 const STREAM_START_PATTERN = /^\s*stream(?: *\r\n| *\n| *\r)?/;
 
+const getKeywordWindow = (text, position) => text.slice(position, position + KEYWORD_WINDOW_BYTES);
+
 /** Returns where the data starts if the dictionary that parser has just read begins a stream. */
 export function findStreamStart(parser) {
   const position = parser.getPosition();
-  const match = STREAM_START_PATTERN.exec(
-    parser.readText(position, position + KEYWORD_WINDOW_BYTES),
-  );
+  const match = STREAM_START_PATTERN.exec(getKeywordWindow(parser.text, position));
   return match ? position + match[0].length : undefined;
 }
 
-function findStreamEnd({ parser, end }, dict, dataStart) {
+function sliceStreamData({ parser: { text }, end }, dict, dataStart) {
   const declaredEnd = dataStart + (getNumber(dict, 'Length') ?? 0);
-  if (STREAM_END_PATTERN.test(parser.readText(declaredEnd, declaredEnd + KEYWORD_WINDOW_BYTES))) {
-    return declaredEnd;
+  if (declaredEnd < end && STREAM_END_PATTERN.test(getKeywordWindow(text, declaredEnd))) {
+    return text.slice(dataStart, declaredEnd);
   }
-  return dataStart + parser.readText(dataStart, end).search(/\r?\n?(?:endstream|endobj)|$/);
+  return text.slice(dataStart, end).split(/\r?\n?(?:endstream|endobj)/, 1)[0];
 }
 
 /** Parses the object at location (`{ parser, start, end }`). A wrong /Length is tolerated. */
 export function parseIndirectObject(location) {
-  const { parser, start } = location;
-  const object = parser.parseIndirectObjectAt(start);
-  const dataStart = object instanceof PDFDict ? findStreamStart(parser) : undefined;
-  if (dataStart === undefined) {
-    return object;
-  }
-  const dataEnd = findStreamEnd(location, object, dataStart);
-  return PDFRawStream.of(object, parser.data.subarray(dataStart, dataEnd));
+  const object = location.parser.parseIndirectObjectAt(location.start);
+  const dataStart = object instanceof PDFDict ? findStreamStart(location.parser) : undefined;
+  return dataStart === undefined
+    ? object
+    : new MemoryStream(object, sliceStreamData(location, object, dataStart));
 }

@@ -1,36 +1,40 @@
-import { latin1toString } from '@exodus/bytes/single-byte.js';
-import { PDFHexString, PDFParser } from 'pdf-lib';
+import { PDFHexString, PDFObjectParser } from 'pdf-lib';
 import { assertNestingDepth } from '../pdf-errors';
 import { toName } from './pdf-values';
+import { TextByteStream } from './text-byte-stream';
 
-const NAME_TERMINATORS = '\0\t\n\f\r ()<>[]{}/%';
-const IS_NAME_BYTE = Array.from(
-  { length: 256 },
-  (_, byte) => !NAME_TERMINATORS.includes(String.fromCharCode(byte)),
-);
+const NAME_PATTERN = /\/([^\0\t\n\f\r ()<>[\]{}/%]*)/y;
+const HEX_STRING_PATTERN = /<([^>]*)>/y;
+const OBJECT_HEADER_PATTERN = /[\s\0]*(\d+)\s+\d+\s*obj/y;
 
 /** pdf-lib's parser with random access and a nesting limit. It stops before a stream's data. */
-export class ObjectParser extends PDFParser {
-  /** Parsed dictionaries resolve their references through `context.lookup`. */
-  constructor(data, context) {
-    super(data);
-    this.data = data;
-    this.context = context ?? this.context;
+export class ObjectParser extends PDFObjectParser {
+  /** text is Latin-1. Parsed dictionaries resolve their references through `context.lookup`. */
+  constructor(text, context = { lookup: object => object }) {
+    super(new TextByteStream(text), context);
+    this.text = text;
     this.depth = 0;
   }
 
   getPosition() {
-    return this.bytes.offset();
+    return this.bytes.index;
   }
 
-  readText(start, end) {
-    return latin1toString(this.data.subarray(start, end));
+  /** Consumes a match of a sticky pattern, and returns its first group. */
+  parseToken(pattern) {
+    pattern.lastIndex = this.bytes.index;
+    const match = pattern.exec(this.text);
+    if (!match) {
+      throw new SyntaxError(`expected ${pattern} at index ${this.bytes.index}`);
+    }
+    this.bytes.index = pattern.lastIndex;
+    return match[1];
   }
 
-  parseIntegerAt(position) {
+  /** Parses the `12 0 obj` at position, and returns the object number. */
+  parseHeaderAt(position) {
     this.bytes.moveTo(position);
-    this.skipWhitespace();
-    return this.parseRawInt();
+    return Number(this.parseToken(OBJECT_HEADER_PATTERN));
   }
 
   parseObjectAt(position) {
@@ -39,10 +43,8 @@ export class ObjectParser extends PDFParser {
     return this.parseObject();
   }
 
-  /** Parses the object after the `12 0 obj` header at position. */
   parseIndirectObjectAt(position) {
-    this.bytes.moveTo(position);
-    this.parseIndirectObjectHeader();
+    this.parseHeaderAt(position);
     return this.parseObjectAt(this.getPosition());
   }
 
@@ -61,17 +63,11 @@ export class ObjectParser extends PDFParser {
   }
 
   parseName() {
-    let position = this.getPosition() + 1;
-    let text = '';
-    while (IS_NAME_BYTE[this.data[position]]) {
-      text += String.fromCharCode(this.data[position++]);
-    }
-    this.bytes.moveTo(position);
-    return toName(text);
+    return toName(this.parseToken(NAME_PATTERN));
   }
 
   // pdf-lib would decode the white space in a hexadecimal string as digits.
   parseHexString() {
-    return PDFHexString.of(super.parseHexString().asString().replace(/\s/g, ''));
+    return PDFHexString.of(this.parseToken(HEX_STRING_PATTERN).replace(/\s/g, ''));
   }
 }

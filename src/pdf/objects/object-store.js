@@ -46,7 +46,7 @@ export class ObjectStore {
     if (!location) {
       return undefined;
     }
-    const text = location.parser.readText(location.start, location.end);
+    const text = location.parser.text.slice(location.start, location.end);
     if (entry.streamNumber !== undefined) {
       return text;
     }

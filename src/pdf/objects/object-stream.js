@@ -1,18 +1,18 @@
 import { ObjectParser } from './object-parser';
 import { getNumber } from './pdf-values';
-import { decodeStream } from './stream-decoding';
+import { decodeStreamText } from './stream-decoding';
 
 /** Decodes an object stream. `locations` maps each object number to `{ parser, start, end }`. */
 export function indexObjectStream(stream) {
-  const data = decodeStream(stream);
-  const parser = new ObjectParser(data, stream.dict.context);
+  const text = decodeStreamText(stream);
+  const parser = new ObjectParser(text, stream.dict.context);
   const firstOffset = getNumber(stream.dict, 'First');
-  const header = parser.readText(0, firstOffset).match(/\d+/g).map(Number);
+  const header = text.slice(0, firstOffset).match(/\d+/g).map(Number);
   const locations = new Map();
   for (let index = 0; index + 1 < header.length; index += 2) {
     const start = firstOffset + header[index + 1];
-    const end = index + 3 < header.length ? firstOffset + header[index + 3] : data.length;
+    const end = index + 3 < header.length ? firstOffset + header[index + 3] : text.length;
     locations.set(header[index], { parser, start, end });
   }
-  return { locations, decodedSize: data.length };
+  return { locations, decodedSize: text.length };
 }

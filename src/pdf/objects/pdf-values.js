@@ -1,6 +1,5 @@
 // Typed access to dictionaries. Real files hold any type under any key, so each getter follows an
 // indirect reference and treats a missing dictionary or a value of another type as absent.
-import { latin1fromString } from '@exodus/bytes/single-byte.js';
 import { utf8toString } from '@exodus/bytes/utf8.js';
 import {
   PDFArray,
@@ -9,7 +8,6 @@ import {
   PDFHexString,
   PDFName,
   PDFNumber,
-  PDFRawStream,
   PDFStream,
   PDFString,
 } from 'pdf-lib';
@@ -29,11 +27,6 @@ export function createObject(literal) {
 /** Rounds a number for output. The result never prints with an exponent, which PDF lacks. */
 export function roundNumber(value) {
   return Math.round(value * NUMBER_SCALE) / NUMBER_SCALE;
-}
-
-/** Builds an unfiltered stream from Latin-1 text and a plain dictionary. */
-export function createStream(text, dictLiteral = {}) {
-  return PDFRawStream.of(createObject(dictLiteral), latin1fromString(text));
 }
 
 /** Returns the name that is written as `/text`. pdf-lib alone misreads lowercase `#xx` escapes. */

@@ -2,8 +2,8 @@ import { concatBytes } from '@noble/ciphers/utils.js';
 import { Inflate } from 'fflate';
 import { decodePDFRawStream, PDFDict, PDFName, PDFRawStream } from 'pdf-lib';
 import { assertWithinLimit } from '../pdf-errors';
-import { FileStream } from './file-stream';
-import { createObject, getNumber, getValues } from './pdf-values';
+import { convertBytesToText, convertTextToBytes } from './latin1';
+import { createObject, getEntry, getNumber, getValues } from './pdf-values';
 import { reversePngPredictor } from './png-predictor';
 
 const ZLIB_HEADER_BYTES = 2;
@@ -46,22 +46,27 @@ function applyFilter(bytes, { filter, parameters }) {
   return reversePngPredictor(concatBytes(...slices), parameters);
 }
 
-/** Returns the decoded data of a stream that is in memory. Throws for an image filter. */
-export function decodeStream({ dict, contents }) {
+function applyFilters(dict, text) {
   const parameterDicts = getValues(dict, 'DecodeParms').map(value =>
     value instanceof PDFDict ? value : undefined,
   );
   return getValues(dict, 'Filter').reduce(
     (bytes, filter, index) => applyFilter(bytes, { filter, parameters: parameterDicts[index] }),
-    contents,
+    convertTextToBytes(text),
   );
 }
 
-/** Returns the decoded data of any stream, whether in memory or on disk. */
+/** Returns a MemoryStream's decoded data as Latin-1 text. Throws for an image filter. */
+export function decodeStreamText({ dict, text }) {
+  return getEntry(dict, 'Filter') ? convertBytesToText(applyFilters(dict, text)) : text;
+}
+
+/** Returns any stream's decoded data as Latin-1 text. */
+export async function readStreamText(stream) {
+  return decodeStreamText({ dict: stream.dict, text: await stream.readText() });
+}
+
+/** Returns any stream's decoded data. */
 export async function readStreamBytes(stream) {
-  const contents =
-    stream instanceof FileStream
-      ? await stream.file.readBytes(stream.start, stream.end)
-      : stream.contents;
-  return decodeStream({ dict: stream.dict, contents });
+  return applyFilters(stream.dict, await stream.readText());
 }

@@ -1,16 +1,8 @@
-import { PDFRawStream } from 'pdf-lib';
 import { getFitMatrix } from '../drawing/appearance';
 import { formatXObject } from '../drawing/operators';
-import { FileStream } from '../objects/file-stream';
-import {
-  copyDict,
-  createStream,
-  getDict,
-  getEntries,
-  getEntry,
-  getName,
-} from '../objects/pdf-values';
-import { getPageResources, readContentBytes } from '../page-content';
+import { copyDict, getDict, getEntries, getEntry, getName } from '../objects/pdf-values';
+import { createStream } from '../objects/streams';
+import { getPageResources, readContentText } from '../page-content';
 import { rethrowAppError } from '../pdf-errors';
 import { getIsolationOperators } from './graphics-state-balance';
 
@@ -25,11 +17,7 @@ export function prepareXObject({ revision, pdf }, { ref, stream }) {
       Subtype: 'Form',
       Resources: resourcesEntry ?? getEntry(pdf.acroForm, 'DR'),
     });
-    const isOnDisk = stream instanceof FileStream;
-    revision.setObject(
-      ref,
-      isOnDisk ? new FileStream(dict, stream) : PDFRawStream.of(dict, stream.contents),
-    );
+    revision.setObject(ref, stream.replaceDict(dict));
   }
   return ref;
 }
@@ -55,8 +43,8 @@ export async function drawAppearances(source, page, appearances) {
     refsByName[prefix + index] = prepareXObject(source, appearance);
     operators.push(formatXObject(prefix + index, getFitMatrix(appearance)));
   });
-  const contentBytes = await readContentBytes(page).catch(rethrowAppError);
-  const { before, after } = getIsolationOperators(contentBytes ?? new Uint8Array());
+  const content = await readContentText(page).catch(rethrowAppError);
+  const { before, after } = getIsolationOperators(content ?? '');
   return {
     Contents: [
       source.revision.addObject(createStream(before)),

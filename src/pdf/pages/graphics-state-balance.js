@@ -1,5 +1,3 @@
-import { latin1toString } from '@exodus/bytes/single-byte.js';
-
 // Strings (with one level of nested parentheses), comments and inline images can hold a stray "q".
 const NON_OPERATOR_PATTERN =
   /\((?:[^\\()]|\\[^]|\([^\\()]*\))*\)|%[^\r\n]*|\sID\s[^]*?(?:\sEI\s|$)/g;
@@ -9,8 +7,8 @@ const STATE_OPERATOR_PATTERN = /[\s>\]][qQ](?![^\s/<[(])/g;
  * Returns the operators to put `before` and `after` a page's content so that the graphics state is
  * the initial one again, even if the content's own q and Q operators are unbalanced.
  */
-export function getIsolationOperators(contentBytes) {
-  const operatorText = ` ${latin1toString(contentBytes)}`.replace(NON_OPERATOR_PATTERN, ' ');
+export function getIsolationOperators(content) {
+  const operatorText = ` ${content}`.replace(NON_OPERATOR_PATTERN, ' ');
   let depth = 0;
   let minDepth = 0;
   for (const match of operatorText.match(STATE_OPERATOR_PATTERN) ?? []) {
