@@ -1,3 +1,4 @@
 <resources>
-    <string name="app_name">Inkfield</string>
+    <string name="app_name" translatable="false">Inkfield</string>
+    <string name="share_target_label">Fill and sign</string>
 </resources>
