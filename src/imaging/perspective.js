@@ -3,6 +3,11 @@
 // The main camera of a phone is close to a 26 mm lens on a frame with a 43 mm diagonal.
 const FOCAL_LENGTH_PER_DIAGONAL = 26 / 43;
 
+/** Returns the assumed focal length, in pixels, of the camera that took a photo of this size. */
+export function getFocalLength({ width, height }) {
+  return FOCAL_LENGTH_PER_DIAGONAL * Math.hypot(width, height);
+}
+
 function getUnitSquareToQuadHomography([topLeft, topRight, bottomRight, bottomLeft]) {
   const subtract = (first, second) => ({ x: first.x - second.x, y: first.y - second.y });
   const cross = (first, second) => first.x * second.y - first.y * second.x;
@@ -34,12 +39,12 @@ export function getQuadToRectHomography(quad, { width, height }) {
 }
 
 /**
- * Returns the width / height of the real rectangle that appears as quad in a photo of photoSize.
+ * Returns the width / height of the real rectangle that appears as quad in a photo of that size.
  * The lengths of the quad's sides would understate the dimension that slopes away from the camera.
  */
 export function estimateAspectRatio(quad, { width, height }) {
   const centeredQuad = quad.map(({ x, y }) => ({ x: x - width / 2, y: y - height / 2 }));
   const [a, b, , d, e, , g, h] = getUnitSquareToQuadHomography(centeredQuad);
-  const focalLength = FOCAL_LENGTH_PER_DIAGONAL * Math.hypot(width, height);
+  const focalLength = getFocalLength({ width, height });
   return Math.hypot(a, d, g * focalLength) / Math.hypot(b, e, h * focalLength);
 }
