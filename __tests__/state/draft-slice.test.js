@@ -6,6 +6,7 @@ import {
   selectCanUndo,
   selectDraft,
   undoEdit,
+  undoToDraft,
 } from '../../src/state/draft-slice';
 import { updateSettings } from '../../src/state/settings-slice';
 import { createStore } from '../../src/state/store';
@@ -75,4 +76,23 @@ it('empties the history when the draft is reset', () => {
   store.dispatch(resetDraft(buildDraft()));
 
   expect(selectCanUndo(store.getState())).toBe(false);
+});
+
+it('undoes back to an earlier draft through later edits', () => {
+  setName('Ana');
+  const earlierDraft = selectDraft(store.getState());
+  setName('Sam');
+  setName('Lee');
+
+  store.dispatch(undoToDraft(earlierDraft));
+
+  expect(getName()).toBe('Ana');
+});
+
+it('undoes nothing for a draft that is not in the history', () => {
+  setName('Ana');
+
+  store.dispatch(undoToDraft(buildDraft()));
+
+  expect(getName()).toBe('Ana');
 });

@@ -4,6 +4,11 @@ import { HomeScreen } from './home/home-screen';
 import { MyDetailsScreen } from './my-details/my-details-screen';
 import { ProScreen } from './pro/pro-screen';
 import { SettingsScreen } from './settings/settings-screen';
+import { GuestSigningScreen } from './sign-together/guest-signing-screen';
+import { SignTogetherScreen } from './sign-together/sign-together-screen';
+import { InkStylesScreen } from './signature-pad/ink-styles-screen';
+import { SavedSignaturesScreen } from './signature-pad/saved-signatures-screen';
+import { SignaturePadScreen } from './signature-pad/signature-pad-screen';
 import { ThemesScreen } from './themes/themes-screen';
 
 /** The screen of each route name. */
@@ -14,5 +19,10 @@ export const SCREENS = {
   MyDetails: MyDetailsScreen,
   Pro: ProScreen,
   Settings: SettingsScreen,
+  GuestSigning: GuestSigningScreen,
+  SignTogether: SignTogetherScreen,
+  InkStyles: InkStylesScreen,
+  SavedSignatures: SavedSignaturesScreen,
+  SignaturePad: SignaturePadScreen,
   Themes: ThemesScreen,
 };

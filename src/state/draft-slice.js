@@ -2,6 +2,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 import undoable, { ActionCreators } from 'redux-undo';
 import { isEditAllowed } from '../model/edit-permissions';
+import { selectGuestSigning } from './guest-signing-slice';
 
 const MAX_UNDO_STEP_COUNT = 100;
 
@@ -21,12 +22,23 @@ export const draftHistoryReducer = undoable(draftSlice.reducer, {
 /** Returns null while no document is open. */
 export const selectDraft = state => state.draftHistory.present;
 
-function selectCanChangeTo(state, nextDraft) {
-  return nextDraft !== undefined && isEditAllowed(selectDraft(state), nextDraft);
+function selectActor(state) {
+  const { documentId, signerId } = selectGuestSigning(state);
+  return { isGuest: documentId !== null, signerId };
 }
 
-export const selectCanUndo = state => selectCanChangeTo(state, state.draftHistory.past.at(-1));
-export const selectCanRedo = state => selectCanChangeTo(state, state.draftHistory.future[0]);
+function selectCanChangeTo(state, nextDraft) {
+  return isEditAllowed(selectDraft(state), nextDraft, selectActor(state));
+}
+
+function selectCanRestore(state, historyDraft) {
+  // While resetDraft runs, the present or the past draft can be null.
+  const hasBothDrafts = Boolean(selectDraft(state) && historyDraft);
+  return hasBothDrafts && !selectActor(state).isGuest && selectCanChangeTo(state, historyDraft);
+}
+
+export const selectCanUndo = state => selectCanRestore(state, state.draftHistory.past.at(-1));
+export const selectCanRedo = state => selectCanRestore(state, state.draftHistory.future[0]);
 
 /** Replaces the draft (null closes it) and empties the undo history. */
 export function resetDraft(draft) {
@@ -68,6 +80,15 @@ export function redoEdit() {
   return (dispatch, getState) => {
     if (selectCanRedo(getState())) {
       dispatch(ActionCreators.redo());
+    }
+  };
+}
+
+/** Undoes every edit made since pastDraft, for a toast's Undo that later edits can precede. */
+export function undoToDraft(pastDraft) {
+  return (dispatch, getState) => {
+    while (getState().draftHistory.past.includes(pastDraft) && selectCanUndo(getState())) {
+      dispatch(ActionCreators.undo());
     }
   };
 }

@@ -13,3 +13,7 @@ export function readGuestSigning(services) {
 export function writeGuestDocumentId(services, documentId) {
   writeRecord(services, GUEST_SIGNING_KEY, { documentId });
 }
+
+export function removeGuestDocumentId({ keyValueStore }) {
+  keyValueStore.removeKey(GUEST_SIGNING_KEY);
+}

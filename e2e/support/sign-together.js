@@ -1,0 +1,27 @@
+import { createI18n } from '../../src/i18n/create-i18n';
+
+const translateToEnglish = createI18n('en').t;
+
+export const SIGNER_NAMES = ['Ana Rivera', 'Sam Ortiz'];
+
+/** From the editor, opens Sign together and types SIGNER_NAMES. */
+export async function enterSignerNames(phone, { t = translateToEnglish } = {}) {
+  await phone.tapControl(t('editor.tools.more'));
+  await phone.tapControl(t('editor.tools.together'));
+  for (const [index, name] of SIGNER_NAMES.entries()) {
+    await phone.getControl(t('together.names.label', { number: index + 1 }), 'textbox').fill(name);
+  }
+}
+
+export function selectSigner(phone, name) {
+  return phone.page.getByRole('radio', { name }).tap();
+}
+
+/** Gives the selected signer the signature line that was found on page pageNumber. */
+export async function assignLineOnPage(phone, pageNumber, { t = translateToEnglish } = {}) {
+  await phone.tapControl(t('together.boxes.lines'));
+  await phone.page
+    .getByRole('checkbox', { name: t('common.pageNumber', { number: pageNumber }) })
+    .tap();
+  await phone.tapControl(t('common.done'));
+}

@@ -1,0 +1,77 @@
+// Where a signature and its date go. A box is `{ x, y, width, height, rotationDeg }` in page space,
+// and its bottom edge is the line that is signed.
+import clamp from 'lodash/clamp';
+import pick from 'lodash/pick';
+import { centerBox, getCenter, keepBoxOnPage, normalizeDegrees } from '../page-layout/box-geometry';
+import { transformPoint } from '../page-layout/matrix';
+import { getBoxToPageMatrix } from '../page-layout/page-geometry';
+import { measurePlacedText } from '../page-layout/placed-text-layout';
+import { DEFAULT_FONT_SIZE_POINTS } from './placements';
+
+/** The size in points of a box that is not taken from a line. */
+export const DEFAULT_BOX_SIZES = {
+  signature: { width: 160, height: 32 },
+  initials: { width: 46, height: 24 },
+  date: { width: 76, height: 16 },
+};
+
+// Handwriting does not shrink into a low field: it overflows, as it would on paper.
+const HEIGHT_RANGES_POINTS = { signature: [28, 40], initials: [18, 24] };
+const HEIGHT_PER_BOX_HEIGHT = 1.5;
+const WIDTH_RANGE_POINTS = [16, 190];
+const SIDE_INSET_POINTS = 3;
+const BASELINE_GAP_POINTS = 2;
+
+export const pickBox = box => pick(box, 'x', 'y', 'width', 'height', 'rotationDeg');
+
+/** Returns the area that two rectangles share, as a fraction of the smaller one. */
+export function getOverlapFraction(first, second) {
+  const getOverlap = (start, length) =>
+    Math.min(first[start] + first[length], second[start] + second[length]) -
+    Math.max(first[start], second[start]);
+  const area = Math.max(0, getOverlap('x', 'width')) * Math.max(0, getOverlap('y', 'height'));
+  return area && area / Math.min(first.width * first.height, second.width * second.height);
+}
+
+/** Returns a box of size around center, upright on the page as the user has rotated it. */
+export function createBoxAround(page, center, size) {
+  const rotationDeg = normalizeDegrees(-page.rotation);
+  return keepBoxOnPage(centerBox({ ...size, rotationDeg }, center), page);
+}
+
+/** Converts a rectangle in parentBox's own space to a box in page space. */
+function createChildBox(parentBox, rect) {
+  const center = transformPoint(getBoxToPageMatrix(parentBox), getCenter(rect));
+  return centerBox({ ...rect, rotationDeg: parentBox.rotationDeg }, center);
+}
+
+/** Returns the size in points at which signature looks handwritten in a box of boxSize. */
+export function computeNaturalSize(signature, boxSize) {
+  const height = clamp(
+    boxSize.height * HEIGHT_PER_BOX_HEIGHT,
+    ...HEIGHT_RANGES_POINTS[signature.kind],
+  );
+  const width = clamp(boxSize.width - 2 * SIDE_INSET_POINTS, ...WIDTH_RANGE_POINTS);
+  const scale = Math.min(height / signature.height, width / signature.width);
+  return { width: signature.width * scale, height: signature.height * scale };
+}
+
+/** Returns the box of signature with its baseline on the bottom edge of lineBox. */
+export function fitSignatureToLine(signature, lineBox, page) {
+  const size = computeNaturalSize(signature, lineBox);
+  const baselineY = (size.height * signature.baselineY) / signature.height;
+  const x = signature.kind === 'initials' ? (lineBox.width - size.width) / 2 : SIDE_INSET_POINTS;
+  const y = lineBox.height - BASELINE_GAP_POINTS - baselineY;
+  return keepBoxOnPage(createChildBox(lineBox, { x, y, ...size }), page);
+}
+
+/** Returns the box and fontSize of text on the bottom edge of lineBox, shrunk to its width. */
+export function fitTextToLine(text, lineBox) {
+  const fontSize = Math.min(
+    DEFAULT_FONT_SIZE_POINTS,
+    lineBox.width / measurePlacedText(text, 1).width,
+  );
+  const size = measurePlacedText(text, fontSize);
+  const x = Math.min(SIDE_INSET_POINTS, (lineBox.width - size.width) / 2);
+  return { ...createChildBox(lineBox, { x, y: lineBox.height - size.height, ...size }), fontSize };
+}

@@ -1,0 +1,58 @@
+import { addPlacements, addSignature, createPlacement, removePlacements } from './placements';
+import { getLineBox } from './signature-lines';
+import { dateLine } from './signing-dates';
+import {
+  computeNaturalSize,
+  createBoxAround,
+  DEFAULT_BOX_SIZES,
+  fitSignatureToLine,
+} from './signing-geometry';
+
+export const getPage = (draft, pageId) => draft.pages.find(page => page.id === pageId);
+
+/** Returns `{ line, page, fields }`. sources maps each source id to `{ fields }`. */
+export function getLineContext(draft, line, sources) {
+  const page = getPage(draft, line.pageId);
+  return { line, page, fields: sources[page.sourceId]?.fields ?? [] };
+}
+
+function createSignaturePlacement({ id, kind, color }, page, box) {
+  return createPlacement({ pageId: page.id, kind, color, signatureId: id, ...box });
+}
+
+/** Signs and dates each of lines. Returns `{ draft, placements, isDated }`. */
+export function signLines(draft, { signature, lines, sources, dateContext }) {
+  const contexts = lines.map(line => getLineContext(draft, line, sources));
+  const datedDraft = contexts.reduce(
+    (nextDraft, context) => dateLine(nextDraft, { ...context, dateContext }),
+    draft,
+  );
+  const placements = contexts.map(({ line, page }) =>
+    createSignaturePlacement(
+      signature,
+      page,
+      fitSignatureToLine(signature, getLineBox(line), page),
+    ),
+  );
+  const emptyBoxIds = new Set(lines.map(line => line.emptyBoxId));
+  const clearedDraft = removePlacements(datedDraft, ({ id }) => emptyBoxIds.has(id));
+  return {
+    draft: addPlacements(addSignature(clearedDraft, signature), placements),
+    placements,
+    isDated: datedDraft !== draft,
+  };
+}
+
+/** Centers signature on point (`{ pageId, x, y }`). Returns what signLines returns. */
+export function signAtPoint(draft, { signature, point }) {
+  const page = getPage(draft, point.pageId);
+  const size = computeNaturalSize(signature, DEFAULT_BOX_SIZES[signature.kind]);
+  const placements = [
+    createSignaturePlacement(signature, page, createBoxAround(page, point, size)),
+  ];
+  return {
+    draft: addPlacements(addSignature(draft, signature), placements),
+    placements,
+    isDated: false,
+  };
+}

@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector, useStore } from 'react-redux';
+import { useToast } from '../../components/toast-provider';
+import {
+  addBoxAtPoint,
+  addInitialsToEveryPage,
+  assignLine,
+  hasInitialsOnEveryPage,
+  removeBox,
+  removeInitials,
+} from '../../model/box-assignment';
+import { getRegionDateFormat } from '../../model/date-formats';
+import { getLineBox } from '../../model/signature-lines';
+import { useServices } from '../../services/services-context';
+import { editDraft } from '../../state/draft-slice';
+import { selectOpenDocument } from '../../state/open-document-slice';
+import {
+  selectPlacementsByLineId,
+  selectUnsignedSignatureLines,
+} from '../../state/signature-lines';
+import { selectFormDateFormat } from '../../state/tax-form-selectors';
+import { findTappedBox } from './find-tapped-box';
+
+/** Returns the edits with which the owner gives boxes to signer and takes them away. */
+export function useBoxAssignment(draft, signer) {
+  const { t } = useTranslation();
+  const store = useStore();
+  const showToast = useToast();
+  const { haptics, localeProvider } = useServices();
+  const { sources } = useSelector(selectOpenDocument);
+  const freeLines = useSelector(selectUnsignedSignatureLines);
+  const placementsByLineId = useSelector(selectPlacementsByLineId);
+  const { id: signerId, name } = signer;
+  const isEveryPageInitialed = hasInitialsOnEveryPage(draft, signerId);
+
+  const getDateFormat = pageId =>
+    selectFormDateFormat(store.getState(), pageId) ??
+    getRegionDateFormat(localeProvider.getLocale());
+
+  function applyDraft(nextDraft) {
+    store.dispatch(editDraft(() => nextDraft));
+    haptics.triggerFeedback('select');
+  }
+
+  /** Gives line to the signer, also if another signer has it, or frees it if it is theirs. */
+  function toggleLine(line) {
+    const box = placementsByLineId[line.id];
+    const freedDraft = box ? removeBox(draft, box.id) : draft;
+    const assignment = { signerId, line, sources, dateFormat: getDateFormat(line.pageId) };
+    applyDraft(box?.signerId === signerId ? freedDraft : assignLine(freedDraft, assignment));
+  }
+
+  /** Removes the box under tap, or assigns the line under it, or adds a box of kind there. */
+  function toggleBoxAt(tap, kind) {
+    const signerBoxes = draft.placements.filter(placement => placement.signerId !== null);
+    const lineBoxes = freeLines.map(line => ({ ...getLineBox(line), pageId: line.pageId, line }));
+    const tappedBox = findTappedBox([...signerBoxes, ...lineBoxes], tap);
+    if (tappedBox?.signerId) {
+      applyDraft(removeBox(draft, tappedBox.id));
+    } else if (tappedBox && kind !== 'date') {
+      toggleLine(tappedBox.line);
+    } else {
+      applyDraft(
+        addBoxAtPoint(draft, { signerId, kind, point: tap, dateFormat: getDateFormat(tap.pageId) }),
+      );
+    }
+  }
+
+  function toggleInitials() {
+    applyDraft((isEveryPageInitialed ? removeInitials : addInitialsToEveryPage)(draft, signerId));
+    showToast(
+      t(isEveryPageInitialed ? 'together.boxes.initialsRemoved' : 'together.boxes.initialsAdded', {
+        name,
+      }),
+    );
+  }
+
+  return { isEveryPageInitialed, toggleLine, toggleBoxAt, toggleInitials };
+}
