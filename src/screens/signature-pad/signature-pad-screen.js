@@ -18,6 +18,7 @@ import { useInkStyleGate } from './use-ink-style-gate';
 
 /** Params: kind, and a signing target if the open document is to be signed as well. */
 export function SignaturePadScreen({ navigation, route }) {
+  const placesInDocument = route.params.target !== undefined;
   const { t } = useTranslation();
   const showToast = useToast();
   const checkInkStyleGate = useInkStyleGate();
@@ -27,7 +28,6 @@ export function SignaturePadScreen({ navigation, route }) {
   const initialInk = useSelector(selectInk);
   const [kind, setKind] = useState(route.params.kind);
   const [target, setTarget] = useState(route.params.target);
-  const placesInDocument = target !== undefined;
   useSwipeBackDisabled();
 
   async function submitSignature(signature, ink) {
