@@ -1,4 +1,5 @@
 import { createI18n } from '../../src/i18n/create-i18n';
+import { tapTool } from './editor';
 
 const translateToEnglish = createI18n('en').t;
 
@@ -6,8 +7,7 @@ export const SIGNER_NAMES = ['Ana Rivera', 'Sam Ortiz'];
 
 /** From the editor, opens Sign together and types SIGNER_NAMES. */
 export async function enterSignerNames(phone, { t = translateToEnglish } = {}) {
-  await phone.tapControl(t('editor.tools.more'));
-  await phone.tapControl(t('editor.tools.together'));
+  await tapTool(phone, 'together');
   for (const [index, name] of SIGNER_NAMES.entries()) {
     await phone.getControl(t('together.names.label', { number: index + 1 }), 'textbox').fill(name);
   }

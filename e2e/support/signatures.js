@@ -1,7 +1,6 @@
 import range from 'lodash/range';
-import { createI18n } from '../../src/i18n/create-i18n';
+import { tapTool } from './editor';
 
-const translateToEnglish = createI18n('en').t;
 const POINT_COUNT = 40;
 
 /** Draws one stroke of loops on the open pad. */
@@ -30,7 +29,7 @@ export async function drawAndSubmit(phone, options) {
 }
 
 /** In the editor, with no signature saved yet, draws one and places it in the middle of the view. */
-export async function drawAndPlaceSignature(phone, { t = translateToEnglish } = {}) {
-  await phone.tapControl(t('editor.tools.sign'));
+export async function drawAndPlaceSignature(phone) {
+  await tapTool(phone, 'signature');
   await drawAndSubmit(phone);
 }
