@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { transformAsync } from '@babel/core';
 import { defineConfig } from 'vite';
+import { taxFormsPlugin } from './tax-forms-plugin.mjs';
 
 const resolvePath = relativePath => fileURLToPath(new URL(relativePath, import.meta.url));
 
@@ -55,8 +56,9 @@ export default defineConfig({
   root: resolvePath('.'),
   publicDir: resolvePath('../assets'),
   appType: 'mpa',
+  clearScreen: false,
   define: { global: 'globalThis', __DEV__: 'true' },
-  plugins: [createBabelPlugin(PROJECT_SOURCE_PATTERN)],
+  plugins: [createBabelPlugin(PROJECT_SOURCE_PATTERN), taxFormsPlugin],
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
     extensions: EXTENSIONS,

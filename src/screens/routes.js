@@ -9,7 +9,9 @@ import { SignTogetherScreen } from './sign-together/sign-together-screen';
 import { InkStylesScreen } from './signature-pad/ink-styles-screen';
 import { SavedSignaturesScreen } from './signature-pad/saved-signatures-screen';
 import { SignaturePadScreen } from './signature-pad/signature-pad-screen';
+import { TaxFormsScreen } from './tax-forms/tax-forms-screen';
 import { ThemesScreen } from './themes/themes-screen';
+import { WizardScreen } from './wizard/wizard-screen';
 
 /** The screen of each route name. */
 export const SCREENS = {
@@ -24,5 +26,7 @@ export const SCREENS = {
   InkStyles: InkStylesScreen,
   SavedSignatures: SavedSignaturesScreen,
   SignaturePad: SignaturePadScreen,
+  TaxForms: TaxFormsScreen,
   Themes: ThemesScreen,
+  Wizard: WizardScreen,
 };

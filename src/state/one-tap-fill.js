@@ -8,12 +8,13 @@ import { selectMyDetails } from './my-details-slice';
 
 /**
  * Fills a guided form from My details as one undo step, and consumes the free use if it wrote
- * anything. Returns `{ hasFilled, detailKeys, obstacles, missingInputs }`.
+ * anything. Returns `{ hasFilled, detailKeys, obstacles, missingInputs, previousDraft }`.
  */
 export function fillFromMyDetails(formSource) {
   return (dispatch, getState) => {
+    const previousDraft = selectDraft(getState());
     const { values, ...report } = planOneTapFill(
-      selectDraft(getState()),
+      previousDraft,
       formSource,
       selectMyDetails(getState()),
     );
@@ -24,6 +25,6 @@ export function fillFromMyDetails(formSource) {
       dispatch(consumeFreeUse({ feature: 'oneTapFill', formId: formSource.form.id }));
     }
     const missingInputs = listMissingInputs(selectDraft(getState()), formSource);
-    return { ...report, hasFilled, missingInputs };
+    return { ...report, hasFilled, missingInputs, previousDraft };
   };
 }

@@ -4,7 +4,7 @@ import { findUnsupportedCharacters } from '../fonts/page-font-metrics';
 import { getGrouping, parseEin, parseSsn } from '../model/input-parsers';
 import { addParser, INPUT_SCHEMAS, requireInput } from '../model/input-schemas';
 import { foldText, normalizeLine } from '../model/text-normalization';
-import { flattenInputs } from './questions';
+import { flattenInputs, getChosenOption } from './questions';
 import { canFitText } from './text-fitting';
 
 const ALL_PERIODS_PATTERN = /\b(all|any|every|tod[oa]s?|cualquier)\b/;
@@ -68,9 +68,11 @@ function getTextSchema(form, input) {
 }
 
 function getChoiceSchema({ options, isRequired }) {
-  const values = options.filter(option => !option.isDisqualifying).map(option => option.value);
-  const schema = Joi.valid(...values).messages({ 'any.only': 'wizard.invalid.choice' });
-  return isRequired ? schema : schema.allow('');
+  const isAllowed = value => !getChosenOption({ options, value }).isDisqualifying;
+  const schema = addRule(Joi.string(), isAllowed, 'wizard.invalid.wrongForm');
+  return isRequired
+    ? schema.messages({ 'string.empty': 'wizard.invalid.choice' })
+    : schema.allow('');
 }
 
 function getCheckboxSchema({ isRequired }) {

@@ -3,5 +3,5 @@ export function describeLocation(t, language, { line, section }) {
   if (section) {
     return section[language];
   }
-  return t(line.includes('–') ? 'taxForms.lines' : 'taxForms.line', { line });
+  return t(/[–,]/.test(line) ? 'taxForms.lines' : 'taxForms.line', { line });
 }

@@ -6,7 +6,7 @@ import { foldText } from '../model/text-normalization';
 import { areAnswersValid } from './answer-schemas';
 import { createDetailDefaults } from './detail-answers';
 import { getFormValues, isFieldLocked } from './form-source';
-import { flattenInputs, listFieldNames, resolveQuestions } from './questions';
+import { flattenInputs, isTypedInput, listFieldNames, resolveQuestions } from './questions';
 import { readAnswers } from './read-answers';
 import { getInputValues } from './write-answers';
 
@@ -27,7 +27,7 @@ function proposeQuestions(draft, formSource, details) {
   const formAnswers = readAnswers(draft, formSource);
   const choices = fieldMap.questions
     .flatMap(question => question.inputs)
-    .filter(input => input.type === 'choice' || input.type === 'checkbox')
+    .filter(input => !isTypedInput(input))
     .map(({ key }) => [key, formAnswers[key]]);
   return resolveQuestions(fieldMap, Object.fromEntries(choices), createDetailDefaults(details));
 }

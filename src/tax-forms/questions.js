@@ -28,6 +28,10 @@ export function getFullLabel(question, input, language) {
     .join(': ');
 }
 
+export function isTypedInput({ type }) {
+  return type !== 'choice' && type !== 'checkbox';
+}
+
 export function isTinInput(input) {
   return TIN_TYPES.includes(input.type) || Boolean(input.containsTin);
 }

@@ -18,7 +18,7 @@ import {
   isAnswerPlacement,
   isFieldLocked,
 } from './form-source';
-import { getChosenOption, listFieldNames } from './questions';
+import { getChosenOption, isTypedInput, listFieldNames } from './questions';
 import { wrapAcrossFields } from './text-fitting';
 
 const DEFAULT_SEPARATOR = ', ';
@@ -37,7 +37,7 @@ function getTargetValues(target) {
 
 function joinParts(form, parts) {
   return parts
-    .filter(part => part.type !== 'checkbox')
+    .filter(isTypedInput)
     .map(part => ({
       separator: part.separator ?? DEFAULT_SEPARATOR,
       text: formatAnswer(form, part),
@@ -59,7 +59,7 @@ export function formatAnswer(form, input) {
 
 /** Returns the values that one resolved input writes, by field name. */
 export function getInputValues(form, input) {
-  if (input.type === 'choice' || input.type === 'checkbox') {
+  if (!isTypedInput(input)) {
     return getTargetValues(getChosenTarget(input));
   }
   const text = formatAnswer(form, input);

@@ -8,6 +8,7 @@ import { useProGate } from '../../components/use-pro-gate';
 import { selectUnfinishedFormSource } from '../../state/tax-form-selectors';
 import { createThemedStyles } from '../../theme/theme-context';
 import { RADIUS, SHADOWS, SPACING } from '../../theme/tokens';
+import { useEnsureEditable } from '../sign-together/use-ensure-editable';
 import { FillReportSheet } from './fill-report-sheet';
 import { useFreeUseCaption } from './use-free-use-caption';
 import { useOneTapFill } from './use-one-tap-fill';
@@ -23,12 +24,13 @@ function FormShortcuts({ formSource }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const checkProGate = useProGate();
+  const ensureEditable = useEnsureEditable();
   const formId = formSource.form.id;
   const caption = useFreeUseCaption({ feature: 'oneTapFill', formId });
   const { fillForm, reportSheetProps } = useOneTapFill(formSource);
 
-  function openWizard() {
-    if (checkProGate({ feature: 'wizard', formId })) {
+  async function openWizard() {
+    if (checkProGate({ feature: 'wizard', formId }) && (await ensureEditable())) {
       navigation.navigate('Wizard', { formId, sourceId: formSource.sourceId });
     }
   }

@@ -7,6 +7,7 @@ import { editDraft, selectDraft } from '../../state/draft-slice';
 import { selectFormSources } from '../../state/tax-form-selectors';
 import { addStatement, canAddStatement } from '../../tax-forms/signature-statement';
 import { usePrintDocument } from '../export/use-print-document';
+import { useEnsureEditable } from '../sign-together/use-ensure-editable';
 
 /** What the IRS says about signing each tax form in the open document. It never blocks. */
 export function SignatureRuleNotice() {
@@ -39,11 +40,14 @@ function useStatementAction(formSource) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const showToast = useToast();
-  const isAvailable = useSelector(state => canAddStatement(selectDraft(state), formSource));
+  const ensureEditable = useEnsureEditable();
+  const isAvailable = canAddStatement(useSelector(selectDraft), formSource);
 
-  function handlePress() {
-    dispatch(editDraft(draft => addStatement(draft, formSource, new Date())));
-    showToast(t('taxForms.statementAdded'));
+  async function handlePress() {
+    if (await ensureEditable()) {
+      dispatch(editDraft(draft => addStatement(draft, formSource, new Date())));
+      showToast(t('taxForms.statementAdded'));
+    }
   }
 
   return isAvailable ? { label: t('taxForms.addStatement'), onPress: handlePress } : null;

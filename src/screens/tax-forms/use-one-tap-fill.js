@@ -5,10 +5,11 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useDialogs } from '../../components/dialog-provider';
 import { useToast } from '../../components/toast-provider';
 import { useProGate } from '../../components/use-pro-gate';
-import { undoEdit } from '../../state/draft-slice';
+import { undoToDraft } from '../../state/draft-slice';
 import { selectMyDetails } from '../../state/my-details-slice';
 import { fillFromMyDetails } from '../../state/one-tap-fill';
 import { describeDetails } from '../../tax-forms/describe-details';
+import { useEnsureEditable } from '../sign-together/use-ensure-editable';
 
 /** Returns fillForm() and the props of the FillReportSheet that says what it left. */
 export function useOneTapFill(formSource) {
@@ -16,12 +17,13 @@ export function useOneTapFill(formSource) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const checkProGate = useProGate();
+  const ensureEditable = useEnsureEditable();
   const showToast = useToast();
   const { askConfirmation, showError } = useDialogs();
   const hasDetails = useSelector(state => Object.values(selectMyDetails(state)).some(Boolean));
   const [report, setReport] = useState(null);
   const [isReportOpen, setIsReportOpen] = useState(false);
-  const undoFill = () => dispatch(undoEdit());
+  const undoFill = ({ previousDraft }) => dispatch(undoToDraft(previousDraft));
 
   async function offerMyDetails() {
     const isAccepted = await askConfirmation({
@@ -42,7 +44,7 @@ export function useOneTapFill(formSource) {
       const details = describeDetails(t, newReport.detailKeys);
       showToast(t('taxForms.oneTap.complete', { details }), {
         label: t('common.undo'),
-        onPress: undoFill,
+        onPress: () => undoFill(newReport),
       });
     }
   }
@@ -53,7 +55,7 @@ export function useOneTapFill(formSource) {
     }
     if (!hasDetails) {
       await offerMyDetails();
-    } else {
+    } else if (await ensureEditable()) {
       showReport(dispatch(fillFromMyDetails(formSource)));
     }
   }
@@ -64,7 +66,7 @@ export function useOneTapFill(formSource) {
       report,
       isOpen: isReportOpen,
       onClose: () => setIsReportOpen(false),
-      onUndo: undoFill,
+      onUndo: () => undoFill(report),
     },
   };
 }
