@@ -8,7 +8,7 @@ import { runInSkiaScope } from './skia-scope';
 const COLOR_SAMPLE_LENGTH_PIXELS = 24;
 const PAPER_PERCENTILE = 0.85;
 const STROKE_RADIUS_PIXELS = 6;
-const FILL_SIGMA_PIXELS = 12;
+const FILL_DISTANCES_PIXELS = [12, 28];
 
 /** Returns `[red, green, blue]` of well-lit paper, each above 0 and at most 1. */
 function estimatePaperColor(image) {
@@ -29,7 +29,7 @@ function renderLightMap(image, size) {
     const paperColor = estimatePaperColor(blankImage);
     // Logos and banners leave holes in the mask, which the paper around them fills.
     const paperMask = track(renderShader(PAPER_MASK_SHADER, [blankImage], paperColor));
-    return extendColors(paperMask, { sigma: FILL_SIGMA_PIXELS, fallbackColor: paperColor });
+    return extendColors(paperMask, { distances: FILL_DISTANCES_PIXELS, fallbackColor: paperColor });
   });
 }
 

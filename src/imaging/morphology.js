@@ -1,10 +1,6 @@
-import { BlendMode, Skia } from '@shopify/react-native-skia';
+import { BlendMode } from '@shopify/react-native-skia';
 import { renderImage } from './render-surface';
-import { blurImage, getImageSize } from './skia-images';
-import { runInSkiaScope } from './skia-scope';
-
-// A color matrix acts on unpremultiplied color, so raising alpha keeps a faint pixel's full color.
-const RAISE_ALPHA_MATRIX = [1, 0, 0, 0, 0, 0, 1, 0, 0, 0, 0, 0, 1, 0, 0, 0, 0, 0, 10, -0.5];
+import { getImageSize } from './skia-images';
 
 function blendShiftedCopies(image, blendMode, { x, y }) {
   return renderImage(getImageSize(image), (canvas, paint) => {
@@ -36,17 +32,17 @@ export function removeDarkStrokes(image, radius) {
 }
 
 /**
- * Returns image with its transparent areas filled: by the nearby colors within about sigma pixels,
- * and farther away by fallbackColor, `[red, green, blue]` from 0 to 1.
+ * Returns image with its transparent areas filled: by the colors that lie at one of distances, in
+ * pixels and nearest first, or else by fallbackColor, `[red, green, blue]` from 0 to 1.
  */
-export function extendColors(image, { sigma, fallbackColor }) {
-  return runInSkiaScope(track => {
-    const blurredImage = track(blurImage(image, sigma));
-    return renderImage(getImageSize(image), (canvas, paint) => {
-      paint.setColorFilter(track(Skia.ColorFilter.MakeMatrix(RAISE_ALPHA_MATRIX)));
-      canvas.clear(Float32Array.of(...fallbackColor, 1));
-      canvas.drawImage(blurredImage, 0, 0, paint);
-      canvas.drawImage(image, 0, 0);
-    });
+export function extendColors(image, { distances, fallbackColor }) {
+  return renderImage(getImageSize(image), (canvas, paint) => {
+    paint.setBlendMode(BlendMode.DstOver);
+    canvas.drawImage(image, 0, 0);
+    for (const shift of distances.flatMap(distance => [distance, -distance])) {
+      canvas.drawImage(image, shift, 0, paint);
+      canvas.drawImage(image, 0, shift, paint);
+    }
+    canvas.drawColor(Float32Array.of(...fallbackColor, 1), BlendMode.DstOver);
   });
 }

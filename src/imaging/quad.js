@@ -1,6 +1,8 @@
 // A quad is four `{ x, y }` corners in pixels, clockwise from the top left.
+import { clampValue } from '../page-layout/box-geometry';
 
 const MIN_TURN_SINE = 0.2;
+const MIN_SIDE_FRACTION = 0.06;
 
 export function createRectQuad({ width, height }) {
   return [
@@ -50,4 +52,18 @@ export function isConvexQuad(quad, minSideLength) {
       crossProduct >= MIN_TURN_SINE * sideLength * getDistance(corner, end)
     );
   });
+}
+
+/** Moves a corner as near to point as bounds allows. A move that would fold quad changes nothing. */
+export function moveCorner(quad, { index, point, bounds }) {
+  'worklet';
+  const movedCorner = {
+    x: clampValue(point.x, bounds.x, bounds.x + bounds.width),
+    y: clampValue(point.y, bounds.y, bounds.y + bounds.height),
+  };
+  const movedQuad = quad.map((corner, cornerIndex) =>
+    cornerIndex === index ? movedCorner : corner,
+  );
+  const minSideLength = MIN_SIDE_FRACTION * Math.min(bounds.width, bounds.height);
+  return isConvexQuad(movedQuad, minSideLength) ? movedQuad : quad;
 }

@@ -48,12 +48,12 @@ export const BLACK_AND_WHITE_SHADER = `${REFLECTANCE_SOURCE}
     return half4(half3(smoothstep(0.6, 0.86, luminance)), 1);
   }`;
 
-/** Returns the most transparent ink that gives the clean color when it is drawn on white. */
+/** On white, the result has the clean color. Paper is transparent and solid ink is opaque. */
 export const TRANSPARENT_PAPER_SHADER = `${REFLECTANCE_SOURCE}
   half4 main(float2 point) {
     half3 color = getCleanColor(point);
-    half whiteness = min(color.r, min(color.g, color.b));
-    return half4(color - whiteness, 1 - whiteness);
+    half alpha = saturate(1.25 * (1 - min(color.r, min(color.g, color.b))));
+    return half4(color - (1 - alpha), alpha);
   }`;
 
 export const OPAQUE_COLOR_SHADER = `

@@ -79,7 +79,7 @@ export function flattenOnWhite(image) {
 
 export function blurImage(image, sigma) {
   return renderImage(getImageSize(image), (canvas, paint, track) => {
-    paint.setImageFilter(track(Skia.ImageFilter.MakeBlur(sigma, sigma, TileMode.Decal, null)));
+    paint.setImageFilter(track(Skia.ImageFilter.MakeBlur(sigma, sigma, TileMode.Clamp, null)));
     canvas.drawImage(image, 0, 0, paint);
   });
 }

@@ -10,6 +10,7 @@ import { OPAQUE_COLOR_SHADER, renderShader, TRANSPARENT_PAPER_SHADER } from './s
 import {
   cropImage,
   fitPixelSize,
+  flattenOnWhite,
   getImageSize,
   limitPixelSize,
   readRgbaPixels,
@@ -18,7 +19,7 @@ import {
 
 const MAX_LENGTH_PIXELS = 720;
 const LIGHT_MAP_LENGTH_PIXELS = 64;
-const COLOR_BLEED_SIGMA_PIXELS = 4;
+const COLOR_BLEED_DISTANCES_PIXELS = [3, 6];
 const JPEG_QUALITY = 88;
 
 /** Returns the stamp's image, which track's scope disposes. */
@@ -37,7 +38,7 @@ function renderStamp(image, { photo, removesBackground }, track) {
     return stampImage;
   }
   return track(
-    correctLighting(stampImage, {
+    correctLighting(track(flattenOnWhite(stampImage)), {
       shaderSource: TRANSPARENT_PAPER_SHADER,
       lightMapLength: LIGHT_MAP_LENGTH_PIXELS,
     }),
@@ -47,7 +48,7 @@ function renderStamp(image, { photo, removesBackground }, track) {
 /** Returns image's colors without alpha. Transparent black would bleed into the edges of a JPEG. */
 function renderColorLayer(image, track) {
   const background = track(
-    extendColors(image, { sigma: COLOR_BLEED_SIGMA_PIXELS, fallbackColor: [1, 1, 1] }),
+    extendColors(image, { distances: COLOR_BLEED_DISTANCES_PIXELS, fallbackColor: [1, 1, 1] }),
   );
   return track(renderShader(OPAQUE_COLOR_SHADER, [image, background], []));
 }

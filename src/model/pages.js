@@ -1,14 +1,16 @@
+import { getDisplaySize } from '../page-layout/page-geometry';
 import { createId } from './create-id';
 import { removePlacements } from './placements';
 
+/** Returns pages with page at index, and without any other page that has its id. */
+export function placeAtIndex(pages, page, index) {
+  const otherPages = pages.filter(({ id }) => id !== page.id);
+  return [...otherPages.slice(0, index), page, ...otherPages.slice(index)];
+}
+
 export function movePage(draft, { pageId, toIndex }) {
   const movedPage = draft.pages.find(page => page.id === pageId);
-  if (toIndex < 0 || toIndex >= draft.pages.length) {
-    throw new RangeError(`toIndex ${toIndex} is out of range for pageCount ${draft.pages.length}`);
-  }
-  const pages = draft.pages.filter(page => page !== movedPage);
-  pages.splice(toIndex, 0, movedPage);
-  return { ...draft, pages };
+  return { ...draft, pages: placeAtIndex(draft.pages, movedPage, toIndex) };
 }
 
 export function getNextRotation(rotation) {
@@ -23,13 +25,9 @@ export function rotatePage(draft, pageId) {
   return { ...draft, pages };
 }
 
-export function canRemovePage(draft) {
-  return draft.pages.length > 1;
-}
-
 /** Removes a page and its placements, unless it is the only page. */
 export function removePage(draft, pageId) {
-  if (!canRemovePage(draft)) {
+  if (draft.pages.length === 1) {
     return draft;
   }
   return {
@@ -42,6 +40,10 @@ export function appendPages(draft, pages) {
   return { ...draft, pages: [...draft.pages, ...pages] };
 }
 
-export function createBlankPage({ width, height }) {
-  return { id: createId(), sourceId: null, sourcePageIndex: null, width, height, rotation: 0 };
+/** The new page has the size and orientation in which the last page displays. */
+export function appendBlankPage(draft) {
+  const size = getDisplaySize(draft.pages.at(-1));
+  return appendPages(draft, [
+    { id: createId(), sourceId: null, sourcePageIndex: null, ...size, rotation: 0 },
+  ]);
 }

@@ -2,6 +2,8 @@ import { AboutScreen } from './about/about-screen';
 import { LicensesScreen } from './about/licenses-screen';
 import { HomeScreen } from './home/home-screen';
 import { MyDetailsScreen } from './my-details/my-details-screen';
+import { PagesScreen } from './pages/pages-screen';
+import { PhotosScreen } from './photos/photos-screen';
 import { ProScreen } from './pro/pro-screen';
 import { SettingsScreen } from './settings/settings-screen';
 import { GuestSigningScreen } from './sign-together/guest-signing-screen';
@@ -9,6 +11,7 @@ import { SignTogetherScreen } from './sign-together/sign-together-screen';
 import { InkStylesScreen } from './signature-pad/ink-styles-screen';
 import { SavedSignaturesScreen } from './signature-pad/saved-signatures-screen';
 import { SignaturePadScreen } from './signature-pad/signature-pad-screen';
+import { StampsScreen } from './stamps/stamps-screen';
 import { TaxFormsScreen } from './tax-forms/tax-forms-screen';
 import { ThemesScreen } from './themes/themes-screen';
 import { WizardScreen } from './wizard/wizard-screen';
@@ -19,6 +22,8 @@ export const SCREENS = {
   Licenses: LicensesScreen,
   Home: HomeScreen,
   MyDetails: MyDetailsScreen,
+  Pages: PagesScreen,
+  Photos: PhotosScreen,
   Pro: ProScreen,
   Settings: SettingsScreen,
   GuestSigning: GuestSigningScreen,
@@ -26,6 +31,7 @@ export const SCREENS = {
   InkStyles: InkStylesScreen,
   SavedSignatures: SavedSignaturesScreen,
   SignaturePad: SignaturePadScreen,
+  Stamps: StampsScreen,
   TaxForms: TaxFormsScreen,
   Themes: ThemesScreen,
   Wizard: WizardScreen,
