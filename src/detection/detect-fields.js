@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import { invertMatrix, transformPoint } from '../page-layout/matrix';
 import { areOverlapping, getHeight, getWidth } from './box';
+import { removeFalseBlanks } from './false-blanks';
 import { classifyLabel, cleanLabel } from './label-text';
 import { findLabels } from './labels';
 import { groupPhrases } from './phrases';
@@ -46,13 +47,16 @@ function describeField(blank, labelText, { maskToDisplayMatrix }) {
  */
 export async function detectFields(scan, words, task) {
   const { mask, rules, maskToDisplayMatrix } = scan;
-  const phrases = groupPhrases(transformWords(invertMatrix(maskToDisplayMatrix), words));
+  const maskWords = transformWords(invertMatrix(maskToDisplayMatrix), words);
+  const phrases = groupPhrases(maskWords);
   const reservedAreas = findReservedAreas(scan, phrases);
   const isAvailable = blank => !reservedAreas.some(area => areOverlapping(area, blank));
-  const blanks = (await findBlanks(mask, rules, task)).filter(isAvailable);
+  const blanks = removeFalseBlanks(await findBlanks(mask, rules, task), maskWords).filter(
+    isAvailable,
+  );
   await task.yieldIfDue();
   const labelsByBlank = findLabels(blanks, phrases);
-  const promptBlanks = findPromptBlanks({ mask, phrases, blanks, labelsByBlank }).filter(
+  const promptBlanks = findPromptBlanks(scan, { phrases, blanks, labelsByBlank }).filter(
     isAvailable,
   );
   const fields = [

@@ -2,7 +2,7 @@ import truncate from 'lodash/truncate';
 import { foldText } from '../model/text-normalization';
 
 const MAX_LABEL_LENGTH = 60;
-const LINE_NUMBER_PATTERN = /^(?:(?:\d{1,2}\.?[a-z]?[.)]?|\(?[a-z][.)])\s+|[*•]\s*)+/i;
+const LINE_NUMBER_PATTERN = /^(?:(?:\(?\d{1,2}\.?[a-z]?[.)]?|\(?[a-z][.)])\s+|[*•]\s*)+/i;
 const EDGE_PUNCTUATION_PATTERN = /^[\s,;.)]+|(?:[\s:,;.*($]|\sX$)+$/g;
 const FIRST_CLAUSE_PATTERN = /^.{4,}?(?=\s\(|[.;:]\s[A-ZÁ-Ú][a-zá-ú])/;
 const PARENTHESIS_PATTERN = /\s\([^)]*\)?/g;
@@ -18,6 +18,7 @@ const INITIALS_PATTERN =
   /^(?:initial|(?:\S+ ){0,2}(?:initials|initial here|iniciales)\b\S*(?: \S+){0,3})$/;
 const DATE_PATTERN =
   /^(?:today.s )?(?:dated?|fecha)(?: signed| of signature| de (?:la )?firma)?$|^signature date$/;
+const SENTENCE_END_PATTERN = /^(?:by|signed|x)\b|^[a-z]\S* .*\.$/;
 const OTHER_SUBJECT_PATTERN =
   /^(?:date|fecha|name|nombre) (?:of|de)\b|\b(?:middle|is|are|must|will|shall|may|my|mi)\b/;
 
@@ -39,8 +40,7 @@ export function classifyLabel(text) {
   if (DATE_PATTERN.test(label)) {
     return 'date';
   }
-  // "By" and "signed" in lower case continue a sentence.
-  if (OTHER_SUBJECT_PATTERN.test(label) || /^(?:by|signed|x)\b/.test(text)) {
+  if (OTHER_SUBJECT_PATTERN.test(label) || SENTENCE_END_PATTERN.test(text)) {
     return null;
   }
   if (SIGNATURE_PATTERNS.some(pattern => pattern.test(label))) {

@@ -15,6 +15,8 @@ const MAX_ADJACENT_GAP_EM = 3;
 const MAX_LINE_GAP_EM = 0.7;
 const MIN_COLUMN_OVERLAP_RATIO = 0.8;
 const WORD_PATTERN = /[a-z\u00c0-\u1fff\u3040-\ud7ff]{2}|^X$/i;
+const QUESTION_PATTERN = /[:?]$/;
+const ANSWER_PATTERN = /^(?:yes|sí|no)$/i;
 const CONTINUATION_PATTERN = /^[a-zß-ÿ(]/;
 
 /** Adds the lines above a phrase that starts in the middle of a sentence. */
@@ -30,75 +32,79 @@ function getFullText(phrase, phrases) {
   return previousLine ? `${getFullText(previousLine, phrases)} ${phrase.text}` : phrase.text;
 }
 
-function chooseCheckBoxPhrase({ box, before, after, above }, usedPhrases) {
-  const isBeforeNearer =
-    before &&
-    after &&
-    !usedPhrases.has(before) &&
-    2 * getGapBefore(before, box) < getGapAfter(after, box) &&
-    !/[:?]$/.test(before.text);
-  return isBeforeNearer ? before : (after ?? before ?? above);
-}
-
-/** A caption between two stacked boxes belongs to the lower one, unless the upper one has no other. */
-function chooseTextPhrase({ box, before, above, below }, usedPhrases, upperCaptions) {
-  const isAdjacent = before && getGapBefore(before, box) <= MAX_ADJACENT_GAP_EM;
-  const freeAbove = usedPhrases.has(above) ? undefined : above;
-  const isAboveCaption = freeAbove && above.right <= box.right + above.fontSize;
-  const ownBelow = upperCaptions.has(below) ? undefined : below;
-  if (isAdjacent && (before.text.endsWith(':') || classifyLabel(before.text))) {
-    return before;
-  }
-  if (ownBelow && classifyLabel(below.text)) {
-    return below;
-  }
-  if (isAboveCaption && !(ownBelow && getGapBelow(below, box) < getGapAbove(above, box))) {
-    return above;
-  }
-  return isAdjacent ? before : (below ?? freeAbove ?? before);
-}
-
-function findNeighbors(box, boxes, phrases) {
-  const { before, ...neighbors } = findNeighborPhrases(box, phrases);
-  const isBetween = other =>
-    other.left < box.left &&
-    other.right > before.right &&
-    other.left > before.left &&
-    isOnSameRow(other, box);
-  const isBlocked = before && boxes.some(isBetween);
-  return { box, ...neighbors, before: isBlocked ? undefined : before, rowHeading: before };
-}
-
 function isDirectlyAbove(upper, lower) {
+  const maxWidth = Math.max(getWidth(upper), getWidth(lower));
   return (
-    lower.top - upper.bottom <= getHeight(lower) &&
-    getOverlapWidth(upper, lower) >=
-      MIN_COLUMN_OVERLAP_RATIO * Math.max(getWidth(upper), getWidth(lower))
+    upper.bottom < lower.bottom &&
+    lower.top - upper.bottom <= getHeight(lower) / 2 &&
+    getOverlapWidth(upper, lower) >= MIN_COLUMN_OVERLAP_RATIO * maxWidth
   );
 }
 
+/** A phrase with another box between it and box is `rowHeading` instead of `before`. */
+function findNeighbors(box, boxes, phrases) {
+  const { before, ...neighbors } = findNeighborPhrases(box, phrases);
+  const isBetween = other =>
+    other.left > before.left && other.left < box.left && isOnSameRow(other, box);
+  return before && boxes.some(isBetween)
+    ? { box, ...neighbors, rowHeading: before }
+    : { box, ...neighbors, before };
+}
+
+/** A check box is labelled by what follows it, except in the layout "Yes ☐    No ☐". */
+function chooseCheckBoxPhrase({ box, before, after, above }, { usedPhrases }) {
+  const isOption = before && !usedPhrases.has(before) && !QUESTION_PATTERN.test(before.text);
+  const isMuchNearer = () => after && 2 * getGapBefore(before, box) < getGapAfter(after, box);
+  return isOption && (ANSWER_PATTERN.test(before.text) || isMuchNearer())
+    ? before
+    : (after ?? before ?? above);
+}
+
+/** A caption between two stacked boxes belongs to the lower one, unless the upper has no other. */
+function chooseTextPhrase({ box, before, above, below }, { usedPhrases, phrasesAboveBoxes }) {
+  const isCaption = phrase =>
+    phrase && !usedPhrases.has(phrase) && phrase.right <= box.right + phrase.fontSize;
+  const isAdjacent = before && getGapBefore(before, box) <= MAX_ADJACENT_GAP_EM;
+  const ownsBelow = below && !phrasesAboveBoxes.has(below);
+  if (isAdjacent && (before.text.endsWith(':') || classifyLabel(before.text))) {
+    return before;
+  }
+  if (ownsBelow && classifyLabel(below.text)) {
+    return below;
+  }
+  if (
+    isCaption(above) &&
+    !(ownsBelow && isCaption(below) && getGapBelow(below, box) < getGapAbove(above, box))
+  ) {
+    return above;
+  }
+  return !isAdjacent && isCaption(below) ? below : before;
+}
+
 /**
- * Returns a Map from each of boxes to its printed label, `{ phrase, text }`, if it has one. A box
- * whose type is 'checkbox' is labelled by what follows it. A table cell takes its column's label.
+ * Returns a Map from each of boxes to its printed label, `{ phrase, text }`, if it has one. A box may
+ * have the type 'checkbox'. A table cell with no label of its own takes that of its column or row.
  */
 export function findLabels(boxes, allPhrases) {
   const phrases = allPhrases.filter(phrase => WORD_PATTERN.test(phrase.text));
   const entries = sortBy(boxes, ['bottom', 'left']).map(box => findNeighbors(box, boxes, phrases));
-  const upperCaptions = new Set(entries.map(entry => entry.above));
   const usedPhrases = new Set();
+  const phrasesAboveBoxes = new Set(entries.map(entry => entry.above));
   const labelsByBox = new Map();
-  entries.forEach((entry, index) => {
+
+  function findDistantPhrase({ box, above, below, rowHeading }) {
+    const columnHeading = labelsByBox.get(boxes.find(other => isDirectlyAbove(other, box)))?.phrase;
+    return columnHeading ?? rowHeading ?? (usedPhrases.has(above) ? below : (above ?? below));
+  }
+
+  for (const entry of entries) {
     const choosePhrase = entry.box.type === 'checkbox' ? chooseCheckBoxPhrase : chooseTextPhrase;
-    const findColumnHeading = () =>
-      labelsByBox.get(
-        findLast(entries.slice(0, index), ({ box }) => isDirectlyAbove(box, entry.box))?.box,
-      )?.phrase;
     const phrase =
-      choosePhrase(entry, usedPhrases, upperCaptions) ?? findColumnHeading() ?? entry.rowHeading;
+      choosePhrase(entry, { usedPhrases, phrasesAboveBoxes }) ?? findDistantPhrase(entry);
     if (phrase) {
       usedPhrases.add(phrase);
       labelsByBox.set(entry.box, { phrase, text: getFullText(phrase, phrases) });
     }
-  });
+  }
   return labelsByBox;
 }

@@ -9,7 +9,9 @@ const MAX_BASELINE_SHIFT_EM = 0.2;
 const DOT_LEADER_PATTERN = /^\.+$/;
 
 const isOnSameLine = (upper, lower) => lower.y - upper.y <= MAX_BASELINE_SHIFT_EM * upper.fontSize;
+// A colon or question mark ends a phrase, except before the X that marks where to sign.
 const isAdjacent = (first, second) =>
+  (!':?'.includes(first.text.at(-1)) || second.text === 'X') &&
   second.x - first.x - first.width <= MAX_WORD_GAP_EM * Math.min(first.fontSize, second.fontSize);
 
 function createPhrase(words) {

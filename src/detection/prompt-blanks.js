@@ -1,62 +1,85 @@
-// A prompt is a label followed by a gap, with no line or box: "Full name:".
-import { areOverlapping, getWidth } from './box';
+// A prompt is a label followed by a gap that has no line or box of its own: "Full name:".
+import { getOverlapWidth, getWidth } from './box';
 import { classifyLabel } from './label-text';
-import { getGapBelow } from './neighbor-phrases';
+import { isOnSameRow } from './neighbor-phrases';
 import { findInkBounds } from './pixels/ink-mask';
 
-const PROMPT_PATTERN = /^(?:\S+ ){0,6}\S*:$/;
+const PROMPT_PATTERN = /^(?:\S+ ){0,7}\S*:(?: X)?$/;
+const PROMPT_OR_HINT_PATTERN = /:$|^\(\D{3}/;
 const GAP_EM = 0.5;
 const ASCENT_EM = 1;
 const DESCENT_EM = 0.3;
 const MIN_WIDTH_EM = 5;
 const MAX_WIDTH_EM = 24;
+const MAX_RULE_DISTANCE_EM = 0.8;
 const MAX_PARAGRAPH_GAP_EM = 2.5;
-const PAGE_MARGIN_RATIO = 0.06;
+const PAGE_MARGIN_RATIO = 0.05;
 
-const isPrompt = phrase => PROMPT_PATTERN.test(phrase.text);
+const isPrompt = phrase => phrase.text.includes(':') && PROMPT_PATTERN.test(phrase.text);
 
-/** A phrase with a colon can also introduce the text or the fields below it. */
-function isIntroduction(phrase, phrases, blanks) {
-  const isJustBelow = box =>
-    box.top > phrase.bottom &&
-    getGapBelow({ ...box, fontSize: phrase.fontSize }, phrase) <= MAX_PARAGRAPH_GAP_EM &&
-    box.left < phrase.right &&
-    box.right > phrase.left;
-  return (
-    blanks.some(isJustBelow) ||
-    phrases.some(other => isJustBelow(other) && !/^\(|:/.test(other.text))
+/** Returns whether a rule runs under the phrase and on past it. */
+function isOnRule({ left, right, bottom, fontSize }, rules) {
+  return rules.some(
+    rule =>
+      rule.y >= bottom - 1 &&
+      rule.y <= bottom + MAX_RULE_DISTANCE_EM * fontSize &&
+      rule.left <= left + fontSize &&
+      rule.right >= right + MIN_WIDTH_EM * fontSize,
   );
 }
 
-function findGap(mask, { text, right: phraseRight, top, bottom, fontSize }) {
-  const left = Math.round(phraseRight + GAP_EM * fontSize);
-  const maxRight = Math.min(left + MAX_WIDTH_EM * fontSize, (1 - PAGE_MARGIN_RATIO) * mask.width);
-  const textRow = {
+function findGap(mask, phrase) {
+  const { top, bottom, fontSize } = phrase;
+  const left = Math.round(phrase.right + GAP_EM * fontSize);
+  const right = Math.round(
+    Math.min(left + MAX_WIDTH_EM * fontSize, (1 - PAGE_MARGIN_RATIO) * mask.width),
+  );
+  const obstacle = findInkBounds(mask, {
     left,
-    top: Math.round(top),
-    right: Math.round(maxRight),
-    bottom: Math.round(bottom),
-  };
-  const obstacle = findInkBounds(mask, textRow);
+    top: Math.ceil(top),
+    right,
+    bottom: Math.floor(bottom) - 1,
+  });
   return {
     type: 'text',
-    prompt: text,
+    prompt: phrase.text,
     left,
     top: bottom - ASCENT_EM * fontSize,
-    right: obstacle ? obstacle.left - GAP_EM * fontSize : maxRight,
+    right: obstacle ? obstacle.left - GAP_EM * fontSize : right,
     bottom: bottom + DESCENT_EM * fontSize,
   };
 }
 
-/** Returns the gaps after the prompts that label none of blanks. */
-export function findPromptBlanks({ mask, phrases, blanks, labelsByBlank }) {
+/** A phrase with a colon can also introduce the text or the fields after the gap, or below it. */
+function isIntroduction(phrase, gap, { phrases, blanks }) {
+  const isAfter = box =>
+    box.right > gap.left && box.left < gap.right + phrase.fontSize && isOnSameRow(box, gap);
+  const isBelow = box =>
+    box.top > phrase.bottom &&
+    box.top - phrase.bottom <= MAX_PARAGRAPH_GAP_EM * phrase.fontSize &&
+    getOverlapWidth(box, phrase) > 0;
+  const isIntroduced = box => isAfter(box) || isBelow(box);
+  return (
+    blanks.some(isIntroduced) ||
+    phrases.some(other => isIntroduced(other) && !PROMPT_OR_HINT_PATTERN.test(other.text))
+  );
+}
+
+/** Returns the gaps after the prompts that label none of blanks. Each has its `prompt` text. */
+export function findPromptBlanks({ mask, rules }, { phrases, blanks, labelsByBlank }) {
   const labelPhrases = new Set([...labelsByBlank.values()].map(label => label.phrase));
-  return phrases
-    .filter(phrase => isPrompt(phrase) && !labelPhrases.has(phrase))
-    .filter(phrase => classifyLabel(phrase.text) || !isIntroduction(phrase, phrases, blanks))
-    .flatMap(phrase => {
-      const gap = findGap(mask, phrase);
-      const isWide = getWidth(gap) >= MIN_WIDTH_EM * phrase.fontSize;
-      return isWide && !blanks.some(blank => areOverlapping(blank, gap)) ? gap : [];
-    });
+  return phrases.flatMap(phrase => {
+    const hasRule = isOnRule(phrase, rules);
+    if (
+      labelPhrases.has(phrase) ||
+      !(isPrompt(phrase) || (hasRule && classifyLabel(phrase.text)))
+    ) {
+      return [];
+    }
+    const gap = findGap(mask, phrase);
+    const touchesGap = blank =>
+      isOnSameRow(blank, gap) && getOverlapWidth(blank, gap) > -phrase.fontSize;
+    const hasRoom = getWidth(gap) >= MIN_WIDTH_EM * phrase.fontSize && !blanks.some(touchesGap);
+    return hasRoom && (hasRule || !isIntroduction(phrase, gap, { phrases, blanks })) ? gap : [];
+  });
 }

@@ -5,6 +5,7 @@ import { isOnSameRow } from './neighbor-phrases';
 import { groupPhrases } from './phrases';
 
 const MIN_WIDTHS_POINTS = { signature: 50, initials: 12 };
+const MIN_DATE_WIDTH_POINTS = 40;
 const MAX_DATE_DISTANCE_BELOW_POINTS = 80;
 const KEYWORD_PATTERN = /sign|firm|ini[tc]ial|unterschrift|^(?:by|fdo|x)\b/i;
 
@@ -38,7 +39,9 @@ export function findSignatureLines({ pageId, detectedFields, widgetBoxes }) {
   const findWidget = (box, type) =>
     widgetBoxes.find(widget => widget.type === type && areOverlapping(widget, box));
   const lines = boxes.filter(box => getWidth(box) >= MIN_WIDTHS_POINTS[box.purpose]);
-  const freeDateBoxes = new Set(boxes.filter(box => box.purpose === 'date'));
+  const freeDateBoxes = new Set(
+    boxes.filter(box => box.purpose === 'date' && getWidth(box) >= MIN_DATE_WIDTH_POINTS),
+  );
 
   return lines.flatMap((line, index) => {
     const dateBox = line.purpose === 'signature' && findDateBox(line, lines, [...freeDateBoxes]);

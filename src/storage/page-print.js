@@ -1,7 +1,7 @@
 // Reads what is printed on a document's page, in display space, for src/detection/.
 import { getScanRequest, scanPage } from '../detection/page-scan';
 import { readPageWords } from '../pdf/text/read-page-words';
-import { getDocumentPaths, getSourcePath } from './document-paths';
+import { getDisplayPdfPath } from './page-renditions';
 import { openSourcePdf } from './source-pdfs';
 
 /** Resolves with the page's `words` and the `fields` of its source. */
@@ -16,10 +16,10 @@ export async function readPageText(services, { documentId, page }, task) {
 }
 
 export async function readPageScan(services, { documentId, page }, task) {
-  const path = getSourcePath(getDocumentPaths(services, documentId), page.sourceId);
+  const path = await getDisplayPdfPath(services, { documentId, page });
   const bitmap = await services.pageRasterizer.renderGrayPixels({
     path,
-    pageIndex: page.sourcePageIndex,
+    pageIndex: 0,
     ...getScanRequest(page),
   });
   return scanPage(bitmap, page, task);

@@ -1,15 +1,18 @@
-// A blank is a box of the mask that can be filled, with its `type`: 'text' or 'checkbox'.
+// A blank is a box of the mask that can be filled, with its `type`: 'text' or 'checkbox'. One that
+// rests on a rule also has its `span`.
 import sortBy from 'lodash/sortBy';
 import { areOverlapping, getHeight, getOverlapHeight, getOverlapWidth, getWidth } from '../box';
-import { listCaptionsInCell, listCaptionsUnderLine, splitAtCaptions } from './captions';
+import { listCaptionsInCell, listCaptionsUnderLine } from './captions';
 import { createCheckBox, findOutlineBlanks } from './check-boxes';
 import { countCombCells, mergeCombCells } from './combs';
-import { classifySpan, isShaded } from './span-kinds';
+import { classifySpan } from './span-kinds';
 import { listSpans } from './spans';
+import { isShaded } from './surroundings';
 
 // From the surest kind to the least sure, which gives way where two overlap.
 const KINDS = ['comb', 'cell', 'line', 'separator', 'under-caption', 'beside-label'];
 const LINE_HEIGHT_PIXELS = 22;
+const FIELD_GAP_PIXELS = 6;
 const EDGE_TOLERANCE_PIXELS = 8;
 const MAX_LEADER_GAP_PIXELS = 75;
 
@@ -17,29 +20,44 @@ const isNear = (first, second) => Math.abs(first - second) <= EDGE_TOLERANCE_PIX
 const isSameColumn = (first, second) =>
   isNear(first.left, second.left) && isNear(first.right, second.right);
 
-function isFollowedByBlank(box, blanks) {
-  return blanks.some(
-    blank =>
-      getOverlapHeight(blank, box) > EDGE_TOLERANCE_PIXELS &&
-      blank.left > box.left &&
-      blank.left - box.right <= MAX_LEADER_GAP_PIXELS,
+/** A blank with no borders beside it is as tall as one line of handwriting. */
+function getFieldBox({ kind, blank, leftBorderHeight, rightBorderHeight }) {
+  const borderHeight = kind === 'line' ? 0 : Math.max(leftBorderHeight, rightBorderHeight);
+  const height = Math.min(getHeight(blank), Math.max(borderHeight, LINE_HEIGHT_PIXELS));
+  return { ...blank, top: blank.bottom - height };
+}
+
+function isFollowedBy(box, blank) {
+  return (
+    getOverlapHeight(blank, box) > EDGE_TOLERANCE_PIXELS &&
+    blank.left > box.left &&
+    blank.left - box.right <= MAX_LEADER_GAP_PIXELS
   );
 }
 
-function isColumnHeading(span, blanks) {
-  const isCellBelow = blank =>
-    ['comb', 'cell'].includes(blank.kind) &&
+/** Returns whether the print in span labels blank, which is inside it or in the cell below it. */
+function isHeadingOf(span, blank) {
+  const isCellBelow =
     isNear(blank.top, span.bottom) &&
+    ['comb', 'cell'].includes(blank.span?.kind) &&
     getOverlapWidth(blank, span) > getWidth(span) / 2;
-  return blanks.some(isCellBelow);
+  return isCellBelow || areOverlapping(blank, span);
+}
+
+function isNextRuledLine(span, blank) {
+  return (
+    blank.span?.ruleAbove === span.rule &&
+    blank.span.kind === 'line' &&
+    isSameColumn(blank, span) &&
+    blank.top - span.bottom < LINE_HEIGHT_PIXELS
+  );
 }
 
 /** Judges a span by the blanks that are already accepted. */
 function isFillable(mask, span, blanks) {
-  const containsBlank = () => blanks.some(blank => areOverlapping(blank, span));
   switch (span.kind) {
     case 'cell':
-      // Among white cells, a shaded one is blocked.
+      // In a column of white cells, a shaded one is blocked.
       return (
         !isShaded(mask, span.blank) ||
         !blanks.some(blank => isSameColumn(blank, span) && !isShaded(mask, blank))
@@ -48,43 +66,20 @@ function isFillable(mask, span, blanks) {
       // Dots that lead to a box are not the place to write.
       return (
         !span.rule.isDotted ||
-        !isFollowedByBlank(
-          getFieldBox(span),
-          blanks.filter(blank => !blank.isDotted),
-        )
+        !blanks.some(blank => !blank.span?.rule.isDotted && isFollowedBy(getFieldBox(span), blank))
       );
     case 'separator':
-      return (
-        span.captions.length > 1 ||
-        blanks.some(
-          blank =>
-            blank.kind === 'line' &&
-            isSameColumn(blank, span) &&
-            blank.ruleAbove === span.rule &&
-            blank.top - span.bottom < LINE_HEIGHT_PIXELS,
-        )
-      );
+      return span.captions.length > 1 || blanks.some(blank => isNextRuledLine(span, blank));
     case 'under-caption':
-      return !containsBlank() && !isColumnHeading(span, blanks);
+      return !blanks.some(blank => isHeadingOf(span, blank));
     case 'beside-label':
-      return (
-        !containsBlank() &&
-        !isColumnHeading(span, blanks) &&
-        !isFollowedByBlank(
-          span,
-          blanks.filter(blank => blank.kind !== span.kind),
-        )
+      return !blanks.some(
+        blank =>
+          isHeadingOf(span, blank) || (blank.span?.kind !== span.kind && isFollowedBy(span, blank)),
       );
     default:
       return true;
   }
-}
-
-/** A blank with no borders beside it is as tall as one line of handwriting. */
-function getFieldBox({ kind, blank, leftBorderHeight, rightBorderHeight }) {
-  const borderHeight = kind === 'line' ? 0 : Math.max(leftBorderHeight, rightBorderHeight);
-  const height = Math.min(getHeight(blank), Math.max(borderHeight, LINE_HEIGHT_PIXELS));
-  return { ...blank, top: blank.bottom - height };
 }
 
 function listCaptions(mask, span, kind, rules) {
@@ -97,9 +92,8 @@ function listCaptions(mask, span, kind, rules) {
 async function findCandidateSpans(mask, rules, task) {
   const candidates = [];
   await task.forEach(rules, (_, ruleIndex) => {
-    for (const span of mergeCombCells(
-      listSpans(mask, rules, ruleIndex).filter(({ blank }) => blank),
-    )) {
+    const spans = listSpans(mask, rules, ruleIndex).filter(span => span.blank);
+    for (const span of mergeCombCells(spans)) {
       const kind = classifySpan(mask, span);
       if (kind) {
         candidates.push({ ...span, kind, captions: listCaptions(mask, span, kind, rules) });
@@ -113,20 +107,26 @@ async function findCandidateSpans(mask, rules, task) {
   ]);
 }
 
+/** Returns one blank for each of the span's captions, or each stretch between its separators. */
 function createBlanks(span) {
-  const { kind, rule, ruleAbove } = span;
-  if (kind === 'cell' && span.isCheckColumn) {
-    return [{ ...createCheckBox(span.blank, getWidth(span.blank)), kind }];
+  if (span.kind === 'cell' && span.isCheckColumn) {
+    return [{ ...createCheckBox(span.blank, getWidth(span.blank)), span }];
   }
-  const blank = {
-    ...getFieldBox(span),
+  const box = getFieldBox(span);
+  const captionStarts = span.captions.slice(1).map(caption => caption.left);
+  const innerStarts = span.separatorEnds.length > 0 ? span.separatorEnds : captionStarts;
+  const starts = [
+    box.left,
+    ...innerStarts.filter(x => x > box.left + FIELD_GAP_PIXELS && x < box.right),
+  ];
+  return starts.map((left, index) => ({
+    ...box,
+    left,
+    right: index + 1 < starts.length ? starts[index + 1] - FIELD_GAP_PIXELS : box.right,
     type: 'text',
-    kind,
-    ruleAbove,
-    isDotted: rule.isDotted,
     combCellCount: countCombCells(span),
-  };
-  return splitAtCaptions(blank, span.captions);
+    span,
+  }));
 }
 
 export async function findBlanks(mask, rules, task) {

@@ -4,14 +4,13 @@ import sortBy from 'lodash/sortBy';
 import { getOverlapWidth, getWidth } from '../box';
 import { findInkBounds } from './ink-mask';
 
-const RULE_THICKNESS_PIXELS = 4;
+const RULE_THICKNESS_PIXELS = 6;
 const CAPTION_HEIGHT_PIXELS = 16;
-const MAX_CAPTION_DISTANCE_PIXELS = 10;
+const MAX_CAPTION_DISTANCE_PIXELS = 13;
 const MIN_ROW_HEIGHT_PIXELS = 25;
 const MIN_CAPTION_GAP_PIXELS = 28;
 const MAX_INDENT_PIXELS = 20;
 const MIN_CAPTION_WIDTH_PIXELS = 12;
-const FIELD_GAP_PIXELS = 4;
 
 /** Returns the `{ left, right }` of each group of print in band, from left to right. */
 function listCaptions(mask, band) {
@@ -54,14 +53,4 @@ export function listCaptionsUnderLine(mask, { left, right, bottom }, rules) {
     bounds.top - bottom <= MAX_CAPTION_DISTANCE_PIXELS &&
     bounds.left - left <= MAX_INDENT_PIXELS;
   return isCaption && !rules.some(isInNextRow) ? listCaptions(mask, band) : [];
-}
-
-/** Returns one part of blank for each caption, or blank itself if it has fewer than two. */
-export function splitAtCaptions(blank, captions) {
-  const starts = [blank.left, ...captions.slice(1).map(caption => caption.left)];
-  return starts.map((left, index) => ({
-    ...blank,
-    left,
-    right: index + 1 < starts.length ? starts[index + 1] - FIELD_GAP_PIXELS : blank.right,
-  }));
 }

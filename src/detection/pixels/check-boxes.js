@@ -12,7 +12,7 @@ const MIN_MARK_SIZE_PIXELS = 18;
 export function createCheckBox(box, size) {
   const left = (box.left + box.right - size) / 2;
   const top = (box.top + box.bottom - size) / 2;
-  return { type: 'checkbox', kind: 'outline', left, top, right: left + size, bottom: top + size };
+  return { type: 'checkbox', left, top, right: left + size, bottom: top + size };
 }
 
 function isTableCell(outline, rules) {
@@ -41,7 +41,7 @@ export async function findOutlineBlanks(mask, rules, task) {
   return outlines.map(outline => {
     const size = Math.min(getWidth(outline), getHeight(outline));
     return isCharacterBox(outline, outlines)
-      ? { ...outline, type: 'text', kind: 'outline', combCellCount: 1 }
+      ? { ...outline, type: 'text', combCellCount: 1 }
       : createCheckBox(outline, Math.max(size, MIN_MARK_SIZE_PIXELS));
   });
 }

@@ -1,19 +1,22 @@
 // A comb has one cell for each character. Its cells are divided by borders or by short ticks.
+import inRange from 'lodash/inRange';
 import { getHeight, getWidth } from '../box';
 import { groupConsecutive } from '../group-consecutive';
 
+const MIN_CELL_WIDTH_PIXELS = 11;
 const MAX_CELL_WIDTH_PIXELS = 32;
 const MAX_CHECK_COLUMN_WIDTH_PIXELS = 54;
-const WIDTH_TOLERANCE_PIXELS = 4;
+const SIZE_TOLERANCE_PIXELS = 4;
 const MAX_BORDER_WIDTH_PIXELS = 5;
 const MAX_TICK_OFFSET_RATIO = 0.3;
 
-const isEmpty = span => getWidth(span) - getWidth(span.blank) <= WIDTH_TOLERANCE_PIXELS;
+const isEmpty = span => getWidth(span) - getWidth(span.blank) <= SIZE_TOLERANCE_PIXELS;
 
 function areEqualNeighbors(first, second) {
   return (
     second.left - first.right <= MAX_BORDER_WIDTH_PIXELS &&
-    Math.abs(getWidth(first) - getWidth(second)) <= WIDTH_TOLERANCE_PIXELS &&
+    Math.abs(getWidth(first) - getWidth(second)) <= SIZE_TOLERANCE_PIXELS &&
+    Math.abs(first.blank.top - second.blank.top) <= SIZE_TOLERANCE_PIXELS &&
     isEmpty(first) &&
     isEmpty(second)
   );
@@ -54,6 +57,8 @@ export function countCombCells(span) {
   const isEven = span.ticks.every(
     (x, index) => Math.abs((x - span.left) / cellWidth - (index + 1)) <= MAX_TICK_OFFSET_RATIO,
   );
-  const isComb = cellCount > 1 && cellWidth <= MAX_CELL_WIDTH_PIXELS + MAX_BORDER_WIDTH_PIXELS;
+  const isComb =
+    cellCount > (span.leftBorderHeight > 0 ? 1 : 2) &&
+    inRange(cellWidth, MIN_CELL_WIDTH_PIXELS, MAX_CELL_WIDTH_PIXELS + MAX_BORDER_WIDTH_PIXELS);
   return isComb && isEven && isEmpty(span) ? cellCount : undefined;
 }

@@ -1,5 +1,5 @@
 export const MIN_BLANK_HEIGHT_PIXELS = 10;
-const MAX_COUNTED_HEIGHT_PIXELS = 24;
+const MAX_COUNTED_HEIGHT_PIXELS = 18;
 
 /**
  * Returns the largest box under the clearances of columns (each `{ x, clearance }`), or null. Height

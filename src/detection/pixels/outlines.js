@@ -1,14 +1,17 @@
 // Finds small closed outlines with nothing inside: squares and circles.
+import maxBy from 'lodash/maxBy';
 import range from 'lodash/range';
 import { getHeight, getOverlapArea, getWidth } from '../box';
 
-const MIN_HOLE_PIXELS = 6;
+const MIN_HOLE_PIXELS = 5;
+const MIN_ROUND_HOLE_PIXELS = 7;
 const MAX_HOLE_PIXELS = 32;
-const MAX_LETTER_HOLE_PIXELS = 12;
+
 const MAX_ASPECT_RATIO = 1.55;
 const CORNER_SIZE_RATIO = 1 / 8;
 const ROUNDNESS_TOLERANCE_RATIO = 1 / 5;
-const MIN_LETTER_SPACING_PIXELS = 2;
+const MIN_CORNER_DARKNESS_RATIO = 0.45;
+const LETTER_SPACING_PIXELS = 3;
 
 /** Counts the consecutive pixels of value from (x, y) in a direction, up to just over a hole's size. */
 function countPixels({ width, ink }, value, x, y, stepX, stepY) {
@@ -61,8 +64,6 @@ function isRound(insets) {
   });
 }
 
-const hasSharpCorner = insets => insets[0] <= 0 || insets.at(-1) <= 0;
-
 function getOuterBox(mask, { left, top, right, bottom }) {
   const [x, y] = [getMiddle(left, right), getMiddle(top, bottom)];
   // A side may touch other print, so the thinner of two opposite sides gives the stroke's width.
@@ -82,32 +83,46 @@ function getOuterBox(mask, { left, top, right, bottom }) {
   };
 }
 
-/** Returns the smaller of the gaps to the print on the left and on the right. */
-function measureSpacing(mask, hole, box) {
-  const gaps = range(hole.top + 1, hole.bottom - 1).flatMap(y => [
-    countPixels(mask, 0, box.left - 2, y, -1, 0),
-    countPixels(mask, 0, box.right + 1, y, 1, 0),
-  ]);
-  return Math.min(...gaps);
+/** Returns whether the stroke is still dark where the center lines of its sides meet. */
+function hasCorners({ width, pixels, paperLevel }, hole, box) {
+  const getDarkness = (x, y) => paperLevel - pixels[y * width + x];
+  const [middleX, middleY] = [getMiddle(hole.left, hole.right), getMiddle(hole.top, hole.bottom)];
+  const sideColumns = [range(box.left, hole.left), range(hole.right, box.right)].map(columns =>
+    maxBy(columns, x => getDarkness(x, middleY)),
+  );
+  const sideRows = [range(box.top, hole.top), range(hole.bottom, box.bottom)].map(rows =>
+    maxBy(rows, y => getDarkness(middleX, y)),
+  );
+  const isCorner = (x, y) =>
+    getDarkness(x, y) >=
+    MIN_CORNER_DARKNESS_RATIO * Math.min(getDarkness(x, middleY), getDarkness(middleX, y));
+  return sideColumns.every(x => sideRows.every(y => isCorner(x, y)));
+}
+
+/** Counts the sides, of left and right, on which the next print is farther than a next letter is. */
+function countFreeSides(mask, box) {
+  const rows = range(box.top + 1, box.bottom - 1);
+  const isFree = (x, stepX) =>
+    rows.every(y => countPixels(mask, 0, x, y, stepX, 0) >= LETTER_SPACING_PIXELS);
+  return [isFree(box.left - 2, -1), isFree(box.right + 1, 1)].filter(Boolean).length;
 }
 
 /** The letters O and D have holes too, but they are upright, curved and close to other letters. */
-function findOutline(mask, hole) {
-  const sides = measureInsets(mask, hole);
-  const isSquare = sides.every(isStraight);
-  if (!isSquare && !sides.every(isRound)) {
-    return null;
-  }
-  const box = getOuterBox(mask, hole);
+function isLetter(mask, hole, box) {
   const [width, height] = [getWidth(hole), getHeight(hole)];
   if (getWidth(box) > 2 * width || getHeight(box) > 2 * height) {
-    return null;
+    return true;
   }
-  if (isSquare && width > MAX_LETTER_HOLE_PIXELS) {
-    return box;
+  if (hasCorners(mask, hole, box)) {
+    return width < MIN_ROUND_HOLE_PIXELS && countFreeSides(mask, box) === 0;
   }
-  const minSpacing = isSquare && sides.every(hasSharpCorner) ? 1 : MIN_LETTER_SPACING_PIXELS + 1;
-  return height - width <= 1 && measureSpacing(mask, hole, box) >= minSpacing ? box : null;
+  return width < MIN_ROUND_HOLE_PIXELS || height - width > 1 || countFreeSides(mask, box) < 2;
+}
+
+function findOutline(mask, hole) {
+  const sides = measureInsets(mask, hole);
+  const box = (sides.every(isStraight) || sides.every(isRound)) && getOuterBox(mask, hole);
+  return box && !isLetter(mask, hole, box) ? box : null;
 }
 
 /** Returns the outer boxes of the mask's outlines, from top to bottom. */

@@ -19,7 +19,8 @@ const MAX_THICK_RATIO = 0.35;
 /** A dot or dash is the top row of a mark that has only paper close above and below it. */
 function isDot({ width, ink }, { left, right }, y) {
   for (let index = y * width + left - 1, end = y * width + right; index <= end; index++) {
-    if (ink[index - 2 * width] || ink[index + 3 * width] || ink[index - 4 * width]) {
+    const isThick = ink[index + 2 * width] && ink[index + 3 * width];
+    if (isThick || ink[index - 2 * width] || ink[index - 4 * width]) {
       return false;
     }
   }

@@ -2,128 +2,120 @@
 import range from 'lodash/range';
 import { getHeight, getWidth } from '../box';
 import { countCombCells } from './combs';
-import { findInkBounds } from './ink-mask';
+import { countInkBelow } from './ink-mask';
+import {
+  getBrightness,
+  hasLabelAfter,
+  hasLabelBefore,
+  hasPrintAboveBlank,
+  hasPrintBelow,
+  isBesideLabel,
+  isTopOfBox,
+  isUnderCaption,
+  MAX_ROW_HEIGHT_PIXELS,
+  RULE_THICKNESS_PIXELS,
+  TEXT_HEIGHT_PIXELS,
+} from './surroundings';
 
-const RULE_THICKNESS_PIXELS = 5;
-const TEXT_HEIGHT_PIXELS = 12;
-const MAX_ROW_HEIGHT_PIXELS = 45;
 const MIN_CELL_WIDTH_PIXELS = 14;
 const MIN_LINE_WIDTH_PIXELS = 20;
-const MIN_WIDTH_BESIDE_LABEL_PIXELS = 45;
-const MAX_UNIT_WIDTH_PIXELS = 30;
-const MAX_CAPTION_HEIGHT_PIXELS = 45;
-const MAX_LABEL_GAP_PIXELS = 30;
+const MAX_UNIT_WIDTH_PIXELS = 26;
+const MAX_STRAY_WIDTH_PIXELS = 60;
+const MAX_OPEN_CELL_HEIGHT_PIXELS = 90;
+const MAX_CELL_ASPECT_RATIO = 6;
 const MIN_FULL_WIDTH_RATIO = 0.85;
 const MIN_PARTIAL_WIDTH_RATIO = 0.5;
 const MIN_SEPARATOR_WIDTH_RATIO = 0.7;
-const MAX_CAPTION_MARGIN_RATIO = 0.7;
 const PAGE_EDGE_RATIO = 0.01;
 const MIN_BRIGHTNESS = 0.8;
-const MIN_UNSHADED_BRIGHTNESS = 0.92;
-
-function getBrightness({ pixels, width, paperLevel }, { left, bottom }) {
-  return (
-    pixels[(bottom - RULE_THICKNESS_PIXELS) * width + left + RULE_THICKNESS_PIXELS] / paperLevel
-  );
-}
-
-export const isShaded = (mask, box) => getBrightness(mask, box) < MIN_UNSHADED_BRIGHTNESS;
 
 const getBlankRatio = span => getWidth(span.blank) / getWidth(span);
-const hasCaption = span => span.blank.top - span.top > RULE_THICKNESS_PIXELS + 1;
+const listBorderHeights = span =>
+  [span.leftBorderHeight, span.rightBorderHeight].filter(height => height > 0);
 
-/** Returns whether a square or rounded corner leads down from (x, y). */
-function turnsDown(mask, x, y) {
-  const [left, right] = [x - RULE_THICKNESS_PIXELS, x + RULE_THICKNESS_PIXELS];
-  return range(y + TEXT_HEIGHT_PIXELS, y).every(top =>
-    findInkBounds(mask, { left, top, right, bottom: top + 1 }),
-  );
-}
-
-function isTopOfBox(mask, span) {
-  return (
-    (span.leftBorderHeight === 0 && turnsDown(mask, span.left, span.bottom)) ||
-    (span.rightBorderHeight === 0 && turnsDown(mask, span.right, span.bottom))
-  );
-}
+const isClosed = span => listBorderHeights(span).length === 2;
 
 /** The first and last cells of a table may be open on the outer side. */
-function isCell(span) {
-  const { rule, leftBorderHeight, rightBorderHeight } = span;
-  const isPartOfRow = getWidth(rule) - getWidth(span) > MIN_CELL_WIDTH_PIXELS;
-  return (leftBorderHeight > 0 && rightBorderHeight > 0) || isPartOfRow;
+const isCell = span =>
+  isClosed(span) || getWidth(span.rule) - getWidth(span) > MIN_CELL_WIDTH_PIXELS;
+
+/** A tall cell at the side of a form holds a section's heading, or nothing. */
+function isMarginColumn(span) {
+  const maxHeight = isClosed(span)
+    ? MAX_CELL_ASPECT_RATIO * getWidth(span)
+    : MAX_OPEN_CELL_HEIGHT_PIXELS;
+  return getHeight(span.blank) > maxHeight;
 }
 
-/** A caption is short and at the top of its cell. A heading is centered in it, or shaded. */
-function isUnderCaption(mask, span) {
-  const { blank } = span;
-  const top = span.top + RULE_THICKNESS_PIXELS;
-  if (blank.top - span.top > MAX_CAPTION_HEIGHT_PIXELS || isShaded(mask, blank)) {
-    return false;
-  }
-  const caption = findInkBounds(mask, {
-    left: span.left + 2,
-    top,
-    right: span.right - 2,
-    bottom: blank.top,
-  });
-  return !caption || caption.top - span.top <= MAX_CAPTION_MARGIN_RATIO * getHeight(blank);
-}
-
-function isBesideLabel(mask, span) {
-  const { blank } = span;
-  return (
-    !hasCaption(span) &&
-    span.right - blank.right <= RULE_THICKNESS_PIXELS &&
-    getWidth(blank) >= MIN_WIDTH_BESIDE_LABEL_PIXELS &&
-    getHeight(span) <= MAX_ROW_HEIGHT_PIXELS &&
-    !isShaded(mask, blank)
-  );
+/** A cell for an amount may hold its unit, such as "$" or ".00". */
+function isEmptyCell(span) {
+  const hasRoomForUnit = getWidth(span.blank) > MAX_UNIT_WIDTH_PIXELS;
+  const maxPrintWidth = hasRoomForUnit ? MAX_UNIT_WIDTH_PIXELS : RULE_THICKNESS_PIXELS;
+  return getWidth(span) - getWidth(span.blank) <= maxPrintWidth;
 }
 
 function classifyCell(mask, span) {
-  const borderHeight = Math.max(span.leftBorderHeight, span.rightBorderHeight);
-  if (
-    borderHeight < getHeight(span) - RULE_THICKNESS_PIXELS &&
-    borderHeight > MAX_ROW_HEIGHT_PIXELS
-  ) {
+  const cell = {
+    ...span,
+    top: Math.max(span.top, span.bottom - Math.min(...listBorderHeights(span))),
+  };
+  if (isMarginColumn(cell)) {
     return null;
   }
-  if (hasCaption(span) && borderHeight > getHeight(span.blank) + 3) {
-    return isUnderCaption(mask, span) ? 'under-caption' : null;
+  if (hasPrintAboveBlank(cell)) {
+    return isUnderCaption(mask, cell) ? 'under-caption' : null;
   }
-  // A cell for an amount may hold its unit, such as "$" or ".00".
-  const hasOnlyUnit =
-    getWidth(span) - getWidth(span.blank) <= MAX_UNIT_WIDTH_PIXELS &&
-    getWidth(span.blank) > MAX_UNIT_WIDTH_PIXELS;
-  if (getBlankRatio(span) >= MIN_FULL_WIDTH_RATIO || hasOnlyUnit) {
+  if (isEmptyCell(cell)) {
     return 'cell';
   }
-  return isBesideLabel(mask, span) ? 'beside-label' : null;
+  return isBesideLabel(mask, cell) ? 'beside-label' : null;
+}
+
+/** The tops of letters have stems hanging from them. A crop mark or a long dash has no label. */
+function isStrayStroke(mask, span) {
+  const isStem = x => 1 + countInkBelow(mask, x, span.bottom + 1) >= RULE_THICKNESS_PIXELS;
+  const hasLabel = () =>
+    hasLabelBefore(mask, span) || hasLabelAfter(mask, span) || hasPrintBelow(mask, span);
+  return (
+    getWidth(span) < MIN_LINE_WIDTH_PIXELS ||
+    (getWidth(span) <= MAX_STRAY_WIDTH_PIXELS &&
+      (range(span.left, span.right).some(isStem) || !hasLabel()))
+  );
+}
+
+/** A footnote's rule is tight between two paragraphs, and the lower one starts where it does. */
+function isFootnoteRule(mask, span) {
+  const { left, right, bottom } = span;
+  return (
+    span.rightBorderHeight === 0 &&
+    getHeight(span.blank) < 2 * TEXT_HEIGHT_PIXELS &&
+    !hasLabelBefore(mask, span, TEXT_HEIGHT_PIXELS) &&
+    !hasLabelAfter(mask, span) &&
+    !hasPrintBelow(mask, { left: left - TEXT_HEIGHT_PIXELS, right: left - 2, bottom }) &&
+    hasPrintBelow(mask, { left: right, right: right + TEXT_HEIGHT_PIXELS, bottom })
+  );
+}
+
+function isCuttingLine(mask, { rule }) {
+  return (
+    rule.isDotted && Math.min(rule.left, mask.width - rule.right) < PAGE_EDGE_RATIO * mask.width
+  );
 }
 
 function classifyLine(mask, span) {
-  const { left, bottom, rule } = span;
-  const pageMargin = Math.min(rule.left, mask.width - rule.right);
-  if (getWidth(span) < MIN_LINE_WIDTH_PIXELS || pageMargin < PAGE_EDGE_RATIO * mask.width) {
+  if (isStrayStroke(mask, span) || isFootnoteRule(mask, span) || isCuttingLine(mask, span)) {
     return null;
   }
   if (getBlankRatio(span) < MIN_FULL_WIDTH_RATIO) {
     return isBesideLabel(mask, span) ? 'beside-label' : null;
   }
-  const labelBox = {
-    left: left - MAX_LABEL_GAP_PIXELS,
-    top: bottom - TEXT_HEIGHT_PIXELS,
-    right: left,
-    bottom: bottom - 2,
-  };
-  if (getWidth(span) < MIN_SEPARATOR_WIDTH_RATIO * mask.width || findInkBounds(mask, labelBox)) {
+  if (getWidth(span) < MIN_SEPARATOR_WIDTH_RATIO * mask.width || hasLabelBefore(mask, span.blank)) {
     return 'line';
   }
-  if (getHeight(span) > MAX_ROW_HEIGHT_PIXELS) {
+  if (!span.ruleAbove || getHeight(span) > MAX_ROW_HEIGHT_PIXELS) {
     return 'separator';
   }
-  if (hasCaption(span)) {
+  if (hasPrintAboveBlank(span)) {
     return isUnderCaption(mask, span) ? 'under-caption' : 'separator';
   }
   return 'line';

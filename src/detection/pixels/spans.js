@@ -1,5 +1,6 @@
 // A span is the part of a rule between two borders that stand on it, or the rule's ends. Its box
 // reaches up to the next rule, so in a table it is a cell.
+import difference from 'lodash/difference';
 import { getOverlapWidth, getWidth } from '../box';
 import { groupConsecutive } from '../group-consecutive';
 import { countInkAbove, countPaperAbove } from './ink-mask';
@@ -8,6 +9,7 @@ import { findLargestBlank, MIN_BLANK_HEIGHT_PIXELS } from './largest-blank';
 const EDGE_ROUGHNESS_PIXELS = 1;
 const MIN_BORDER_HEIGHT_PIXELS = 14;
 const MAX_TICK_WIDTH_PIXELS = 4;
+const MAX_SEPARATOR_WIDTH_PIXELS = 9;
 const MIN_SPAN_WIDTH_PIXELS = 7;
 const MIN_COVERAGE_RATIO = 0.8;
 
@@ -49,6 +51,20 @@ function listParts(columns) {
   });
 }
 
+/** Returns the columns of each slash or hyphen in a blank such as "  /  /    ". */
+function findSeparators(columns) {
+  const groups = groupConsecutive(columns, (a, b) => isClear(a) === isClear(b));
+  const hasRoom = group => group?.length > MAX_SEPARATOR_WIDTH_PIXELS;
+  const separators = groups.filter(
+    (group, index) =>
+      !isClear(group[0]) &&
+      !hasRoom(group) &&
+      hasRoom(groups[index - 1]) &&
+      hasRoom(groups[index + 1]),
+  );
+  return separators.length === 2 ? separators : [];
+}
+
 function findRuleAbove(rules, ruleIndex, extent) {
   const minOverlapWidth = MIN_COVERAGE_RATIO * getWidth(extent);
   for (let index = ruleIndex - 1; index >= 0; index--) {
@@ -77,6 +93,7 @@ export function listSpans(mask, rules, ruleIndex) {
     }
     const extent = { left: columns[0].x, right: columns.at(-1).x + 1 };
     const ruleAbove = findRuleAbove(rules, ruleIndex, extent);
+    const separators = findSeparators(columns);
     return {
       ...extent,
       top: ruleAbove?.y ?? 0,
@@ -86,7 +103,8 @@ export function listSpans(mask, rules, ruleIndex) {
       leftBorderHeight: groups[index - 1]?.[0].height ?? 0,
       rightBorderHeight: groups[index + 1]?.[0].height ?? 0,
       ticks: parts.filter(part => part.type === 'tick').map(part => part.columns[0].x),
-      blank: findLargestBlank(columns, rule.y),
+      separatorEnds: separators.map(separator => separator.at(-1).x + 1),
+      blank: findLargestBlank(difference(columns, ...separators), rule.y),
     };
   });
 }

@@ -1,0 +1,46 @@
+// Where the PDF has text, it corrects two mistakes that pixels alone cannot.
+import { getHeight, getWidth } from './box';
+
+// A word in one letter case. In "oYes" the first character is a box from a symbol font.
+const LETTERS_PATTERN = /^\W?(?:[A-Z][A-Za-z]|[a-z]{2})/;
+const MAX_EDGE_WIDTH_PIXELS = 8;
+const MIN_FORM_BLANK_COUNT = 3;
+const MAX_FORM_WORDS_PER_BLANK = 80;
+
+/** The text tells a check box from a letter O more surely than the pixels do. */
+function isLetterOfWord(blank, words) {
+  const [x, y] = [(blank.left + blank.right) / 2, (blank.top + blank.bottom) / 2];
+  return (
+    getWidth(blank) < 2 * getHeight(blank) &&
+    words.some(
+      word =>
+        y < word.y &&
+        y > word.y - word.fontSize &&
+        x > word.x &&
+        x < word.x + word.width &&
+        LETTERS_PATTERN.test(word.text),
+    )
+  );
+}
+
+const isUnderPrint = ({ span }) => span?.kind === 'under-caption';
+const isBesidePrint = ({ span }) =>
+  span &&
+  span.kind !== 'under-caption' &&
+  getWidth(span) - getWidth(span.blank) > MAX_EDGE_WIDTH_PIXELS;
+
+/**
+ * Removes letters, and on a page that is no form, the room left beside or under the text of a table.
+ * Room after a prompt comes back through prompt-blanks.js.
+ */
+export function removeFalseBlanks(allBlanks, words) {
+  const blanks = allBlanks.filter(blank => !isLetterOfWord(blank, words));
+  const fullWidthBlanks = blanks.filter(blank => !isBesidePrint(blank));
+  const sureBlanks = fullWidthBlanks.filter(blank => !isUnderPrint(blank));
+  const mayBeForm =
+    words.length === 0 ||
+    sureBlanks.length >= MIN_FORM_BLANK_COUNT ||
+    fullWidthBlanks.length >=
+      Math.max(MIN_FORM_BLANK_COUNT, words.length / MAX_FORM_WORDS_PER_BLANK);
+  return mayBeForm ? blanks : sureBlanks;
+}
