@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { decodePDFRawStream, PDFDocument, PDFRawStream } from 'pdf-lib';
 import { createTestDevice } from './test-device';
 
 /** Returns all that device stores, as JSON. In `entries`, a file is base64 and a directory null. */
@@ -35,4 +36,32 @@ export function restoreDevice({ keyValueStore, secureStore, entries }) {
 export function listStoredFiles(device, pathPart = '') {
   const { entries } = captureStoredData(device);
   return Object.keys(entries).filter(name => entries[name] !== null && name.includes(pathPart));
+}
+
+const decodeHexStrings = text =>
+  text.replace(/<([\da-f]+)>/gi, (_match, hex) => Buffer.from(hex, 'hex').toString('latin1'));
+
+async function readPdfObjectText(bytes) {
+  const { context } = await PDFDocument.load(new Uint8Array(bytes));
+  const texts = context
+    .enumerateIndirectObjects()
+    .map(([, object]) =>
+      object instanceof PDFRawStream
+        ? Buffer.from(decodePDFRawStream(object).decode()).toString('latin1')
+        : object.toString(),
+    );
+  return decodeHexStrings(texts.join('\n')).replaceAll('\0', '');
+}
+
+/** Returns every file and key-value entry as one text, with the streams and strings of PDFs decoded. */
+export async function readStoredText(device) {
+  const texts = [...device.keyValueEntries.values()];
+  for (const name of listStoredFiles(device)) {
+    const bytes = fs.readFileSync(path.join(device.rootDirectory, name));
+    texts.push(
+      bytes.toString('latin1'),
+      name.endsWith('.pdf') ? await readPdfObjectText(bytes) : '',
+    );
+  }
+  return texts.join('\n');
 }

@@ -13,6 +13,7 @@ import { SavedSignaturesScreen } from './signature-pad/saved-signatures-screen';
 import { SignaturePadScreen } from './signature-pad/signature-pad-screen';
 import { StampsScreen } from './stamps/stamps-screen';
 import { TaxFormsScreen } from './tax-forms/tax-forms-screen';
+import { TemplatesScreen } from './templates/templates-screen';
 import { ThemesScreen } from './themes/themes-screen';
 import { WizardScreen } from './wizard/wizard-screen';
 
@@ -33,6 +34,7 @@ export const SCREENS = {
   SignaturePad: SignaturePadScreen,
   Stamps: StampsScreen,
   TaxForms: TaxFormsScreen,
+  Templates: TemplatesScreen,
   Themes: ThemesScreen,
   Wizard: WizardScreen,
 };

@@ -16,6 +16,9 @@ const SENDERS_BY_CHANNEL = {
   print: ({ printer }, { path, fileName }) => printer.printFile({ path, jobName: fileName }),
 };
 
+// Someone who signs in ink also dates in ink.
+const isSigningMark = ({ kind }) => ['signature', 'initials', 'date'].includes(kind);
+
 /** Returns whether any page of the open document comes from a PDF that was already signed. */
 export function selectHasSignedSource(state) {
   const { status, sources } = selectOpenDocument(state);
@@ -33,10 +36,8 @@ export function stageExport({ mode, withoutSignatures = false, signal, onProgres
   return async (dispatch, getState, services) => {
     const { fileSystem } = services;
     const { documentId } = selectOpenDocument(getState());
-    const draft = removePlacements(
-      selectDraft(getState()),
-      placement => withoutSignatures && placement.signatureId,
-    );
+    const openDraft = selectDraft(getState());
+    const draft = withoutSignatures ? removePlacements(openDraft, isSigningMark) : openDraft;
     const directory = `${getDocumentCacheDirectory(services, documentId)}/exports/${createId()}`;
     const path = `${directory}/staged`;
     try {

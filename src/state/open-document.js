@@ -2,12 +2,11 @@ import mapValues from 'lodash/mapValues';
 import { createId } from '../model/create-id';
 import { copyDirectory, removeTemporaryPath } from '../storage/directories';
 import {
+  createStagingPath,
   DOCUMENTS,
-  getCollectionDirectory,
   getDocumentPaths,
   getImageDirectory,
   getSourcePath,
-  STAGING,
 } from '../storage/document-paths';
 import { readItem, removeUnusedFiles } from '../storage/item-repository';
 import { closeSourcePdfs, openDraftPdfs, openSourcePdf } from '../storage/source-pdfs';
@@ -136,7 +135,7 @@ export function addImage({ imageId, directory }) {
     const { documentId } = selectOpenDocument(getState());
     const imagePath = `${getImageDirectory(services, documentId)}/${imageId}`;
     if (!(await fileSystem.hasPath(imagePath))) {
-      const stagedPath = `${getCollectionDirectory(services, STAGING)}/${createId()}`;
+      const stagedPath = createStagingPath(services);
       await copyDirectory(fileSystem, directory, stagedPath);
       await fileSystem.moveFile(stagedPath, imagePath);
     }

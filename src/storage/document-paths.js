@@ -1,4 +1,5 @@
 // Documents and templates are both items: directories with one layout, in two collections.
+import { createId } from '../model/create-id';
 
 export const DOCUMENTS = 'documents';
 export const TEMPLATES = 'templates';
@@ -8,6 +9,9 @@ export const STAGING = 'staging';
 
 export const getCollectionDirectory = ({ fileSystem }, collection) =>
   `${fileSystem.appDirectory}/${collection}`;
+
+export const createStagingPath = services =>
+  `${getCollectionDirectory(services, STAGING)}/${createId()}`;
 
 /** Returns the paths of an item. draftRecord is relative to the app directory. */
 export function getItemPaths(services, collection, id) {

@@ -13,11 +13,13 @@ async function clearPreviousInstallation(services) {
 /** Removes the temporary files of the previous launch and loads the encryption key. */
 export async function prepareStorage(services) {
   const { fileSystem } = services;
+  const stagingDirectory = getCollectionDirectory(services, STAGING);
   await clearPreviousInstallation(services);
   // A temporary file that cannot be removed must not keep the user from their documents.
   await Promise.allSettled([
     clearDirectory(fileSystem, fileSystem.cacheDirectory),
-    clearDirectory(fileSystem, getCollectionDirectory(services, STAGING)),
+    clearDirectory(fileSystem, stagingDirectory),
   ]);
+  await fileSystem.makeDirectory(stagingDirectory);
   await getEncryptionKey(services);
 }

@@ -1,8 +1,7 @@
 import memoize from 'lodash/memoize';
-import { createId } from '../model/create-id';
 import { assertNotCancelled } from '../services/cancellation';
 import { createTaskQueue } from '../services/task-queue';
-import { getCollectionDirectory, getItemPaths, getSourcePath, STAGING } from './document-paths';
+import { createStagingPath, getItemPaths, getSourcePath } from './document-paths';
 
 const LONG_SIDE_PIXELS = 520;
 
@@ -14,7 +13,7 @@ export const getThumbnailPath = (paths, page) => `${paths.thumbnailDirectory}/${
 
 async function writeThumbnail(services, paths, page) {
   const pixelsPerPoint = LONG_SIDE_PIXELS / Math.max(page.width, page.height);
-  const stagedPath = `${getCollectionDirectory(services, STAGING)}/${createId()}.jpg`;
+  const stagedPath = createStagingPath(services);
   await services.pageRasterizer.renderImage({
     path: getSourcePath(paths, page.sourceId),
     pageIndex: page.sourcePageIndex,

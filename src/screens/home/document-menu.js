@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 import { ItemMenu } from '../../components/item-menu';
 import { selectDocument } from '../../state/documents-slice';
 import { DOCUMENTS } from '../../storage/document-paths';
+import { useSaveAsTemplate } from '../templates/use-save-as-template';
 import { useDocumentActions } from './use-document-actions';
 
 /** The menu of one document, on Home and in the editor. onPrint and onDeleted are optional. */
@@ -17,6 +18,7 @@ export function DocumentMenu({
   const { t } = useTranslation();
   const summary = useSelector(state => selectDocument(state, documentId));
   const { requestRename, createDuplicate, requestDeletion } = useDocumentActions();
+  const saveAsTemplate = useSaveAsTemplate();
   if (!summary) {
     return null;
   }
@@ -31,6 +33,11 @@ export function DocumentMenu({
     [
       { icon: 'pencil-outline', label: t('common.rename'), onPress: () => requestRename(summary) },
       { icon: 'content-copy', label: t('home.duplicate'), onPress: () => createDuplicate(summary) },
+      {
+        icon: 'file-star-outline',
+        label: t('templates.saveAs'),
+        onPress: () => saveAsTemplate(summary),
+      },
     ],
     [
       { icon: 'export-variant', label: t('home.shareOrSave'), onPress: onExport },

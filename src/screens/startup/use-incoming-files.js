@@ -2,22 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { useDialogs } from '../../components/dialog-provider';
-import { createId } from '../../model/create-id';
 import { useServices } from '../../services/services-context';
 import { createTaskQueue } from '../../services/task-queue';
 import { selectLock } from '../../state/lock-slice';
 import { selectIsGuestSigning } from '../../state/signing-session';
+import { createStagingPath } from '../../storage/document-paths';
 import { useImportFile } from '../home/use-import-file';
 
 const selectCanOpenFiles = state => !selectLock(state).isLocked && !selectIsGuestSigning(state);
 
 /** Dequeues a file before its import, so that one that crashes the app does so only once. */
-async function dequeueFile({ fileSystem, incomingFileQueue }, file) {
-  const path = `${fileSystem.cacheDirectory}/${createId()}`;
+async function dequeueFile(services, file) {
+  const path = createStagingPath(services);
   try {
-    await fileSystem.moveFile(file.path, path);
+    await services.fileSystem.moveFile(file.path, path);
   } finally {
-    await incomingFileQueue.removeFile(file.id);
+    await services.incomingFileQueue.removeFile(file.id);
   }
   return { path, name: file.name };
 }
