@@ -1,5 +1,6 @@
 import { AboutScreen } from './about/about-screen';
 import { LicensesScreen } from './about/licenses-screen';
+import { ExportPreviewScreen } from './export/export-preview-screen';
 import { HomeScreen } from './home/home-screen';
 import { MyDetailsScreen } from './my-details/my-details-screen';
 import { PagesScreen } from './pages/pages-screen';
@@ -21,6 +22,7 @@ import { WizardScreen } from './wizard/wizard-screen';
 export const SCREENS = {
   About: AboutScreen,
   Licenses: LicensesScreen,
+  ExportPreview: ExportPreviewScreen,
   Home: HomeScreen,
   MyDetails: MyDetailsScreen,
   Pages: PagesScreen,
