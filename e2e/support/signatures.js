@@ -1,7 +1,8 @@
 import range from 'lodash/range';
 import { tapTool } from './editor';
 
-const POINT_COUNT = 40;
+const POINT_COUNT = 36;
+const RESTING_POINT_COUNT = 8;
 
 /** Draws one stroke of loops on the open pad. */
 export async function drawOnPad(phone, { loopCount = 4 } = {}) {
@@ -18,7 +19,12 @@ export async function drawOnPad(phone, { loopCount = 4 } = {}) {
       y: y + 0.7 * height - (loopHeight * (1 - Math.cos(angle))) / 2,
     };
   });
-  await phone.dragFingers(path);
+  // The finger comes to rest before it lifts, because Chromium swallows the tap that follows a fling.
+  const restingPath = range(RESTING_POINT_COUNT).map(index => ({
+    ...path.at(-1),
+    y: path.at(-1).y + index / 10,
+  }));
+  await phone.dragFingers([...path, ...restingPath]);
 }
 
 /** Draws on the open pad, submits the drawing and waits for the pad to close. */

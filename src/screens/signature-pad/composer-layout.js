@@ -1,4 +1,5 @@
 import clamp from 'lodash/clamp';
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScreenContent, ScreenFooter } from '../../components/screen';
@@ -6,6 +7,8 @@ import { SPACING } from '../../theme/tokens';
 
 const PAD_HEIGHT_FRACTION = 0.29;
 const PAD_HEIGHT_RANGE = [200, 360];
+// Below this height, which an open keyboard causes, the bars would leave no room for the input.
+const MIN_HEIGHT_FOR_BARS = 240;
 
 /**
  * Puts the pad between leading and children in an upright window, and beside them in a wide one.
@@ -14,6 +17,7 @@ const PAD_HEIGHT_RANGE = [200, 360];
 export function ComposerLayout({ tabs, leading, renderPad, padHeight, footer, children }) {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const [hasRoomForBars, setHasRoomForBars] = useState(true);
   const isSideBySide = width > height;
   const stackedHeight = padHeight ?? clamp(height * PAD_HEIGHT_FRACTION, ...PAD_HEIGHT_RANGE);
   const sideMargins = {
@@ -21,17 +25,20 @@ export function ComposerLayout({ tabs, leading, renderPad, padHeight, footer, ch
     marginBottom: Math.max(insets.bottom, SPACING.sm) + SPACING.sm,
   };
   return (
-    <View style={styles.row}>
+    <View
+      style={styles.row}
+      onLayout={event => setHasRoomForBars(event.nativeEvent.layout.height >= MIN_HEIGHT_FOR_BARS)}
+    >
       {isSideBySide && renderPad([styles.sidePad, sideMargins])}
       <SafeAreaInsetsContext value={isSideBySide ? { ...insets, left: 0 } : insets}>
         <View style={styles.column}>
-          {tabs}
+          {hasRoomForBars && tabs}
           <ScreenContent>
             {leading}
             {!isSideBySide && renderPad({ height: stackedHeight })}
             {children}
           </ScreenContent>
-          <ScreenFooter>{footer}</ScreenFooter>
+          {hasRoomForBars && <ScreenFooter>{footer}</ScreenFooter>}
         </View>
       </SafeAreaInsetsContext>
     </View>

@@ -36,18 +36,18 @@ export function PadToolbar({ drawing, style, children }) {
     <View style={[styles.toolbar, style]}>
       {children}
       <View style={styles.actions}>
+        {drawing.canUndo && (
+          <IconButton
+            icon="undo"
+            color="paperAccent"
+            label={t('common.undo')}
+            onPress={drawing.undoChange}
+          />
+        )}
         {drawing.isEmpty ? (
           <PadText color="paperInkSecondary">{t('signatures.pad.hint')}</PadText>
         ) : (
-          <>
-            <IconButton
-              icon="undo"
-              color="paperAccent"
-              label={t('signatures.pad.undoStroke')}
-              onPress={drawing.undoStroke}
-            />
-            <PadTextButton label={t('signatures.pad.clear')} onPress={drawing.clearStrokes} />
-          </>
+          <PadTextButton label={t('signatures.pad.clear')} onPress={drawing.clearStrokes} />
         )}
       </View>
     </View>
@@ -85,5 +85,5 @@ const styles = StyleSheet.create({
   },
   actions: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
   textButton: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },
-  text: { marginHorizontal: SPACING.md },
+  text: { flexShrink: 1, marginHorizontal: SPACING.md },
 });

@@ -8,18 +8,36 @@ import { useSharedValue } from 'react-native-reanimated';
 export function useDrawing(initialStrokes = []) {
   const sharedStrokes = useSharedValue(initialStrokes);
   const [strokes, setStrokes] = useState(initialStrokes);
+  const [clearedStrokes, setClearedStrokes] = useState([]);
+  const isEmpty = strokes.length === 0;
 
   function replaceStrokes(nextStrokes) {
     sharedStrokes.set(nextStrokes);
     setStrokes(nextStrokes);
   }
 
+  function clearStrokes() {
+    setClearedStrokes(strokes);
+    replaceStrokes([]);
+  }
+
+  /** Removes the last stroke, or on an empty pad restores what was cleared. */
+  function undoChange() {
+    if (isEmpty) {
+      replaceStrokes(clearedStrokes);
+      setClearedStrokes([]);
+    } else {
+      replaceStrokes(strokes.slice(0, -1));
+    }
+  }
+
   return {
     strokes,
     sharedStrokes,
-    isEmpty: strokes.length === 0,
+    isEmpty,
+    canUndo: !isEmpty || clearedStrokes.length > 0,
     onStrokesChange: setStrokes,
-    clearStrokes: () => replaceStrokes([]),
-    undoStroke: () => replaceStrokes(strokes.slice(0, -1)),
+    clearStrokes,
+    undoChange,
   };
 }

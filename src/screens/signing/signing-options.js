@@ -24,7 +24,6 @@ export function SigningOptions({ kind, target, onChange }) {
 
   return (
     <>
-      <SignatureRuleNotice />
       <ListGroup>
         <SwitchRow
           label={t(`signatures.applyToAll.${kind}`)}
@@ -43,6 +42,7 @@ export function SigningOptions({ kind, target, onChange }) {
             />
           ))}
       </ListGroup>
+      <SignatureRuleNotice />
     </>
   );
 }
