@@ -37,6 +37,15 @@ function hasOverlap(first, second) {
 function getLabelArea({ type, rect }, pageFields) {
   const listObstacles = area => pageFields.filter(field => hasOverlap(field.rect, area));
   if (type === 'checkbox') {
+    const areaBefore = {
+      x: FORM_MARGIN,
+      y: rect.y,
+      width: rect.x - FORM_MARGIN - 2,
+      height: LABEL_HEIGHT,
+    };
+    if (rect.x > (2 * PAGE_WIDTH) / 3 && listObstacles(areaBefore).length === 0) {
+      return { ...areaBefore, isRightAligned: true };
+    }
     const x = rect.x + rect.width + 2;
     const area = { x, y: rect.y, width: PAGE_WIDTH - x - 4, height: LABEL_HEIGHT };
     const obstacleDistances = listObstacles(area).map(field => field.rect.x - x - 2);
@@ -47,10 +56,11 @@ function getLabelArea({ type, rect }, pageFields) {
 }
 
 function drawLabel(page, label, { x, y, width, height, isRightAligned }) {
-  let text = label;
-  while (text !== '' && measureText(text, LABEL_FONT_SIZE) > width) {
-    text = text.slice(0, -1);
+  const words = label.split(' ');
+  while (words.length > 1 && measureText(words.join(' '), LABEL_FONT_SIZE) > width) {
+    words.pop();
   }
+  const text = words.join(' ');
   page.drawText(text, {
     x: isRightAligned ? x + width - measureText(text, LABEL_FONT_SIZE) : x,
     y: PAGE_HEIGHT - y - height + 1.5,

@@ -1,16 +1,16 @@
 // Which sources of the open document are catalog forms. Recognition is derived, never stored.
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import isEqual from 'lodash/isEqual';
+import { EMPTY_DETAILS } from '../model/my-details';
 import { buildFieldHints } from '../tax-forms/field-hints';
 import { listSignatureLines } from '../tax-forms/form-source';
-import { listMissingInputs } from '../tax-forms/read-answers';
+import { planOneTapFill } from '../tax-forms/one-tap-fill';
+import { listMissingInputs, readAnswers } from '../tax-forms/read-answers';
 import { recognizeForm } from '../tax-forms/recognize-form';
 import { selectDraft } from './draft-slice';
+import { selectPages } from './editor-selectors';
+import { selectMyDetails } from './my-details-slice';
 import { selectOpenDocument } from './open-document-slice';
-
-const NO_PAGES = [];
-
-const selectPages = state => selectDraft(state)?.pages ?? NO_PAGES;
 
 const selectRecognizedSources = createSelector(
   [state => selectOpenDocument(state).sources],
@@ -63,18 +63,27 @@ export const selectTaxSignatureLines = createSelector(
   (formSources, pages) => formSources.flatMap(formSource => listSignatureLines(pages, formSource)),
 );
 
-function selectFormOfPage(state, pageId) {
-  const page = selectPages(state).find(({ id }) => id === pageId);
-  return selectTaxFormsBySourceId(state)[page?.sourceId];
+/**
+ * Returns what a wizard starts from: `{ details }`, and with the sourceId of a form in the open
+ * document, its formSource and formAnswers. A form that names someone else gets no details.
+ */
+export function selectWizardSources(state, sourceId) {
+  const details = selectMyDetails(state);
+  const formSource = selectFormSources(state).find(source => source.sourceId === sourceId);
+  if (!formSource) {
+    return { details };
+  }
+  const draft = selectDraft(state);
+  const { obstacles } = planOneTapFill(draft, formSource, details);
+  return {
+    formSource,
+    formAnswers: readAnswers(draft, formSource),
+    details: obstacles.includes('otherFiler') ? EMPTY_DETAILS : details,
+  };
 }
 
 /** Returns the date-fns pattern that the page's form expects, or null. */
 export function selectFormDateFormat(state, pageId) {
-  return selectFormOfPage(state, pageId)?.dateFormat ?? null;
-}
-
-/** Returns the translation key of the signature rule of the page's form, or null. */
-export function selectSignatureRuleKey(state, pageId) {
-  const rule = selectFormOfPage(state, pageId)?.signatureRule;
-  return rule ? `taxForms.signatureRules.${rule}` : null;
+  const page = selectPages(state).find(({ id }) => id === pageId);
+  return selectTaxFormsBySourceId(state)[page?.sourceId]?.dateFormat ?? null;
 }

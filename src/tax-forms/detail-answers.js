@@ -1,8 +1,11 @@
 // The answers that My details gives. Where the details allow two readings, the answer is ''.
 import { getDetailValue } from '../model/detail-suggestions';
 import { isUnitedStates } from '../model/my-details';
+import { isSameEntry } from './same-entry';
 
 const LLC_NAME_PATTERN = /\bl\.?l\.?c\b|\bpllc\b/i;
+
+const PERSONAL_DETAIL_KEYS = ['ssn', 'foreignTin', 'birthDate', 'citizenship'];
 
 const hasPerson = details => Boolean(details.name || details.ssn);
 const hasBusiness = details => Boolean(details.businessName || details.ein);
@@ -66,10 +69,27 @@ const DERIVERS_BY_KEY = {
   country: details => (isAbroad(details) ? details.country : ''),
 };
 
+/** A number is masked on screen, so one offered under someone else's name would go unnoticed. */
+function isAnotherFilersDetail(details, detailKey, answers) {
+  const isDifferent = (name, savedName) =>
+    Boolean(name && savedName) && !isSameEntry(name, savedName);
+  const splitName =
+    answers.firstName && `${answers.firstName} ${answers.middleName} ${answers.lastName}`;
+  if (detailKey === 'ein') {
+    return (
+      isDifferent(answers.entityName, details.businessName) ||
+      isDifferent(answers.name, details.name)
+    );
+  }
+  const personName = answers.responsibleName ?? answers.name ?? splitName;
+  return PERSONAL_DETAIL_KEYS.includes(detailKey) && isDifferent(personName, details.name);
+}
+
 /** Returns the getDefault function of resolveQuestions that answers from details. */
 export function createDetailDefaults(details) {
   return function getDetailAnswer({ detailKey, isForeignOnly }, earlierAnswers) {
-    if (!detailKey || (isForeignOnly && !isAbroad(details))) {
+    const isWrongCountry = isForeignOnly && !isAbroad(details);
+    if (!detailKey || isWrongCountry || isAnotherFilersDetail(details, detailKey, earlierAnswers)) {
       return undefined;
     }
     const deriveAnswer = DERIVERS_BY_KEY[detailKey];

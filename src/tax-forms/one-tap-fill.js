@@ -1,25 +1,20 @@
-import difference from 'lodash/difference';
 import isEmpty from 'lodash/isEmpty';
-import words from 'lodash/words';
 import { OFF_STATE } from '../model/field-values';
-import { foldText } from '../model/text-normalization';
 import { areAnswersValid } from './answer-schemas';
 import { createDetailDefaults } from './detail-answers';
 import { getFormValues, isFieldLocked } from './form-source';
-import { flattenInputs, isTypedInput, listFieldNames, resolveQuestions } from './questions';
+import {
+  flattenInputs,
+  isTinInput,
+  isTypedInput,
+  listFieldNames,
+  resolveQuestions,
+} from './questions';
 import { readAnswers } from './read-answers';
+import { isSameEntry } from './same-entry';
 import { getInputValues } from './write-answers';
 
 const isBlank = value => value === OFF_STATE || value.trim() === '';
-const listFirstLineWords = text => words(foldText(text.trim().split(/[\r\n]/)[0]));
-
-/** "Ana M. Rivera" agrees with "Ana Rivera", and empty text agrees with any. */
-function isSameEntry(firstText, secondText) {
-  const [firstWords, secondWords] = [firstText, secondText].map(listFirstLineWords);
-  return (
-    isEmpty(difference(firstWords, secondWords)) || isEmpty(difference(secondWords, firstWords))
-  );
-}
 
 /** Answers every question from details, except that the choices already made on the form stand. */
 function proposeQuestions(draft, formSource, details) {
@@ -30,6 +25,19 @@ function proposeQuestions(draft, formSource, details) {
     .filter(input => !isTypedInput(input))
     .map(({ key }) => [key, formAnswers[key]]);
   return resolveQuestions(fieldMap, Object.fromEntries(choices), createDetailDefaults(details));
+}
+
+/** The filer is unknown if neither the form nor details choose one, or if they disagree. */
+function canDetermineFiler(questions, details) {
+  const getDetailAnswer = createDetailDefaults(details);
+  return questions
+    .flatMap(question => question.inputs)
+    .filter(input => input.determinesFiler)
+    .every(input => input.value !== '' && ['', input.value].includes(getDetailAnswer(input, {})));
+}
+
+function isAboutFiler(question) {
+  return question.inputs.some(input => input.identifiesFiler || isTinInput(input));
 }
 
 function listProposals(question, form, currentValues) {
@@ -55,16 +63,15 @@ function listProposals(question, form, currentValues) {
  * - 'ambiguousAddress': the saved address may be the old or the new one.
  */
 export function planOneTapFill(draft, formSource, details) {
+  const { form } = formSource;
   const currentValues = getFormValues(draft, formSource);
   const questions = proposeQuestions(draft, formSource, details);
-  const isFilerUnknown = questions.some(question =>
-    question.inputs.some(input => input.determinesFiler && input.value === ''),
-  );
+  const isFilerKnown = canDetermineFiler(questions, details);
   const proposalGroups = questions
-    .filter(question => !question.hasAmbiguousAddress)
-    .map(question => listProposals(question, formSource.form, currentValues));
+    .filter(question => !question.hasAmbiguousAddress && (isFilerKnown || !isAboutFiler(question)))
+    .map(question => listProposals(question, form, currentValues));
   const conflicts = proposalGroups.flat().filter(proposal => proposal.isConflicting);
-  if (!isFilerUnknown && conflicts.some(({ input }) => input.identifiesFiler)) {
+  if (conflicts.some(({ input }) => input.identifiesFiler)) {
     return { values: {}, detailKeys: [], obstacles: ['otherFiler'] };
   }
 
@@ -72,7 +79,6 @@ export function planOneTapFill(draft, formSource, details) {
   const proposals = proposalGroups
     .filter(group => !group.some(proposal => proposal.isConflicting))
     .flat()
-    .filter(({ input }) => !(isFilerUnknown && input.identifiesFiler))
     .filter(({ input }) => listFieldNames(input).every(isWritable));
   return {
     values: Object.assign({}, ...proposals.map(proposal => proposal.values)),
@@ -80,10 +86,9 @@ export function planOneTapFill(draft, formSource, details) {
       .filter(input => input.isDefault)
       .map(input => input.detailKey),
     obstacles: [
-      isFilerUnknown && 'unknownFiler',
-      !isFilerUnknown && conflicts.length > 0 && 'conflict',
-      formSource.form.fieldMap.questions.some(question => question.hasAmbiguousAddress) &&
-        'ambiguousAddress',
+      !isFilerKnown && 'unknownFiler',
+      conflicts.length > 0 && 'conflict',
+      form.fieldMap.questions.some(question => question.hasAmbiguousAddress) && 'ambiguousAddress',
     ].filter(Boolean),
   };
 }

@@ -26,6 +26,7 @@ export function QuestionStep({ wizard }) {
     t('wizard.questionNumber', { number: stepIndex + 1, total: questions.length }),
     describeLocation(t, language, question),
     question.isRepeated && question.labelPrefix[language],
+    inputs.every(input => input.type === 'choice' && !input.isRequired) && t('wizard.optional'),
   ];
   const isLocked = input =>
     Boolean(formSource && input.value) &&

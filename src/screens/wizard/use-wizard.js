@@ -5,24 +5,12 @@ import mapValues from 'lodash/mapValues';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useStore } from 'react-redux';
-import { selectDraft } from '../../state/draft-slice';
-import { selectMyDetails } from '../../state/my-details-slice';
-import { selectFormSources } from '../../state/tax-form-selectors';
+import { selectWizardSources } from '../../state/tax-form-selectors';
 import { getInputSchema } from '../../tax-forms/answer-schemas';
 import { flattenInputs } from '../../tax-forms/questions';
-import { readAnswers } from '../../tax-forms/read-answers';
 import { findInvalidQuestion, listWizardQuestions } from '../../tax-forms/wizard';
 
 const REVIEW_STEP_ID = 'review';
-
-function selectWizardSources(state, sourceId) {
-  const formSource = selectFormSources(state).find(source => source.sourceId === sourceId);
-  return {
-    formSource,
-    formAnswers: formSource && readAnswers(selectDraft(state), formSource),
-    details: selectMyDetails(state),
-  };
-}
 
 function validateQuestion(form, question, resolverOptions) {
   const inputsByKey = keyBy(flattenInputs(question.inputs), 'key');

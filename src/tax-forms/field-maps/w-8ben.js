@@ -160,22 +160,22 @@ export const FORM_W_8BEN = {
       },
       inputs: [
         {
-          key: 'foreignTin',
-          type: 'foreignTin',
-          label: FOREIGN_TIN,
-          detailKey: 'foreignTin',
-          field: `${PAGE}.f_10[0]`,
-        },
-        {
           key: 'isForeignTinNotRequired',
           type: 'checkbox',
           label: {
             en: 'I am not legally required to have a foreign tax ID',
             es: 'La ley no me exige tener un número tributario extranjero',
           },
-          when: { foreignTin: '' },
           field: `${PAGE}.c1_01[0]`,
           onState: '1',
+        },
+        {
+          key: 'foreignTin',
+          type: 'foreignTin',
+          label: FOREIGN_TIN,
+          detailKey: 'foreignTin',
+          when: { isForeignTinNotRequired: false },
+          field: `${PAGE}.f_10[0]`,
         },
         {
           key: 'ssn',

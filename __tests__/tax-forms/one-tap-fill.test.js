@@ -1,0 +1,162 @@
+import mapKeys from 'lodash/mapKeys';
+import { planOneTapFill } from '../../src/tax-forms/one-tap-fill';
+import { buildDetails } from '../../test-utils/builders';
+import { buildFormDraft, getShortName } from '../../test-utils/tax-forms';
+
+const EIN = '01-2345678';
+const ABROAD = {
+  address1: 'Av. Juárez 10',
+  city: 'Puebla',
+  state: 'PUE',
+  zip: '72000',
+  country: 'Mexico',
+};
+const W_9_ADDRESS = { 'f1_07[0]': '418 Pecan Street', 'f1_08[0]': 'Austin, TX 78701' };
+
+function planFill(formId, detailOverrides, formValues) {
+  const { draft, formSource } = buildFormDraft(formId, formValues);
+  const plan = planOneTapFill(draft, formSource, buildDetails(detailOverrides));
+  const values = mapKeys(plan.values, (_, name) => getShortName(name));
+  return { values, fieldNames: Object.keys(values), obstacles: plan.obstacles };
+}
+
+describe('W-9', () => {
+  it('gives a sole proprietor’s own name and SSN, although an EIN is saved', () => {
+    expect(planFill('w-9', { ein: EIN }).values).toEqual({
+      'f1_01[0]': 'Ana Rivera',
+      'f1_02[0]': 'Rivera Studio LLC',
+      'c1_1[0]': '1',
+      ...W_9_ADDRESS,
+      'f1_11[0]': '123',
+      'f1_12[0]': '45',
+      'f1_13[0]': '6789',
+    });
+  });
+
+  it('gives a company’s name and EIN, although an SSN is saved', () => {
+    expect(planFill('w-9', { ein: EIN, taxClassification: 'llc-s' }).values).toEqual({
+      'f1_01[0]': 'Rivera Studio LLC',
+      'c1_1[5]': '6',
+      'f1_03[0]': 'S',
+      ...W_9_ADDRESS,
+      'f1_14[0]': '01',
+      'f1_15[0]': '2345678',
+    });
+  });
+
+  it('does not give the owner’s SSN for a company with no saved EIN', () => {
+    expect(planFill('w-9', { taxClassification: 'c-corporation' }).fieldNames).not.toContain(
+      'f1_11[0]',
+    );
+  });
+
+  it('does not give a disregarded LLC’s EIN for its owner', () => {
+    expect(planFill('w-9', { ssn: '', ein: EIN }).fieldNames).not.toContain('f1_14[0]');
+  });
+
+  it('takes a person with no business to be an individual', () => {
+    expect(planFill('w-9', { businessName: '', taxClassification: '' }).values['c1_1[0]']).toBe(
+      '1',
+    );
+  });
+
+  it('fills only the address when a person and a business are saved with no classification', () => {
+    const { values, obstacles } = planFill('w-9', { taxClassification: '' });
+
+    expect({ values, obstacles }).toEqual({ values: W_9_ADDRESS, obstacles: ['unknownFiler'] });
+  });
+
+  it('follows the box checked on the form when no classification is saved', () => {
+    const { values } = planFill('w-9', { taxClassification: '' }, { 'c1_1[2]': '3' });
+
+    expect(values['f1_01[0]']).toBe('Rivera Studio LLC');
+  });
+
+  it('fills only the address when the checked box contradicts the saved classification', () => {
+    expect(planFill('w-9', { ein: EIN }, { 'c1_1[5]': '6' }).values).toEqual(W_9_ADDRESS);
+  });
+
+  it.each(['Sam Ortiz', 'Ana Rivera Jr', 'Ana Rivera LLC'])(
+    'fills nothing on a form that names %s',
+    name => {
+      const { values, obstacles } = planFill('w-9', {}, { 'f1_01[0]': name });
+
+      expect({ values, obstacles }).toEqual({ values: {}, obstacles: ['otherFiler'] });
+    },
+  );
+
+  it('keeps the sender’s spelling of the name and fills the rest', () => {
+    const { fieldNames } = planFill('w-9', {}, { 'f1_01[0]': 'RIVERA, Ana M.' });
+
+    expect(fieldNames).not.toContain('f1_01[0]');
+    expect(fieldNames).toContain('f1_11[0]');
+  });
+
+  it('does not add the saved city to another street', () => {
+    const { fieldNames, obstacles } = planFill('w-9', {}, { 'f1_07[0]': '9 Dock Road' });
+
+    expect(fieldNames).not.toContain('f1_08[0]');
+    expect(obstacles).toEqual(['conflict']);
+  });
+
+  it('does not add an SSN beside an EIN', () => {
+    expect(
+      planFill('w-9', {}, { 'f1_14[0]': '01', 'f1_15[0]': '2345678' }).fieldNames,
+    ).not.toContain('f1_11[0]');
+  });
+
+  it('does not complete a partly typed SSN', () => {
+    expect(planFill('w-9', {}, { 'f1_11[0]': '123' }).fieldNames).not.toContain('f1_13[0]');
+  });
+});
+
+it('puts a foreign address on a W-8BEN', () => {
+  expect(planFill('w-8ben', ABROAD).values).toMatchObject({
+    'f_3[0]': 'Av. Juárez 10',
+    'f_4[0]': 'Puebla, PUE 72000',
+    'f_5[0]': 'Mexico',
+  });
+});
+
+it('does not give a US address as a W-8BEN residence', () => {
+  expect(planFill('w-8ben').fieldNames).toEqual(['f_1[0]', 'f_9[0]', 'f_21[0]']);
+});
+
+it('claims no treaty on a W-8BEN', () => {
+  expect(planFill('w-8ben', ABROAD).fieldNames).not.toContain('f_13[0]');
+});
+
+it('does not split a name of three words for a W-7', () => {
+  expect(planFill('w-7', { name: 'Ana Rivera López' }).fieldNames).not.toContain('f1_09[0]');
+});
+
+it('names an LLC as the SS-4 applicant and its owner as the responsible party', () => {
+  expect(planFill('ss-4', { ein: EIN }).values).toMatchObject({
+    'f1_2[0]': 'Rivera Studio LLC',
+    'f1_10[0]': 'Ana Rivera',
+    'f1_11[0]': '123-45-6789',
+  });
+});
+
+it.each(['8821', '2848'])(
+  'leaves the taxpayer of %s to an owner who also has a business',
+  formId => {
+    const { values, obstacles } = planFill(formId, { ein: EIN });
+
+    expect(Object.values(values).join()).not.toMatch(/LLC|6789|2345678/);
+    expect(obstacles).toEqual(['unknownFiler']);
+  },
+);
+
+it('puts an ITIN in the ITIN field of a 2848', () => {
+  expect(
+    planFill('2848', { businessName: '', ssn: '912-70-3456' }).values['TaxpayerIDITIN[0]'],
+  ).toBe('912-70-3456');
+});
+
+it.each(['8822', '8822-b'])('leaves both addresses of %s empty', formId => {
+  const { values, obstacles } = planFill(formId);
+
+  expect(Object.values(values).join()).not.toContain('Pecan');
+  expect(obstacles).toEqual(['ambiguousAddress']);
+});
