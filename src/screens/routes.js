@@ -1,5 +1,6 @@
 import { AboutScreen } from './about/about-screen';
 import { LicensesScreen } from './about/licenses-screen';
+import { DetectFieldsScreen } from './detect-fields/detect-fields-screen';
 import { ExportPreviewScreen } from './export/export-preview-screen';
 import { HomeScreen } from './home/home-screen';
 import { MyDetailsScreen } from './my-details/my-details-screen';
@@ -22,6 +23,7 @@ import { WizardScreen } from './wizard/wizard-screen';
 export const SCREENS = {
   About: AboutScreen,
   Licenses: LicensesScreen,
+  DetectFields: DetectFieldsScreen,
   ExportPreview: ExportPreviewScreen,
   Home: HomeScreen,
   MyDetails: MyDetailsScreen,
