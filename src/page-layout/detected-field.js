@@ -3,8 +3,9 @@ const MIN_MULTILINE_HEIGHT_POINTS = 36;
 
 /** Describes a 'detected' placement as a form field with one widget, so that it behaves as one. */
 export function toDetectedField(placement) {
-  const { x, y, width, height, color, combCellCount } = placement;
-  const rect = { x, y, width, height };
+  const { x, y, width, height, rotationDeg, color, combCellCount } = placement;
+  // Unlike a real widget's, this rectangle turns with the skew of a scan.
+  const rect = { x, y, width, height, rotationDeg };
   return {
     name: '',
     type: placement.fieldType,

@@ -23,7 +23,7 @@ export function getPageToDisplayMatrix({ width, height, rotation }) {
  * Maps a box's own space (points from its top left) to page space. x, y, width and height describe
  * the box before it turns rotationDeg clockwise about its center.
  */
-export function getBoxToPageMatrix({ x, y, width, height, rotationDeg }) {
+export function getBoxToPageMatrix({ x, y, width, height, rotationDeg = 0 }) {
   'worklet';
   return composeMatrices(
     createTranslation(-width / 2, -height / 2),

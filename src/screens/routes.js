@@ -1,7 +1,9 @@
 import { AboutScreen } from './about/about-screen';
 import { LicensesScreen } from './about/licenses-screen';
 import { DetectFieldsScreen } from './detect-fields/detect-fields-screen';
+import { EditorScreen } from './editor/editor-screen';
 import { ExportPreviewScreen } from './export/export-preview-screen';
+import { FieldsScreen } from './fields/fields-screen';
 import { HomeScreen } from './home/home-screen';
 import { MyDetailsScreen } from './my-details/my-details-screen';
 import { PagesScreen } from './pages/pages-screen';
@@ -24,7 +26,9 @@ export const SCREENS = {
   About: AboutScreen,
   Licenses: LicensesScreen,
   DetectFields: DetectFieldsScreen,
+  Editor: EditorScreen,
   ExportPreview: ExportPreviewScreen,
+  Fields: FieldsScreen,
   Home: HomeScreen,
   MyDetails: MyDetailsScreen,
   Pages: PagesScreen,

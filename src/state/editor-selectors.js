@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { groupWidgetsByPage } from '../model/page-widgets';
 import { selectDraft } from './draft-slice';
+import { selectSelectedPlacementId } from './editor-slice';
 import { selectOpenDocument } from './open-document-slice';
 
 const EMPTY_LIST = [];
@@ -15,3 +16,12 @@ export const selectWidgetsByPageId = createSelector(
   [selectPages, selectSources],
   groupWidgetsByPage,
 );
+
+export const selectPage = (state, pageId) => selectPages(state).find(({ id }) => id === pageId);
+
+export const selectPlacement = (state, placementId) =>
+  selectPlacements(state).find(({ id }) => id === placementId);
+
+/** Returns undefined if nothing is selected, or if an undo has removed the selection. */
+export const selectSelectedPlacement = state =>
+  selectPlacement(state, selectSelectedPlacementId(state));

@@ -1,10 +1,11 @@
 // What the editor is doing with the open document. None of it is stored or undone.
 import { createSlice } from '@reduxjs/toolkit';
+import { documentClosed } from './open-document-slice';
 
 const INITIAL_STATE = {
   activeTool: null,
   selectedPlacementId: null,
-  focusedInputId: null,
+  focus: null,
   revealRequest: null,
   viewportCenter: null,
 };
@@ -13,21 +14,21 @@ export const editorSlice = createSlice({
   name: 'editor',
   initialState: INITIAL_STATE,
   reducers: {
-    editorReset: () => INITIAL_STATE,
     toolActivated(state, { payload: tool }) {
       state.activeTool = tool;
       state.selectedPlacementId = null;
-      state.focusedInputId = null;
+      state.focus = null;
     },
     placementSelected(state, { payload: placementId }) {
       state.activeTool = null;
       state.selectedPlacementId = placementId;
-      state.focusedInputId = null;
+      state.focus = null;
     },
-    inputFocused(state, { payload: inputId }) {
+    /** The payload is `{ id, inputId, locationIndex }`, or `{ id, placement }` for placed text. */
+    textFocused(state, { payload: focus }) {
       state.activeTool = null;
       state.selectedPlacementId = null;
-      state.focusedInputId = inputId;
+      state.focus = focus;
     },
     /** The payload is `{ pageId, rect }`, where rect is optional and in page space. */
     revealRequested(state, { payload: request }) {
@@ -37,20 +38,18 @@ export const editorSlice = createSlice({
       state.viewportCenter = center;
     },
   },
+  extraReducers: builder => builder.addCase(documentClosed, () => INITIAL_STATE),
 });
 
-export const {
-  editorReset,
-  inputFocused,
-  placementSelected,
-  revealRequested,
-  toolActivated,
-  viewportMoved,
-} = editorSlice.actions;
+export const { placementSelected, revealRequested, textFocused, toolActivated, viewportMoved } =
+  editorSlice.actions;
+
+/** Puts down the tool, the selection and the text being typed. */
+export const finishEditing = () => placementSelected(null);
 
 export const selectActiveTool = state => state.editor.activeTool;
 export const selectSelectedPlacementId = state => state.editor.selectedPlacementId;
-export const selectFocusedInputId = state => state.editor.focusedInputId;
+export const selectFocus = state => state.editor.focus;
 export const selectRevealRequest = state => state.editor.revealRequest;
 
 /** Returns `{ pageId, x, y }` in page space, or null until the editor has shown a page. */

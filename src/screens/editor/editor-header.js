@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { HeaderBackButton, HeaderBar, HeaderIconButton, HeaderText } from '../../components/header';
+import { Icon } from '../../components/icon';
+import { Touchable } from '../../components/touchable';
+import { redoEdit, selectCanRedo, selectCanUndo, undoEdit } from '../../state/draft-slice';
+import { createThemedStyles } from '../../theme/theme-context';
+import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '../../theme/tokens';
+
+export function EditorHeader({ title, onOpenMenu, onDone }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const dispatch = useDispatch();
+  const canUndo = useSelector(selectCanUndo);
+  const canRedo = useSelector(selectCanRedo);
+
+  return (
+    <HeaderBar>
+      <HeaderBackButton />
+      <Touchable
+        aria-label={t('editor.documentMenu', { title })}
+        onPress={onOpenMenu}
+        style={styles.titleButton}
+        testID="editor-title"
+      >
+        <HeaderText variant="heading" style={styles.title}>
+          {title}
+        </HeaderText>
+        <Icon name="menu-down" size={22} color="onHeader" />
+      </Touchable>
+      <HeaderIconButton
+        icon="undo"
+        label={t('common.undo')}
+        isDisabled={!canUndo}
+        onPress={() => dispatch(undoEdit())}
+        testID="undo-button"
+      />
+      <HeaderIconButton
+        icon="redo"
+        label={t('common.redo')}
+        isDisabled={!canRedo}
+        onPress={() => dispatch(redoEdit())}
+        testID="redo-button"
+      />
+      <Touchable onPress={onDone} style={styles.doneButton} testID="done-button">
+        <View style={styles.donePill}>
+          <HeaderText variant="detail" weight="bold" color="header">
+            {t('common.done')}
+          </HeaderText>
+        </View>
+      </Touchable>
+    </HeaderBar>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  titleButton: { flex: 1, height: MIN_TOUCH_TARGET, flexDirection: 'row', alignItems: 'center' },
+  title: { flexShrink: 1 },
+  doneButton: { height: MIN_TOUCH_TARGET, justifyContent: 'center', paddingRight: SPACING.sm },
+  donePill: {
+    height: 34,
+    justifyContent: 'center',
+    paddingHorizontal: 14,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.onHeader,
+  },
+}));

@@ -1,0 +1,140 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector, useStore } from 'react-redux';
+import { useBackHandler } from '../../components/use-back-handler';
+import { focusInput } from '../../state/editor-input-edits';
+import { selectEmptyRequiredInputs, selectTextEditing } from '../../state/editor-inputs';
+import { selectSelectedPlacement } from '../../state/editor-selectors';
+import {
+  finishEditing,
+  revealRequested,
+  selectActiveTool,
+  selectFocus,
+} from '../../state/editor-slice';
+import { ExportSheet } from '../export/export-sheet';
+import { usePrintDocument } from '../export/use-print-document';
+import { DocumentMenu } from '../home/document-menu';
+import { useEnsureEditable } from '../sign-together/use-ensure-editable';
+import { useSigning } from '../signing/use-signing';
+import { EditorCanvas } from './editor-canvas';
+import { EditorHeader } from './editor-header';
+import { EditorNotices } from './editor-notices';
+import { EditorToolbar } from './editor-toolbar';
+import { KeyboardBar } from './keyboard-bar';
+import { useIsShortWindow } from './use-is-short-window';
+
+// Screen points per page point at which a check box and its label are easy to read.
+const REQUIRED_FIELD_SCALE_RANGE = [1.5, 3];
+
+/** Returns null also when an undo has removed what had the focus. */
+function selectValidFocus(state, language) {
+  const focus = selectFocus(state);
+  return selectTextEditing(state, language, focus) && focus;
+}
+
+const selectIsEditing = state =>
+  Boolean(selectFocus(state) || selectActiveTool(state) || selectSelectedPlacement(state));
+
+function EditorExportSheet({ isOpen, onClose }) {
+  const { language } = useTranslation().i18n;
+  const dispatch = useDispatch();
+  const store = useStore();
+  const ensureEditable = useEnsureEditable();
+  const emptyRequiredCount = useSelector(
+    state => selectEmptyRequiredInputs(state, language).length,
+  );
+
+  async function showRequiredInput() {
+    const [input] = selectEmptyRequiredInputs(store.getState(), language);
+    const [{ pageId, widget }] = input.locations;
+    onClose();
+    if (input.field.type === 'text' && (await ensureEditable())) {
+      dispatch(focusInput(input));
+    } else {
+      dispatch(
+        revealRequested({ pageId, rect: widget.rect, scaleRange: REQUIRED_FIELD_SCALE_RANGE }),
+      );
+    }
+  }
+
+  return (
+    <ExportSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      emptyRequiredCount={emptyRequiredCount}
+      onShowRequired={showRequiredInput}
+    />
+  );
+}
+
+/** The editor of a document that is open and ready. action is the route's request, if any. */
+export function EditorWorkspace({ documentId, title, action }) {
+  const { language } = useTranslation().i18n;
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const isScreenFocused = useIsFocused();
+  const isShortWindow = useIsShortWindow();
+  const focus = useSelector(state => selectValidFocus(state, language));
+  const isEditing = useSelector(selectIsEditing);
+  const ensureEditable = useEnsureEditable();
+  const printDocument = usePrintDocument();
+  const { startSigning, signingSheet } = useSigning();
+  const [openSheet, setOpenSheet] = useState(null);
+  useBackHandler(isEditing && isScreenFocused, () => dispatch(finishEditing()));
+
+  function showSheet(name) {
+    dispatch(finishEditing());
+    setOpenSheet(name);
+  }
+
+  function closeSheet(name) {
+    setOpenSheet(current => (current === name ? null : current));
+  }
+
+  function signLine({ kind, id }) {
+    dispatch(finishEditing());
+    startSigning({ kind, lineId: id });
+  }
+
+  async function openPages() {
+    if (await ensureEditable()) {
+      navigation.navigate('Pages');
+    }
+  }
+
+  const runAction = useEffectEvent(() => (action === 'pages' ? openPages() : showSheet('export')));
+  useEffect(() => {
+    if (action) {
+      navigation.setParams({ action: undefined });
+      runAction();
+    }
+  }, [navigation, action]);
+
+  return (
+    <>
+      {!(focus && isShortWindow) && (
+        <EditorHeader
+          title={title}
+          onOpenMenu={() => showSheet('menu')}
+          onDone={() => showSheet('export')}
+        />
+      )}
+      {!focus && <EditorToolbar onSign={signLine} />}
+      <EditorNotices isTyping={Boolean(focus)} />
+      <EditorCanvas focus={focus} onSign={signLine} />
+      {focus && <KeyboardBar focus={focus} />}
+      {signingSheet}
+      <EditorExportSheet isOpen={openSheet === 'export'} onClose={() => closeSheet('export')} />
+      <DocumentMenu
+        documentId={documentId}
+        isOpen={openSheet === 'menu'}
+        onClose={() => closeSheet('menu')}
+        onExport={() => showSheet('export')}
+        onOpenPages={openPages}
+        onPrint={() => printDocument()}
+        onDeleted={() => navigation.popToTop()}
+      />
+    </>
+  );
+}
