@@ -2,6 +2,7 @@
 require('./register-babel');
 const { createTextPlacement } = require('../src/model/placements');
 const { SOURCE_ID } = require('./builders');
+const { detectFields } = require('./corpus-detection');
 const { withPdfWorkspace } = require('./pdf-workspace');
 
 function inspectPdf(bytes) {
@@ -20,4 +21,4 @@ function exportPdf(bytes, { mode, fieldValues, textPlacements, pageOrder }) {
   );
 }
 
-module.exports = { inspectPdf, exportPdf };
+module.exports = { inspectPdf, exportPdf, detectFields };

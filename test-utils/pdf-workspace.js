@@ -29,7 +29,7 @@ export function createPdfWorkspace(rootDirectory, outcomes) {
   let fileCount = 0;
 
   function storeBytes(bytes) {
-    const inputPath = `${fileSystem.appDirectory}/input-${fileCount++}`;
+    const inputPath = `${fileSystem.appDirectory}/input-${fileCount++}.pdf`;
     writeFileSync(inputPath, bytes);
     return inputPath;
   }

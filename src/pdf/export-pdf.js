@@ -35,7 +35,7 @@ async function createSources({ draft, pdfsBySourceId, mode, removesSignatures },
       keptWidgets: [],
     };
     source.revision.removeObject(getEntry(pdf.trailer, 'Root'));
-    source.catalogChanges = await removeDeletedPages(source);
+    source.catalog = await removeDeletedPages(source);
     sources.push(source);
   }
   return sources;
@@ -43,11 +43,10 @@ async function createSources({ draft, pdfsBySourceId, mode, removesSignatures },
 
 /** The output takes its bookmarks, tags and metadata from mainSource. */
 async function buildTrailer({ draft, removesSignatures }, { sources, mainSource }) {
-  const getSource = sourceId => sources.find(source => source.sourceId === sourceId);
-  const pageTreeRef = await exportPages(draft, { getSource, mainSource });
+  const pageTreeEntry = await exportPages(draft, { sources, mainSource });
   const acroForm = await buildAcroForm(sources);
   const draftPages = draft.pages;
-  const catalog = buildCatalog({ mainSource, sources, draftPages, pageTreeRef, acroForm });
+  const catalog = buildCatalog({ mainSource, sources, draftPages, pageTreeEntry, acroForm });
   const isSigned =
     draft.placements.some(placement => placement.signatureId) ||
     (!removesSignatures && sources.some(source => source.pdf.isSigned));

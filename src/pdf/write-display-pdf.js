@@ -2,7 +2,15 @@ import { findAppearance } from './drawing/appearance';
 import { createShapePainter } from './drawing/shape-painter';
 import { writePdfFile } from './file/write-pdf-file';
 import { getEmptyAppearance, getOriginalAppearance } from './forms/widget-appearance';
-import { copyDict, createObject, getDict, getEntry, getName, getNodes } from './objects/pdf-values';
+import {
+  copyDict,
+  createObject,
+  filterDict,
+  getDict,
+  getEntry,
+  getName,
+  getNodes,
+} from './objects/pdf-values';
 import { Revision } from './objects/revision';
 import { getPageResources } from './page-content';
 import { isAnnotationHidden } from './pages/annotation-flags';
@@ -31,16 +39,13 @@ function getDisplayAppearance(source, { dict }) {
 /** In a scan whose pages share their resources, each page would otherwise carry every image. */
 async function dropUndrawnXObjects(page) {
   const resources = getPageResources(page);
-  const xObjects = getDict(resources, 'XObject')?.clone();
+  const xObjects = getDict(resources, 'XObject');
   if (!xObjects) {
     return page;
   }
   const drawnRefs = await listContentResources(page);
-  xObjects
-    .keys()
-    .filter(name => !drawnRefs.has(xObjects.get(name)))
-    .forEach(name => xObjects.delete(name));
-  return { ...page, resourcesEntry: copyDict(resources, { XObject: xObjects }) };
+  const drawnXObjects = filterDict(xObjects, ref => drawnRefs.has(ref));
+  return { ...page, resourcesEntry: copyDict(resources, { XObject: drawnXObjects }) };
 }
 
 async function writePage({ fileSystem, assetReader }, { pdf, pageIndex, outputPath }) {
@@ -61,18 +66,13 @@ async function writePage({ fileSystem, assetReader }, { pdf, pageIndex, outputPa
     Contents: getEntry(page.dict, 'Contents'),
     Group: getEntry(page.dict, 'Group'),
   });
-  const pageTree = addPageTree(revision);
-  pageTree.addPage(
-    revision,
-    { dict },
-    {
-      ...describePageEntries(page),
-      ...(appearances.length > 0 && (await drawAppearances(source, page, appearances))),
-    },
-  );
+  const entries = {
+    ...describePageEntries(page),
+    ...(appearances.length > 0 && (await drawAppearances(source, page, appearances))),
+  };
   const Root = revision.addObject({
     Type: 'Catalog',
-    Pages: pageTree.finishTree(),
+    Pages: await addPageTree(revision, [{ revision, node: { dict }, entries }], task),
     OCProperties: getEntry(pdf.catalog, 'OCProperties'),
   });
   await writePdfFile(fileSystem, { outputPath, task, revision, trailer: { Root } });

@@ -22,7 +22,7 @@ function getCenteredImageMatrix(image, page) {
 export async function writePhotoPdf({ fileSystem }, { pages, outputPath, signal }) {
   const task = createTask({ signal });
   const revision = new Revision();
-  const pageTree = addPageTree(revision);
+  const outputPages = [];
   await task.forEach(pages, async ({ jpegPath, width, height }) => {
     const image = await addJpegImage(fileSystem, revision, { jpegPath });
     const content = formatXObject('Photo', getCenteredImageMatrix(image, { width, height }));
@@ -31,8 +31,11 @@ export async function writePhotoPdf({ fileSystem }, { pages, outputPath, signal 
       Resources: { XObject: { Photo: image.ref } },
       Contents: revision.addObject(createStream(content)),
     });
-    pageTree.addPage(revision, { dict });
+    outputPages.push({ revision, node: { dict } });
   });
-  const Root = revision.addObject({ Type: 'Catalog', Pages: pageTree.finishTree() });
+  const Root = revision.addObject({
+    Type: 'Catalog',
+    Pages: await addPageTree(revision, outputPages, task),
+  });
   await writePdfFile(fileSystem, { outputPath, task, revision, trailer: { Root } });
 }

@@ -1,4 +1,5 @@
 import { copyDict, getDict, getEntry, getName, getNodes } from '../objects/pdf-values';
+import { hasOriginalPageNumbers } from './export-pages';
 
 /** Returns the shared references of a source's optional content groups, and of the hidden ones. */
 function listLayers({ pdf, revision }) {
@@ -27,8 +28,8 @@ function mergeOptionalContent(mainSource, sources) {
   };
 }
 
-function filterNameDictionary({ pdf, removesSignatures }, hasFields) {
-  const names = getDict(pdf.catalog, 'Names');
+function filterNameDictionary({ pdf, catalog, removesSignatures }, hasFields) {
+  const names = getDict(catalog, 'Names');
   // Document scripts serve the form. Those of an XFA form ask for a newer Reader once /XFA is gone.
   const keepsScripts = hasFields && !getEntry(pdf.acroForm, 'XFA');
   const changes = {
@@ -38,25 +39,18 @@ function filterNameDictionary({ pdf, removesSignatures }, hasFields) {
   return names && copyDict(names, changes);
 }
 
-function hasOriginalPageNumbers({ sourceId }, draftPages) {
-  return draftPages.every(
-    (page, index) => page.sourceId === sourceId && page.sourcePageIndex === index,
-  );
-}
-
 /** Returns the main source's catalog, without the entries that rewriting the file invalidates. */
-export function buildCatalog({ mainSource, sources, draftPages, pageTreeRef, acroForm }) {
-  const { pdf, revision, catalogChanges, removesSignatures } = mainSource;
+export function buildCatalog({ mainSource, sources, draftPages, pageTreeEntry, acroForm }) {
+  const { catalog, revision, removesSignatures } = mainSource;
   const keepsLabels = hasOriginalPageNumbers(mainSource, draftPages);
-  return copyDict(pdf.catalog, {
-    ...catalogChanges,
+  return copyDict(catalog, {
     ...(removesSignatures && { Metadata: undefined, AF: undefined }),
     Type: 'Catalog',
-    Pages: pageTreeRef,
+    Pages: pageTreeEntry,
     AcroForm: acroForm && revision.addObject(acroForm),
     Names: filterNameDictionary(mainSource, acroForm !== undefined),
     OCProperties: mergeOptionalContent(mainSource, sources),
-    PageLabels: keepsLabels ? getEntry(pdf.catalog, 'PageLabels') : undefined,
+    PageLabels: keepsLabels ? getEntry(catalog, 'PageLabels') : undefined,
     // Usage rights, certification and signature validation data.
     Perms: undefined,
     DSS: undefined,

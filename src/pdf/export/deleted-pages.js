@@ -1,6 +1,6 @@
-import { getEntries, getEntry, getName, getNodes } from '../objects/pdf-values';
+import { copyDict, getEntries, getName, getNodes } from '../objects/pdf-values';
 import { listDrawnResources } from '../pages/drawn-resources';
-import { removeDeadDestinations } from './destinations';
+import { getTargetEntry, removeDanglingDestinations } from './destinations';
 import { pruneOutline } from './outline';
 import { pruneStructureTree } from './structure-tree';
 
@@ -17,32 +17,37 @@ async function removePageObjects({ revision, task }, { keptPages, deletedPages }
     .forEach(entry => revision.removeObject(entry));
 }
 
-function removeDeadLinks({ revision, task }, keptPages, isDead) {
+function removeDanglingLinks({ revision, task }, keptPages, isDangling) {
   return task.forEach(keptPages, page => {
     getNodes(page.dict, 'Annots')
       .filter(({ dict }) => getName(dict, 'Subtype') === 'Link')
-      .filter(({ dict }) => isDead(getEntry(dict, 'Dest') ?? getEntry(dict, 'A')))
-      .forEach(({ ref }) => revision.removeObject(ref));
+      .filter(({ dict }) => isDangling(getTargetEntry(dict)))
+      .forEach(node => revision.removeObject(revision.getNodeRef(node)));
   });
 }
 
 /**
  * Removes the source's pages that are not in `source.pageIndexes`, with all that repeats their
- * content or leads to them. Returns the changes that the source's catalog needs.
+ * content or leads to them. Returns the source's catalog as it is afterwards.
  */
 export async function removeDeletedPages(source) {
-  const { pdf, pageIndexes } = source;
+  const { pdf, revision, pageIndexes } = source;
   const keptIndexes = new Set(pageIndexes);
   if (keptIndexes.size === pdf.pages.length) {
-    return {};
+    return pdf.catalog;
   }
   const keptPages = pdf.pages.filter((_, index) => keptIndexes.has(index));
   const deletedPages = pdf.pages.filter((_, index) => !keptIndexes.has(index));
   await removePageObjects(source, { keptPages, deletedPages });
   await pruneStructureTree(source);
-  const isDead = removeDeadDestinations(source);
-  pruneOutline(source, isDead);
-  await removeDeadLinks(source, keptPages, isDead);
-  const openAction = getEntry(pdf.catalog, 'OpenAction');
-  return { Threads: undefined, OpenAction: isDead(openAction) ? undefined : openAction };
+  const { catalog, isDangling } = removeDanglingDestinations(source);
+  pruneOutline(source, isDangling);
+  await removeDanglingLinks(source, keptPages, isDangling);
+  // Pruning makes a direct root indirect.
+  const getRootRef = key => getNodes(catalog, key).map(root => revision.getNodeRef(root))[0];
+  return copyDict(catalog, {
+    Outlines: getRootRef('Outlines'),
+    StructTreeRoot: getRootRef('StructTreeRoot'),
+    Threads: undefined,
+  });
 }

@@ -1,56 +1,62 @@
 import chunk from 'lodash/chunk';
 import { PDFArray, PDFDict, PDFName } from 'pdf-lib';
 import {
+  copyDict,
   decodeName,
   decodeText,
+  filterDict,
   getDict,
   getEntries,
+  getEntry,
   getNodes,
   getValue,
 } from '../objects/pdf-values';
+import { assertNestingDepth } from '../pdf-errors';
 
-/** Returns the nodes of the name tree of destinations, each with its `[name, destination]` pairs. */
-function readNameTree(catalog) {
-  const nodesByDict = new Map();
-  const addNodes = nodes => nodes.forEach(node => nodesByDict.set(node.dict, node));
-  addNodes(getNodes(getDict(catalog, 'Names'), 'Dests'));
-  // A Map's forEach also visits what is added to it meanwhile, and each key only once.
-  nodesByDict.forEach(({ dict }) => addNodes(getNodes(dict, 'Kids')));
-  return [...nodesByDict.values()].map(node => ({
-    node,
-    pairs: chunk(getEntries(node.dict, 'Names'), 2),
-  }));
+/** Returns the `[key, value]` pairs of a name tree, in order. */
+function readNameTree(dict, visitedDicts = new Set(), depth = 1) {
+  assertNestingDepth('a name tree', depth);
+  visitedDicts.add(dict);
+  const readKid = kid =>
+    visitedDicts.has(kid.dict) ? [] : readNameTree(kid.dict, visitedDicts, depth + 1);
+  return chunk(getEntries(dict, 'Names'), 2).concat(getNodes(dict, 'Kids').flatMap(readKid));
+}
+
+/** Returns what a link or a bookmark leads to: a destination or an action. */
+export function getTargetEntry(dict) {
+  return getEntry(dict, 'Dest') ?? getEntry(dict, 'A');
 }
 
 /**
- * Removes the named destinations that lead to pages which the revision has removed. Returns a
- * function that tells whether a destination, or an action with one, leads to such a page.
+ * A destination is dangling if the revision has removed its page. Returns `catalog`, a copy without
+ * such destinations, and `isDangling`, which tests a destination, its name or an action.
  */
-export function removeDeadDestinations({ pdf, revision }) {
-  const deadNames = new Set();
+export function removeDanglingDestinations({ pdf: { catalog, store }, revision }) {
+  const danglingNames = new Set();
+  const decodeKey = key => (key instanceof PDFName ? decodeName(key) : decodeText(key));
 
-  function isDead(entry) {
-    const object = pdf.store.lookup(entry);
+  function isDangling(entry) {
+    const object = store.lookup(entry);
     const destination = object instanceof PDFDict ? getValue(object, 'D') : object;
-    if (destination instanceof PDFArray) {
-      return revision.isRemoved(destination.get(0));
-    }
-    const name = destination instanceof PDFName ? decodeName(destination) : decodeText(destination);
-    return name !== undefined && deadNames.has(name);
+    return destination instanceof PDFArray
+      ? revision.isRemoved(destination.get(0))
+      : destination !== undefined && danglingNames.has(decodeKey(destination));
   }
 
-  for (const { node, pairs } of readNameTree(pdf.catalog)) {
-    const deadPairs = new Set(pairs.filter(([, destination]) => isDead(destination)));
-    deadPairs.forEach(([name]) => deadNames.add(decodeText(pdf.store.lookup(name))));
-    if (deadPairs.size > 0) {
-      revision.updateNode(node, { Names: pairs.filter(pair => !deadPairs.has(pair)).flat() });
-    }
-  }
-  for (const node of getNodes(pdf.catalog, 'Dests')) {
-    const names = node.dict.keys().filter(name => isDead(node.dict.get(name)));
-    names.forEach(name => deadNames.add(decodeName(name)));
-    const changes = names.map(name => [name.asString().slice(1), undefined]);
-    revision.updateNode(node, Object.fromEntries(changes));
-  }
-  return isDead;
+  const names = getDict(catalog, 'Names');
+  const pairs = readNameTree(getDict(names, 'Dests'));
+  const legacyDestinations = getDict(catalog, 'Dests');
+  [...pairs, ...(legacyDestinations?.entries() ?? [])]
+    .filter(([, destination]) => isDangling(destination))
+    .forEach(([key]) => danglingNames.add(decodeKey(store.lookup(key))));
+
+  const keptPairs = pairs.filter(([, destination]) => !isDangling(destination));
+  const tree = keptPairs.length > 0 ? revision.addObject({ Names: keptPairs.flat() }) : undefined;
+  const openAction = getEntry(catalog, 'OpenAction');
+  const changes = {
+    Names: names && copyDict(names, { Dests: tree }),
+    Dests: legacyDestinations && filterDict(legacyDestinations, entry => !isDangling(entry)),
+    OpenAction: isDangling(openAction) ? undefined : openAction,
+  };
+  return { catalog: copyDict(catalog, changes), isDangling };
 }

@@ -16,34 +16,60 @@ async function applyPageLayers(source, { page, placements, signatures }) {
   const { appearances, annotationRefs } = layers;
   source.revision.updateNode(page, {
     Annots: annotationRefs.length > 0 ? annotationRefs : undefined,
+    // A thumbnail would show the values that the page had before.
+    Thumb: undefined,
     ...(appearances.length > 0 && (await drawAppearances(source, page, appearances))),
   });
 }
 
-/**
- * Applies the draft to each of its pages and returns the reference of the new page tree.
- * getSource maps a sourceId, or null for a blank page, to its source.
- */
-export async function exportPages(draft, { getSource, mainSource }) {
-  const placementsByPageId = groupBy(draft.placements, 'pageId');
-  const pageTree = addPageTree(mainSource.revision);
+/** Whether each page has the number that it has in the source. */
+export function hasOriginalPageNumbers({ sourceId }, draftPages) {
+  return draftPages.every(
+    (page, index) => page.sourceId === sourceId && page.sourcePageIndex === index,
+  );
+}
 
-  await mainSource.task.forEach(draft.pages, draftPage => {
-    const source = getSource(draftPage.sourceId);
-    const { revision, pdf } = source;
-    const page = pdf.pages[draftPage.sourcePageIndex] ?? createBlankPage(draftPage);
-    const entries = describePageEntries(page, draftPage.rotation);
-    if (source !== mainSource) {
+function canKeepPageTree(source, draftPages) {
+  return (
+    hasOriginalPageNumbers(source, draftPages) &&
+    source.pdf.pages.every((page, index) => page.ref && draftPages[index]?.rotation === 0)
+  );
+}
+
+function rebuildPageTree(mainSource, outputPages) {
+  const pages = outputPages.map(({ source, page, draftPage }) => ({
+    revision: source.revision,
+    node: page,
+    entries: {
+      ...describePageEntries(page, draftPage.rotation),
       // The key indexes a tag tree, and only the main source's is kept.
-      entries.StructParents = undefined;
-    }
-    pageTree.addPage(revision, page, entries);
+      ...(source !== mainSource && { StructParents: undefined }),
+    },
+  }));
+  return addPageTree(mainSource.revision, pages, mainSource.task);
+}
+
+/** Applies the draft to each of its pages and returns the catalog's entry for the page tree. */
+export async function exportPages(draft, { sources, mainSource }) {
+  const sourcesById = new Map(sources.map(source => [source.sourceId, source]));
+  const outputPages = draft.pages.map(draftPage => {
+    const source = sourcesById.get(draftPage.sourceId);
+    const isBlank = draftPage.sourceId === null;
+    const page = isBlank ? createBlankPage(draftPage) : source.pdf.pages[draftPage.sourcePageIndex];
+    return { source, page, draftPage };
+  });
+  const pageTreeEntry = canKeepPageTree(mainSource, draft.pages)
+    ? getEntry(mainSource.pdf.catalog, 'Pages')
+    : await rebuildPageTree(mainSource, outputPages);
+
+  const placementsByPageId = groupBy(draft.placements, 'pageId');
+  await mainSource.task.forEach(outputPages, ({ source, page, draftPage }) => {
     if (source.removesSignatures) {
-      erasePersonalXObjects(revision, page);
+      erasePersonalXObjects(source.revision, page);
     }
     const placements = placementsByPageId[draftPage.id] ?? [];
-    const hasLayers = placements.length > 0 || getEntry(page.dict, 'Annots');
+    const hasLayers = placements.length > 0 || page.annotationEntries.length > 0;
     return hasLayers && applyPageLayers(source, { page, placements, signatures: draft.signatures });
   });
-  return pageTree.finishTree();
+  return pageTreeEntry;
 }

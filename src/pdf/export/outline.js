@@ -1,6 +1,7 @@
 import sumBy from 'lodash/sumBy';
-import { getEntry, getNodes, getNumber } from '../objects/pdf-values';
+import { getNodes, getNumber } from '../objects/pdf-values';
 import { assertNestingDepth } from '../pdf-errors';
+import { getTargetEntry } from './destinations';
 
 function listChildNodes(dict, visitedDicts) {
   const nodes = [];
@@ -33,8 +34,8 @@ function linkItems(revision, node, items) {
   return { node, visibleCount: 1 + (isClosed ? 0 : descendantCount) };
 }
 
-/** Removes the bookmarks whose destination isDead. Their remaining children move up a level. */
-export function pruneOutline({ pdf, revision }, isDead) {
+/** Removes the bookmarks whose destination isDangling. Their remaining children move up a level. */
+export function pruneOutline({ pdf, revision }, isDangling) {
   const visitedDicts = new Set();
 
   function pruneNode(node, depth) {
@@ -42,7 +43,7 @@ export function pruneOutline({ pdf, revision }, isDead) {
     const items = listChildNodes(node.dict, visitedDicts).flatMap(child =>
       pruneNode(child, depth + 1),
     );
-    if (isDead(getEntry(node.dict, 'Dest') ?? getEntry(node.dict, 'A'))) {
+    if (isDangling(getTargetEntry(node.dict))) {
       revision.removeObject(node.ref);
       return items;
     }

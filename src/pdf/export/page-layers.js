@@ -80,7 +80,7 @@ export async function buildPageLayers(source, { page, placements, signatures }) 
       annotationRefs.push(keepWidget(source, annotation));
     } else if (removesSignatures && isPersonalAnnotation(node.dict)) {
       revision.removeObject(node.ref);
-    } else if (!revision.isRemoved(node.ref)) {
+    } else if (!revision.isRemoved(revision.getNodeRef(node))) {
       annotationRefs.push(revision.getNodeRef(node));
     }
   });

@@ -2,8 +2,8 @@
 import { PDFArray, PDFDict, PDFRef } from 'pdf-lib';
 
 const REFERENCE_PATTERN = /(\d+)\s+\d+\s+R/g;
-// In a string, a comment or stream data, text that looks like a reference is not one.
-const NEEDS_PARSING_PATTERN = /[(%\0]|stream/;
+const DIRECT_LENGTH_PATTERN = /\/Length (\d+)\s*[/>]/;
+const STREAM_START_PATTERN = />>\s*stream\r?\n/;
 
 export function serializeObject(object, formatRef) {
   if (object instanceof PDFRef) {
@@ -23,12 +23,30 @@ export function serializeObject(object, formatRef) {
   return object.toString();
 }
 
+function renumberReferences(text, formatRef) {
+  // In a string or a comment, text that looks like a reference is not one. NUL is white space.
+  const needsParsing = text.includes('(') || text.includes('%') || text.includes('\0');
+  return needsParsing || text.trim() === ''
+    ? undefined
+    : text.replace(REFERENCE_PATTERN, (_, objectNumber) => formatRef(Number(objectNumber)));
+}
+
+function copyStreamText(text, formatRef) {
+  const start = STREAM_START_PATTERN.exec(text);
+  const head = start ? text.slice(0, start.index + start[0].length) : '';
+  const length = DIRECT_LENGTH_PATTERN.exec(head)?.[1];
+  const hasCorrectLength =
+    length && text.slice(head.length + Number(length)).trim() === 'endstream';
+  const newHead = hasCorrectLength && renumberReferences(head, formatRef);
+  return newHead ? newHead + text.slice(head.length) : undefined;
+}
+
 /**
  * Renumbers the references in an object's source text, or returns undefined if that is not safe.
  * A tagged form has thousands of such objects, and parsing them would take most of an export.
  */
 export function copyObjectText(text, formatRef) {
-  return !text?.trim() || NEEDS_PARSING_PATTERN.test(text)
-    ? undefined
-    : text.replace(REFERENCE_PATTERN, (_, objectNumber) => formatRef(Number(objectNumber)));
+  return text.includes('stream')
+    ? copyStreamText(text, formatRef)
+    : renumberReferences(text, formatRef);
 }

@@ -65,7 +65,7 @@ class PdfWriter {
   writeObject({ revision, objectNumber }) {
     const formatRef = this.getRefFormatter(revision);
     this.output.writeText(`${this.offsets.push(this.output.position)} 0 obj\n`);
-    let text = copyObjectText(revision.getUnchangedText(objectNumber), formatRef);
+    let text = copyObjectText(revision.getUnchangedText(objectNumber) ?? '', formatRef);
     if (text === undefined) {
       const object = revision.getObject(objectNumber);
       if (object instanceof PDFStream) {

@@ -1,5 +1,5 @@
 // Fields are found from the pages' annotations, because some producers leave /Fields incomplete.
-import { getEntries, getName, resolveNode } from '../objects/pdf-values';
+import { getName, resolveNode } from '../objects/pdf-values';
 import { assertWithinLimit } from '../pdf-errors';
 import { readFieldNode } from './field-nodes';
 import { getFieldType, readField } from './read-field';
@@ -9,7 +9,7 @@ async function readWidgetAnnotations({ pages, acroForm }, task) {
   const annotationsByDict = new Map();
   const nodesByDict = new Map();
   const pageEntries = pages.flatMap((page, pageIndex) =>
-    getEntries(page.dict, 'Annots').map(entry => ({ entry, page, pageIndex })),
+    page.annotationEntries.map(entry => ({ entry, page, pageIndex })),
   );
   await task.forEach(pageEntries, ({ entry, page, pageIndex }, index) => {
     const annotationNode = resolveNode(page.dict.context, entry);

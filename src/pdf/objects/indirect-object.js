@@ -10,7 +10,7 @@ const getKeywordWindow = (text, position) => text.slice(position, position + KEY
 
 /** Returns where the data starts if the dictionary that parser has just read begins a stream. */
 export function findStreamStart(parser) {
-  const position = parser.getPosition();
+  const { position } = parser;
   const match = STREAM_START_PATTERN.exec(getKeywordWindow(parser.text, position));
   return match ? position + match[0].length : undefined;
 }

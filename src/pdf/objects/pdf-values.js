@@ -14,6 +14,8 @@ import {
 import { tryParse } from '../pdf-errors';
 
 const NUMBER_SCALE = 1e5;
+// Printable ASCII without the backslash, which needs no decoding.
+const PLAIN_ASCII_PATTERN = /^[ -[\]-~]*$/;
 const UTF8_BYTE_ORDER_MARK = 'ï»¿';
 
 const literalContext = PDFContext.create();
@@ -51,6 +53,9 @@ export function decodeText(object) {
   if (!(object instanceof PDFString || object instanceof PDFHexString)) {
     return undefined;
   }
+  if (object instanceof PDFString && PLAIN_ASCII_PATTERN.test(object.asString())) {
+    return object.asString();
+  }
   const text = object.decodeText();
   return text.startsWith(UTF8_BYTE_ORDER_MARK)
     ? tryParse(() => utf8toString(object.asBytes().subarray(UTF8_BYTE_ORDER_MARK.length)))
@@ -63,7 +68,8 @@ export function getEntry(dict, key) {
 }
 
 export function getValue(dict, key) {
-  return dict?.context.lookup(dict.get(toName(key)));
+  const entry = dict?.get(toName(key));
+  return entry && dict.context.lookup(entry);
 }
 
 export function getDict(dict, key) {
@@ -141,4 +147,10 @@ export function copyDict(dict, changes) {
     }
   }
   return copy;
+}
+
+/** Returns a copy of dict with the entries that shouldKeep accepts. */
+export function filterDict(dict, shouldKeep) {
+  const entries = dict.entries().filter(([, entry]) => shouldKeep(entry));
+  return PDFDict.fromMapWithContext(new Map(entries), dict.context);
 }

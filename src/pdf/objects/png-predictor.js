@@ -1,6 +1,7 @@
 import { getNumber } from './pdf-values';
 
 const FIRST_PNG_PREDICTOR = 10;
+const UP_FILTER_TYPE = 2;
 
 function predictPaeth(left, above, aboveLeft) {
   const estimate = left + above - aboveLeft;
@@ -9,13 +10,12 @@ function predictPaeth(left, above, aboveLeft) {
   );
 }
 
-const PREDICTORS_BY_FILTER_TYPE = [
-  () => 0,
-  left => left,
-  (left, above) => above,
-  (left, above) => Math.floor((left + above) / 2),
-  predictPaeth,
-];
+const PREDICTORS_BY_FILTER_TYPE = {
+  0: () => 0,
+  1: left => left,
+  3: (left, above) => Math.floor((left + above) / 2),
+  4: predictPaeth,
+};
 
 /** Reverses the PNG row filters that parameters (a /DecodeParms dictionary) declares, if any. */
 export function reversePngPredictor(bytes, parameters) {
@@ -25,17 +25,20 @@ export function reversePngPredictor(bytes, parameters) {
   // Images are never decoded, and the samples of all other streams are single bytes.
   const rowLength = Math.max(1, getNumber(parameters, 'Columns') ?? 1);
   const rowCount = Math.floor(bytes.length / (rowLength + 1));
-  const output = new Uint8Array(rowCount * rowLength);
+  // The output starts with a row of zeros, which is what lies above the first row.
+  const output = new Uint8Array(rowCount === 0 ? 0 : (rowCount + 1) * rowLength);
   let inputIndex = 0;
-  let index = 0;
-  for (let row = 0; row < rowCount; row++) {
-    const predictByte = PREDICTORS_BY_FILTER_TYPE[bytes[inputIndex++]];
-    for (let column = 0; column < rowLength; column++) {
-      const left = column > 0 ? output[index - 1] : 0;
-      const above = row > 0 ? output[index - rowLength] : 0;
-      const aboveLeft = row > 0 && column > 0 ? output[index - rowLength - 1] : 0;
-      output[index++] = bytes[inputIndex++] + predictByte(left, above, aboveLeft);
+  for (let rowStart = rowLength; rowStart < output.length; rowStart += rowLength) {
+    const filterType = bytes[inputIndex++];
+    for (let index = rowStart; index < rowStart + rowLength; index++) {
+      let prediction = output[index - rowLength];
+      if (filterType !== UP_FILTER_TYPE) {
+        const left = index > rowStart ? output[index - 1] : 0;
+        const aboveLeft = index > rowStart ? output[index - rowLength - 1] : 0;
+        prediction = PREDICTORS_BY_FILTER_TYPE[filterType](left, prediction, aboveLeft);
+      }
+      output[index] = bytes[inputIndex++] + prediction;
     }
   }
-  return output;
+  return output.subarray(rowLength);
 }

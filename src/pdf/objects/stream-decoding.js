@@ -1,7 +1,7 @@
 import { concatBytes } from '@noble/ciphers/utils.js';
-import { Inflate } from 'fflate';
+import { Inflate, inflateSync } from 'fflate';
 import { decodePDFRawStream, PDFDict, PDFName, PDFRawStream } from 'pdf-lib';
-import { assertWithinLimit } from '../pdf-errors';
+import { assertWithinLimit, tryParse } from '../pdf-errors';
 import { convertBytesToText, convertTextToBytes } from './latin1';
 import { createObject, getEntry, getNumber, getValues } from './pdf-values';
 import { reversePngPredictor } from './png-predictor';
@@ -9,8 +9,21 @@ import { reversePngPredictor } from './png-predictor';
 const ZLIB_HEADER_BYTES = 2;
 // Data is decoded in slices so that the size limit applies before the memory is allocated.
 const SLICE_BYTES = 16 * 1024;
+const USUAL_MAX_COMPRESSION_RATIO = 32;
+
+/** Without an output buffer, fflate allocates 160 KB or more for a stream of any size. */
+function inflateSmallStream(bytes) {
+  const out = new Uint8Array(bytes.length * USUAL_MAX_COMPRESSION_RATIO);
+  const result = tryParse(() => inflateSync(bytes.subarray(ZLIB_HEADER_BYTES), { out }));
+  return result?.length < out.length ? result : undefined;
+}
 
 function inflateSlices(bytes, addSlice) {
+  const smallResult = bytes.length <= SLICE_BYTES && inflateSmallStream(bytes);
+  if (smallResult) {
+    addSlice(smallResult);
+    return;
+  }
   const inflater = new Inflate(addSlice);
   for (let start = ZLIB_HEADER_BYTES; start < bytes.length; start += SLICE_BYTES) {
     inflater.push(bytes.subarray(start, start + SLICE_BYTES));

@@ -10,19 +10,17 @@ export function describePageEntries(page, userRotation = 0) {
   };
 }
 
-/** Starts a page tree of one level. finishTree returns its reference. */
-export function addPageTree(rootRevision) {
+/**
+ * Adds a page tree of one level, and returns its reference. Each of pages is
+ * `{ revision, node, entries }`, where entries are changes to the node.
+ */
+export async function addPageTree(rootRevision, pages, task) {
   const treeRef = rootRevision.addObject();
   const pageRefs = [];
-  return {
-    /** Appends a node of revision as the next page, with the changes in entries. */
-    addPage(revision, node, entries) {
-      const ref = revision.updateNode(node, { ...entries, Type: 'Page', Parent: treeRef });
-      pageRefs.push(revision.shareRef(ref));
-    },
-    finishTree() {
-      rootRevision.setObject(treeRef, { Type: 'Pages', Kids: pageRefs, Count: pageRefs.length });
-      return treeRef;
-    },
-  };
+  await task.forEach(pages, ({ revision, node, entries }) => {
+    const ref = revision.updateNode(node, { ...entries, Type: 'Page', Parent: treeRef });
+    pageRefs.push(revision.shareRef(ref));
+  });
+  rootRevision.setObject(treeRef, { Type: 'Pages', Kids: pageRefs, Count: pageRefs.length });
+  return treeRef;
 }

@@ -37,6 +37,7 @@ export function describePage({ ref, dict }, { mediaBox, cropBox, rotate, resourc
     visibleBox,
     rotation,
     resourcesEntry,
+    annotationEntries: getEntries(dict, 'Annots'),
     width: size.width,
     height: size.height,
     userToPageMatrix: getUserToPageMatrix(visibleBox, rotation),

@@ -1,0 +1,246 @@
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { deflateSync } from 'node:zlib';
+import fc from 'fast-check';
+import { createTextPlacement } from '../../src/model/placements';
+import { composeMatrices, transformPoint, transformRect } from '../../src/page-layout/matrix';
+import { getBoxToPageMatrix, getPageToDisplayMatrix } from '../../src/page-layout/page-geometry';
+import { layoutPlacedText } from '../../src/page-layout/placed-text-layout';
+import { buildPlacement, buildSignature, SOURCE_ID } from '../../test-utils/builders';
+import {
+  buildFormPdf,
+  buildPdf,
+  formatForm,
+  formatText,
+  WIDGET_RECT,
+} from '../../test-utils/pdf-fixtures';
+import {
+  measureEdgeError,
+  measureInkBounds,
+  readFirstPage,
+  readGrayValues,
+} from '../../test-utils/pdf-inspection';
+import { buildSourceDraft, createPdfWorkspace } from '../../test-utils/pdf-workspace';
+import { createCanvas } from '../../test-utils/pdfjs';
+import { createTemporaryDirectory } from '../../test-utils/temporary-directory';
+
+const MODES = ['flat', 'editable'];
+const BOX = { x: 30, y: 40, width: 60, height: 20 };
+
+const { exportBytes, exportDraft, openBytes } = createPdfWorkspace(createTemporaryDirectory());
+const buildSignaturePlacement = overrides =>
+  buildPlacement({ kind: 'signature', signatureId: buildSignature().id, ...BOX, ...overrides });
+const buildText = (content, overrides) =>
+  createTextPlacement({ pageId: `${SOURCE_ID}-0`, x: 30, y: 40, content, ...overrides });
+
+describe('position', () => {
+  // It fills the top left quarter of its box, so a flip or a turn would move its bounds.
+  const cornerSignature = buildSignature({ path: 'M0 0 L60 0 Q60 10 60 20 L0 20 Z' });
+  const CORNER_RECT = { x: 0, y: 0, width: 30, height: 10 };
+  const quarterTurn = fc.constantFrom(0, 90, 180, 270);
+  const geometry = fc.record({
+    sourceRotation: quarterTurn,
+    rotation: quarterTurn,
+    left: fc.integer({ min: -80, max: 80 }),
+    bottom: fc.integer({ min: -80, max: 80 }),
+    x: fc.integer({ min: 25, max: 60 }),
+    y: fc.integer({ min: 35, max: 70 }),
+  });
+
+  async function exportOnPage(placement, { mode, sourceRotation, rotation, left, bottom }) {
+    const cropBox = [left, bottom, left + 170, bottom + 140].join(' ');
+    const entries = `/MediaBox [-90 -90 300 300] /CropBox [${cropBox}] /Rotate ${sourceRotation}`;
+    const pdf = await openBytes(buildPdf({ pages: [{ entries }] }));
+    const draft = buildSourceDraft(pdf, { placements: [placement] });
+    const page = { ...draft.pages[0], rotation };
+    const bytes = await exportDraft({
+      draft: { ...draft, pages: [page], signatures: { [cornerSignature.id]: cornerSignature } },
+      pdfsBySourceId: { [SOURCE_ID]: pdf },
+      mode,
+    });
+    const screenMatrix = composeMatrices(
+      getBoxToPageMatrix(placement),
+      getPageToDisplayMatrix(page),
+    );
+    return { bytes, screenMatrix };
+  }
+
+  it.each(MODES)(
+    'is within 0.5 pt of the screen for any rotation and crop box in %s mode',
+    async mode => {
+      const property = fc.asyncProperty(
+        geometry,
+        quarterTurn,
+        async ({ x, y, ...page }, rotationDeg) => {
+          const placement = buildSignaturePlacement({ x, y, rotationDeg });
+
+          const { bytes, screenMatrix } = await exportOnPage(placement, { mode, ...page });
+
+          const expected = transformRect(screenMatrix, CORNER_RECT);
+          expect(measureEdgeError(await measureInkBounds(bytes), expected)).toBeLessThan(0.5);
+        },
+      );
+      await fc.assert(property, { seed: 1, numRuns: 20 });
+    },
+  );
+
+  it('starts text at any angle where the screen does', async () => {
+    const property = fc.asyncProperty(
+      geometry,
+      fc.nat(359),
+      async ({ x, y, ...page }, rotationDeg) => {
+        const placement = buildText('Dana', { x, y, rotationDeg });
+
+        const { bytes, screenMatrix } = await exportOnPage(placement, { mode: 'flat', ...page });
+
+        const expected = transformPoint(
+          screenMatrix,
+          layoutPlacedText('Dana', placement.fontSize)[0],
+        );
+        const [item] = (await readFirstPage(bytes)).textItems;
+        expect(Math.hypot(item.x - expected.x, item.y - expected.y)).toBeLessThan(0.01);
+      },
+    );
+    await fc.assert(property, { seed: 2, numRuns: 30 });
+  });
+
+  it.each([
+    ['a transform outside q and Q', '2 0 0 2 9 9 cm'],
+    ['an unclosed q', '2 0 0 2 9 9 cm q 0 0 1 1 re W n q'],
+    ['a surplus Q', 'Q Q 2 0 0 2 9 9 cm'],
+    ['a Q in a string and a comment', `2 0 0 2 9 9 cm q 3 Tr ${formatText('a Q (b) Q ')} % Q Q`],
+  ])('is unaffected by page content with %s', async (_, content) => {
+    const options = { placements: [buildSignaturePlacement()] };
+
+    const output = await exportBytes(buildPdf({ pages: [{ content }] }), options);
+
+    const expected = await measureInkBounds(await exportBytes(buildPdf(), options));
+    expect(await measureInkBounds(output)).toEqual(expected);
+  });
+});
+
+describe('an editable export', () => {
+  const exportEditable = (source, placement) =>
+    exportBytes(source, { mode: 'editable', placements: [placement] });
+
+  it('keeps a placement as a printable annotation with an appearance', async () => {
+    const { annotations } = await readFirstPage(
+      await exportEditable(buildPdf(), buildText('Dana')),
+    );
+
+    expect(annotations).toMatchObject([
+      { subtype: 'Stamp', annotationFlags: 4, hasAppearance: true },
+    ]);
+  });
+
+  it("draws a signer's signature into the page", async () => {
+    const output = await exportEditable(
+      buildPdf(),
+      buildSignaturePlacement({ signerId: 'signer' }),
+    );
+
+    expect((await readFirstPage(output)).annotations).toEqual([]);
+    expect(await measureInkBounds(output)).not.toBeNull();
+  });
+
+  it('drops only the signature field that a signature covers', async () => {
+    const source = buildFormPdf({
+      widgets: ['/FT /Sig /T (tenant)', '/FT /Sig /T (owner) /Rect [50 80 250 100]'],
+    });
+
+    const output = await exportEditable(
+      source,
+      buildSignaturePlacement({ ...WIDGET_RECT, height: 24 }),
+    );
+
+    expect((await readFirstPage(output)).widgets).toMatchObject([{ fieldName: 'owner' }]);
+  });
+});
+
+describe('a stamp', () => {
+  it.each(MODES)('lets the page show through its transparent half in %s mode', async mode => {
+    const imageDirectory = createTemporaryDirectory();
+    const alpha = Uint8Array.from({ length: 64 }, (_, index) => (index % 8 < 4 ? 255 : 0));
+    mkdirSync(`${imageDirectory}/logo`);
+    writeFileSync(`${imageDirectory}/logo/color.jpg`, createCanvas(8, 8).toBuffer('image/jpeg'));
+    writeFileSync(`${imageDirectory}/logo/alpha.zlib`, deflateSync(alpha));
+    const source = buildPdf({ pages: [{ content: '0.8 g 0 0 300 200 re f' }] });
+    const placements = [buildPlacement({ kind: 'stamp', imageId: 'logo', ...BOX })];
+
+    const output = await exportBytes(source, { mode, placements, imageDirectory });
+
+    expect(
+      await readGrayValues(output, [
+        { x: 40, y: 50 },
+        { x: 80, y: 50 },
+      ]),
+    ).toEqual([0, 204]);
+  });
+});
+
+describe('signed state', () => {
+  const digitallySigned = buildFormPdf({
+    widgets: [
+      '/FT /Sig /T (approval) /V << /Type /Sig /ByteRange [0 1 2 3] >> /AP << /N 20 0 R >>',
+    ],
+    objects: { 20: formatForm(formatText('Signed by Dana')) },
+  });
+
+  it.each([
+    ['a signature', buildSignaturePlacement(), true],
+    ['an empty signature box', buildSignaturePlacement({ signatureId: null }), false],
+    ['text', buildText('Dana'), false],
+  ])('of an export with %s', async (_, placement, expected) => {
+    const output = await exportBytes(buildPdf(), { placements: [placement] });
+
+    expect((await openBytes(output)).isSigned).toBe(expected);
+  });
+
+  it('keeps the look of a digital signature, without the data that rewriting breaks', async () => {
+    const output = await exportBytes(digitallySigned, { mode: 'editable' });
+
+    expect((await readFirstPage(output)).text).toBe('Signed by Dana');
+    expect(output.includes('ByteRange')).toBe(false);
+  });
+
+  describe('with removesSignatures', () => {
+    const exportTemplate = source =>
+      exportBytes(source, { mode: 'editable', removesSignatures: true });
+
+    it('empties a signed field', async () => {
+      const template = await exportTemplate(digitallySigned);
+
+      expect((await openBytes(template)).fields).toMatchObject([
+        { name: 'approval', isSigned: false },
+      ]);
+      expect(template.includes('Dana')).toBe(false);
+    });
+
+    it.each(MODES)('drops the signature, date and TINs of an earlier %s export', async mode => {
+      const placements = [
+        buildSignaturePlacement(),
+        buildText('01/04/2027', { kind: 'date' }),
+        buildText('SSN 123-45-6789'),
+        buildText('12-3456789'),
+      ];
+
+      const template = await exportTemplate(await exportBytes(buildPdf(), { mode, placements }));
+
+      expect(await measureInkBounds(template)).toBeNull();
+      expect((await openBytes(template)).isSigned).toBe(false);
+    });
+
+    it('keeps the other text of an earlier export', async () => {
+      const earlierExport = await exportBytes(buildPdf(), { placements: [buildText('Unit 4')] });
+
+      expect((await readFirstPage(await exportTemplate(earlierExport))).text).toBe('Unit 4');
+    });
+  });
+});
+
+it('keeps the placements of an earlier export when more are added', async () => {
+  const first = await exportBytes(buildPdf(), { placements: [buildText('first')] });
+
+  const second = await exportBytes(first, { placements: [buildText('second', { y: 90 })] });
+
+  expect((await readFirstPage(second)).text).toBe('first second');
+});

@@ -1,0 +1,210 @@
+import { truncateSync } from 'node:fs';
+import { deflateSync } from 'node:zlib';
+import range from 'lodash/range';
+import { openPdf } from '../../src/pdf/open-pdf';
+import {
+  buildFormPdf,
+  buildPdf,
+  buildTextFieldPdf,
+  formatStream,
+  formatWidget,
+  PAGE_SIZE,
+  replaceInPdf,
+  updatePdf,
+  WIDGET_RECT,
+} from '../../test-utils/pdf-fixtures';
+import { loadWithPdfLib } from '../../test-utils/pdf-inspection';
+import { createPdfWorkspace } from '../../test-utils/pdf-workspace';
+import { createTemporaryDirectory } from '../../test-utils/temporary-directory';
+
+const { openBytes, services, storeBytes, writeDisplayBytes } = createPdfWorkspace(
+  createTemporaryDirectory(),
+);
+const readFirstField = async bytes => (await openBytes(bytes)).fields[0];
+
+describe('fields', () => {
+  it('reads a text field and its widget in page space', async () => {
+    const bytes = buildTextFieldPdf('/V (Dana) /TU (Your name) /Ff 2 /Q 1 /DA (/F 9 Tf 0 0 1 rg)');
+
+    expect(await readFirstField(bytes)).toMatchObject({
+      name: 'name',
+      type: 'text',
+      value: 'Dana',
+      tooltip: 'Your name',
+      isRequired: true,
+      widgets: [
+        { pageIndex: 0, rect: WIDGET_RECT, fontSize: 9, color: '#0000ff', alignment: 'center' },
+      ],
+    });
+  });
+
+  it('takes the name, type and value from ancestors', async () => {
+    const bytes = buildFormPdf({
+      widgets: ['/Parent 20 0 R'],
+      objects: { 20: '<< /T (city) /V (Reno) /Parent 21 0 R >>', 21: '<< /T (home) /FT /Tx >>' },
+    });
+
+    expect(await readFirstField(bytes)).toMatchObject({
+      name: 'home.city',
+      type: 'text',
+      value: 'Reno',
+    });
+  });
+
+  it.each([
+    ['escapes', '(a \\(b\\) (c) \\351)', 'a (b) (c) é'],
+    ['UTF-16 with white space', '<FEFF 0141 0075>', 'Łu'],
+    ['UTF-8', '<EFBBBFC581>', 'Ł'],
+  ])('decodes a value in %s', async (_, source, expected) => {
+    expect((await readFirstField(buildTextFieldPdf(`/V ${source}`))).value).toBe(expected);
+  });
+
+  it('decodes an on-state with lowercase escapes', async () => {
+    const bytes = buildFormPdf({ widgets: ['/FT /Btn /T (a) /AP << /N << /S#c3#ad 3 0 R >> >>'] });
+
+    expect((await readFirstField(bytes)).widgets[0].onState).toBe('Sí');
+  });
+
+  it('lists a hidden field with no widgets', async () => {
+    expect((await readFirstField(buildTextFieldPdf('/F 2'))).widgets).toEqual([]);
+  });
+
+  it('does not list a push button', async () => {
+    const pdf = await openBytes(buildFormPdf({ widgets: ['/FT /Btn /Ff 65536 /T (print)'] }));
+
+    expect(pdf.fields).toEqual([]);
+  });
+
+  it('reports calculated fields', async () => {
+    const pdf = await openBytes(buildTextFieldPdf('', { acroForm: '/CO [10 0 R]' }));
+
+    expect(pdf.hasCalculatedFields).toBe(true);
+  });
+});
+
+describe('signed state', () => {
+  it.each([
+    ['a signature field with a value', { widgets: ['/FT /Sig /T (s) /V << /Type /Sig >>'] }, true],
+    ['an empty signature field', { widgets: ['/FT /Sig /T (s)'] }, false],
+    ['usage rights', { widgets: [], catalog: '/Perms << /UR3 << /Type /Sig >> >>' }, false],
+  ])('of a file with %s', async (_, form, expected) => {
+    expect((await openBytes(buildFormPdf(form))).isSigned).toBe(expected);
+  });
+});
+
+describe('file structure', () => {
+  const form = buildTextFieldPdf('/V (old)');
+  const updatedForm = updatePdf(form, { 10: formatWidget('/FT /Tx /T (name) /V (new)') });
+  const breakStartOffset = bytes => replaceInPdf(bytes, /startxref\n\d+/g, 'startxref\n7');
+  const compressPdf = async bytes => Buffer.from(await (await loadWithPdfLib(bytes)).save());
+
+  it.each([
+    ['an incremental update', () => updatedForm],
+    ['object streams', () => compressPdf(updatedForm)],
+    [
+      'bytes before the header',
+      () => Buffer.concat([Buffer.from('HTTP/1.1 200\n\n'), updatedForm]),
+    ],
+    ['bytes after the end', () => Buffer.concat([updatedForm, Buffer.alloc(3000, 'x')])],
+    ['a wrong startxref', () => breakStartOffset(updatedForm)],
+    ['object streams and a wrong startxref', () => compressPdf(updatedForm).then(breakStartOffset)],
+    ['shifted offsets', () => replaceInPdf(updatedForm, '1 0 obj', '% inserted comment\n1 0 obj')],
+    ['no cross-reference table', () => replaceInPdf(updatedForm, /\nxref[^%]*/g, '\n')],
+  ])('reads the newest value from a file with %s', async (_, buildBytes) => {
+    expect((await readFirstField(await buildBytes())).value).toBe('new');
+  });
+
+  it('sizes a page by its inherited rotation and its crop box', async () => {
+    const bytes = buildPdf({
+      pageTree: '/Rotate -90',
+      pages: [{ entries: '/CropBox [400 150 20 10]' }],
+    });
+
+    expect((await openBytes(bytes)).pageSizes).toEqual([{ width: 140, height: 280 }]);
+  });
+
+  it('leaves the data of a large stream on disk', async () => {
+    const path = storeBytes(buildPdf({ pages: [{ content: ' '.repeat(2_000_000) }] }));
+    let readSize = 0;
+    async function readBase64(...args) {
+      const base64 = await services.fileSystem.readBase64(...args);
+      readSize += base64.length;
+      return base64;
+    }
+
+    const pdf = await openPdf({ ...services.fileSystem, readBase64 }, path);
+
+    expect(pdf.pageSizes).toEqual([PAGE_SIZE]);
+    expect(readSize).toBeLessThan(20_000);
+  });
+});
+
+describe('refusals', () => {
+  const plain = buildPdf();
+  const buildPageWith = entries => buildPdf({ pages: [{ entries }] });
+
+  it.each([
+    ['an empty file', 'not-pdf', () => Buffer.alloc(0)],
+    ['a text file', 'not-pdf', () => Buffer.from('Dear Dana')],
+    ['a header alone', 'damaged-pdf', () => Buffer.from('%PDF-1.7\n')],
+    ['a truncated file', 'damaged-pdf', () => plain.subarray(0, plain.indexOf('endstream'))],
+    ['an encrypted file', 'encrypted', () => buildPdf({ trailer: '/Encrypt << /V 1 >>' })],
+    [
+      'a dynamic XFA form',
+      'dynamic-xfa',
+      () => buildFormPdf({ widgets: [], acroForm: '/XFA []', catalog: '/NeedsRendering true' }),
+    ],
+    ['a file with no pages', 'damaged-pdf', () => buildPdf({ pages: [] })],
+    ['a missing page', 'damaged-pdf', () => buildPdf({ pageTree: '/Kids [100 0 R 77 0 R]' })],
+    ['a cyclic page tree', 'damaged-pdf', () => buildPdf({ pageTree: '/Kids [2 0 R]' })],
+    ['a cyclic field tree', 'damaged-pdf', () => buildTextFieldPdf('/Parent 10 0 R')],
+    [
+      'a cyclic cross-reference chain',
+      'damaged-pdf',
+      () => buildPdf({ trailer: `/Prev ${plain.indexOf('xref')}` }),
+    ],
+    [
+      'arrays nested 101 deep',
+      'damaged-pdf',
+      () => buildPageWith(`/A ${'['.repeat(101)}${']'.repeat(101)}`),
+    ],
+    [
+      '5,001 pages',
+      'pdf-too-large',
+      () => buildPdf({ pages: range(5001).map(() => ({})), pageTree: '/Count 1' }),
+    ],
+    [
+      '20,001 widgets',
+      'pdf-too-large',
+      () => buildPageWith(`/Annots [${'<< /Subtype /Widget >>'.repeat(20_001)}]`),
+    ],
+  ])('refuses %s with %s', async (_, code, buildBytes) => {
+    await expect(openBytes(buildBytes())).rejects.toMatchObject({ code });
+  });
+
+  it('refuses a file over 150 MB', async () => {
+    const path = storeBytes(plain);
+    truncateSync(path, 150 * 2 ** 20 + 1);
+
+    await expect(openPdf(services.fileSystem, path)).rejects.toMatchObject({
+      code: 'pdf-too-large',
+    });
+  });
+
+  it('stops at a stream that inflates past 200 MB', async () => {
+    const data = deflateSync(Buffer.alloc(201 * 2 ** 20), { level: 1 }).toString('latin1');
+    const pdf = await openBytes(
+      buildTextFieldPdf('/MK << /BC [0] >>', {
+        objects: { 101: formatStream(data, '/Filter /FlateDecode') },
+      }),
+    );
+
+    await expect(writeDisplayBytes(pdf)).rejects.toMatchObject({ code: 'pdf-too-large' });
+  });
+
+  it('stops when the signal is aborted', async () => {
+    await expect(openBytes(plain, { signal: AbortSignal.abort() })).rejects.toMatchObject({
+      code: 'cancelled',
+    });
+  });
+});
