@@ -1,9 +1,7 @@
 // Fits typed, pasted and suggested text into an input of form-inputs.js.
 import sumBy from 'lodash/sumBy';
 import { getInputValue } from './input-values';
-
-// Zero-width and direction marks, which Contacts and mail apps add to copied text.
-const INVISIBLE_CHARACTER_PATTERN = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+import { removeInvisibleCharacters } from './text-normalization';
 
 // A period or comma is no separator here: dropping it would change an amount.
 const SEPARATOR_PATTERN = /[\s/()\u2010-\u2015\u2212-]/g;
@@ -11,8 +9,7 @@ const SEPARATED_NUMBER_PATTERN = /^[\s(]*\d[\d\s/()\u2010-\u2015\u2212-]*$/;
 
 /** Composes accents and removes what cannot be drawn, but keeps the spaces of unfinished text. */
 export function cleanTypedText(text, { isMultiline }) {
-  return text
-    .replace(INVISIBLE_CHARACTER_PATTERN, '')
+  return removeInvisibleCharacters(text)
     .normalize('NFC')
     .replace(/\r\n|[\r\n\u2028\u2029]/g, isMultiline ? '\n' : ' ')
     .replace(/\t/g, ' ');
