@@ -7,7 +7,7 @@ import { createCheckBox, findOutlineBlanks } from './check-boxes';
 import { countCombCells, mergeCombCells } from './combs';
 import { classifySpan } from './span-kinds';
 import { listSpans } from './spans';
-import { isShaded } from './surroundings';
+import { isShaded, isTopOfTable } from './surroundings';
 
 // From the surest kind to the least sure, which gives way where two overlap.
 const KINDS = ['comb', 'cell', 'line', 'separator', 'under-caption', 'beside-label'];
@@ -69,7 +69,10 @@ function isFillable(mask, span, blanks) {
         !blanks.some(blank => !blank.span?.rule.isDotted && isFollowedBy(getFieldBox(span), blank))
       );
     case 'separator':
-      return span.captions.length > 1 || blanks.some(blank => isNextRuledLine(span, blank));
+      return (
+        (span.captions.length > 1 && !isTopOfTable(mask, span)) ||
+        blanks.some(blank => isNextRuledLine(span, blank))
+      );
     case 'under-caption':
       return !blanks.some(blank => isHeadingOf(span, blank));
     case 'beside-label':
@@ -130,8 +133,9 @@ function createBlanks(span) {
 }
 
 export async function findBlanks(mask, rules, task) {
-  const blanks = await findOutlineBlanks(mask, rules, task);
-  await task.forEach(await findCandidateSpans(mask, rules, task), span => {
+  const spans = await findCandidateSpans(mask, rules, task);
+  const blanks = await findOutlineBlanks(mask, { rules, spans }, task);
+  await task.forEach(spans, span => {
     const box = getFieldBox(span);
     if (!blanks.some(blank => areOverlapping(blank, box)) && isFillable(mask, span, blanks)) {
       blanks.push(...createBlanks(span));

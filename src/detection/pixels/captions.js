@@ -9,6 +9,7 @@ const CAPTION_HEIGHT_PIXELS = 16;
 const MAX_CAPTION_DISTANCE_PIXELS = 13;
 const MIN_ROW_HEIGHT_PIXELS = 25;
 const MIN_CAPTION_GAP_PIXELS = 28;
+const MAX_LETTER_STROKE_PIXELS = 40;
 const MAX_INDENT_PIXELS = 20;
 const MIN_CAPTION_WIDTH_PIXELS = 12;
 
@@ -46,7 +47,9 @@ export function listCaptionsUnderLine(mask, { left, right, bottom }, rules) {
     bottom: bottom + CAPTION_HEIGHT_PIXELS,
   };
   const isInNextRow = rule =>
-    rule.y > band.top && rule.y < bottom + MIN_ROW_HEIGHT_PIXELS && getOverlapWidth(rule, band) > 0;
+    rule.y > bottom &&
+    rule.y < bottom + MIN_ROW_HEIGHT_PIXELS &&
+    getOverlapWidth(rule, band) > MAX_LETTER_STROKE_PIXELS;
   const bounds = findInkBounds(mask, band);
   const isCaption =
     bounds &&

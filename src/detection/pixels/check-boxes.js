@@ -1,7 +1,9 @@
-import { getHeight, getOverlapHeight, getOverlapWidth, getWidth } from '../box';
+import uniqWith from 'lodash/uniqWith';
+import { areOverlapping, getHeight, getOverlapHeight, getOverlapWidth, getWidth } from '../box';
 import { findOutlines } from './outlines';
 
 const EDGE_TOLERANCE_PIXELS = 3;
+const MAX_SQUARE_SIZE_PIXELS = 34;
 const MIN_NEIGHBOR_CELL_WIDTH_PIXELS = 10;
 const MAX_CHARACTER_BOX_GAP_PIXELS = 8;
 const MIN_CHARACTER_BOX_HEIGHT_PIXELS = 18;
@@ -26,6 +28,16 @@ function isTableCell(outline, rules) {
   return isOnLongerRule(outline.top) && isOnLongerRule(outline.bottom - 1);
 }
 
+/** A square on a scan can be too rough for findOutlines, and is then found as a cell. */
+function isLoneSquare(span) {
+  const width = getWidth(span.rule);
+  return (
+    span.kind === 'cell' &&
+    width <= MAX_SQUARE_SIZE_PIXELS &&
+    Math.abs(width - getHeight(span)) <= width / 3
+  );
+}
+
 /** Boxes in a row with no room for a label between them take one character each. */
 function isCharacterBox(outline, outlines) {
   const isNeighbor = other =>
@@ -36,8 +48,17 @@ function isCharacterBox(outline, outlines) {
 }
 
 /** Returns the blanks of the small outlines that stand alone: check boxes and character boxes. */
-export async function findOutlineBlanks(mask, rules, task) {
-  const outlines = (await findOutlines(mask, task)).filter(outline => !isTableCell(outline, rules));
+export async function findOutlineBlanks(mask, { rules, spans }, task) {
+  const closedOutlines = (await findOutlines(mask, task)).filter(
+    outline => !isTableCell(outline, rules),
+  );
+  const roughOutlines = spans.filter(isLoneSquare).map(({ rule, top, bottom }) => ({
+    left: rule.left,
+    top,
+    right: rule.right,
+    bottom: bottom + 1,
+  }));
+  const outlines = uniqWith([...closedOutlines, ...roughOutlines], areOverlapping);
   return outlines.map(outline => {
     const size = Math.min(getWidth(outline), getHeight(outline));
     return isCharacterBox(outline, outlines)

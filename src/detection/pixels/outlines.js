@@ -1,7 +1,7 @@
 // Finds small closed outlines with nothing inside: squares and circles.
 import maxBy from 'lodash/maxBy';
 import range from 'lodash/range';
-import { getHeight, getOverlapArea, getWidth } from '../box';
+import { getHeight, getWidth } from '../box';
 
 const MIN_HOLE_PIXELS = 5;
 const MIN_ROUND_HOLE_PIXELS = 7;
@@ -125,7 +125,7 @@ function findOutline(mask, hole) {
   return box && !isLetter(mask, hole, box) ? box : null;
 }
 
-/** Returns the outer boxes of the mask's outlines, from top to bottom. */
+/** Returns the outer boxes of the mask's outlines, from top to bottom. One may be listed twice. */
 export async function findOutlines(mask, task) {
   const outlines = [];
   await task.forEach(mask.runsByRow, (runs, y) => {
@@ -135,7 +135,7 @@ export async function findOutlines(mask, task) {
       if (right - left >= MIN_HOLE_PIXELS && right - left <= MAX_HOLE_PIXELS) {
         const hole = findHole(mask, left, right, y);
         const outline = hole && findOutline(mask, hole);
-        if (outline && !outlines.some(other => getOverlapArea(other, hole) > 0)) {
+        if (outline) {
           outlines.push(outline);
         }
       }

@@ -1,5 +1,6 @@
 // Finds horizontal rules: solid, dashed and dotted. A rule is `{ left, right, y, segments }`, where
 // segments trace its top edge, which on a scan steps between rows.
+import inRange from 'lodash/inRange';
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
@@ -10,6 +11,8 @@ import { countInkBelow, isInk } from './ink-mask';
 const MIN_SOLID_RUN_PIXELS = 11;
 const MIN_RULE_WIDTH_PIXELS = 14;
 const MAX_SEGMENT_GAP_PIXELS = 2;
+const MAX_ROW_STEP_PIXELS = 2;
+const ROW_OFFSETS = sortBy(range(-MAX_ROW_STEP_PIXELS, MAX_ROW_STEP_PIXELS + 1), Math.abs);
 const MAX_DOT_GAP_PIXELS = 5;
 const MIN_DOT_COUNT = 5;
 const MAX_WORD_WIDTH_PIXELS = 90;
@@ -67,19 +70,23 @@ async function listTopEdgeSegments(mask, task) {
   return segments;
 }
 
-/** Groups the segments that continue each other on the same or an adjacent row. */
-function linkSegments(segments) {
+/** On a scan, runs too short to be strokes can lie between two segments of one rule. */
+function isContinuation(mask, previous, segment) {
+  const gap = segment.left - previous.right;
+  const isBreak = x => ROW_OFFSETS.every(offset => !isInk(mask, x, segment.y + offset));
+  return (
+    Math.abs(segment.y - previous.y) <= MAX_ROW_STEP_PIXELS &&
+    inRange(gap, -MAX_SEGMENT_GAP_PIXELS, MIN_SOLID_RUN_PIXELS) &&
+    range(previous.right, segment.left, 1).filter(isBreak).length <= MAX_SEGMENT_GAP_PIXELS
+  );
+}
+
+function linkSegments(mask, segments) {
   const chains = [];
   const chainsByLastRow = new Map();
   for (const segment of sortBy(segments, 'left')) {
-    let chain = [segment.y, segment.y - 1, segment.y + 1]
-      .map(y => chainsByLastRow.get(y))
-      .find(
-        other =>
-          other &&
-          Math.abs(segment.left - other.at(-1).right) <= MAX_SEGMENT_GAP_PIXELS &&
-          Math.abs(segment.y - other.at(-1).y) <= 1,
-      );
+    const nearbyChains = ROW_OFFSETS.map(offset => chainsByLastRow.get(segment.y + offset));
+    let chain = nearbyChains.find(other => other && isContinuation(mask, other.at(-1), segment));
     if (!chain) {
       chain = [];
       chains.push(chain);
@@ -117,7 +124,7 @@ function isThin(mask, rule) {
 
 /** Returns the mask's horizontal rules from top to bottom. */
 export async function findRules(mask, task) {
-  const rules = linkSegments(await listTopEdgeSegments(mask, task))
+  const rules = linkSegments(mask, await listTopEdgeSegments(mask, task))
     .filter(segments => segments.at(-1).right - segments[0].left >= MIN_RULE_WIDTH_PIXELS)
     .map(createRule)
     .filter(rule => getWidth(rule) > MAX_WORD_WIDTH_PIXELS || isThin(mask, rule));

@@ -10,6 +10,8 @@ const COARSE_STEP_DEGREES = 0.25;
 const FINE_STEP_DEGREES = 0.025;
 const SAMPLE_STEP_PIXELS = 24;
 const MIN_EDGE_CONTRAST = 40;
+const MAX_DRIFT_PIXELS = 0.5;
+const MAX_STRETCH_PIXELS = 32;
 
 /** Returns points where the page gets darker downward: the top edges of rules and letters. */
 function sampleEdgePoints({ width, height, pixels }) {
@@ -57,31 +59,28 @@ export function getSkewMatrix({ width, height }, skewDeg) {
   );
 }
 
-function interpolateRow({ width, height, pixels }, [a, b, c, d, e, f], y, outputPixels) {
-  const [lastX, lastY] = [width - 1, height - 1];
-  let [sourceX, sourceY] = [c * y + e, d * y + f];
-  for (let index = y * width, end = index + width; index < end; index++) {
-    if (sourceX >= 0 && sourceX < lastX && sourceY >= 0 && sourceY < lastY) {
-      const upperIndex = (sourceY | 0) * width + (sourceX | 0);
-      const upperLeft = pixels[upperIndex];
-      const lowerLeft = pixels[upperIndex + width];
-      const fractionX = sourceX - (sourceX | 0);
-      const upper = upperLeft + (pixels[upperIndex + 1] - upperLeft) * fractionX;
-      const lower = lowerLeft + (pixels[upperIndex + width + 1] - lowerLeft) * fractionX;
-      outputPixels[index] = upper + (lower - upper) * (sourceY - (sourceY | 0));
-    }
-    sourceX += a;
-    sourceY += b;
-  }
-}
-
-/** Rotates the bitmap about its center. The corners that this uncovers keep their pixels. */
+/**
+ * Rotates the bitmap about its center. At a small angle a stretch of a row comes from one source
+ * row, and copying it whole is many times faster than interpolating. Uncovered corners stay as they are.
+ */
 export async function removeSkew(bitmap, skewDeg, task) {
   if (skewDeg === 0) {
     return bitmap;
   }
-  const matrix = getSkewMatrix(bitmap, skewDeg);
-  const pixels = new Uint8Array(bitmap.pixels);
-  await task.forEach(range(bitmap.height), y => interpolateRow(bitmap, matrix, y, pixels));
-  return { ...bitmap, pixels };
+  const { width, height, pixels: sourcePixels } = bitmap;
+  const [a, b, c, d, e, f] = getSkewMatrix(bitmap, skewDeg);
+  const stretchLength = Math.ceil(Math.min(MAX_DRIFT_PIXELS / Math.abs(b), MAX_STRETCH_PIXELS));
+  const pixels = new Uint8Array(sourcePixels);
+  await task.forEach(range(height), y => {
+    for (let x = 0; x < width; x += stretchLength) {
+      const sourceX = Math.round(a * x + c * y + e);
+      const sourceY = Math.round(b * (x + stretchLength / 2) + d * y + f);
+      if (sourceX >= 0 && sourceY >= 0 && sourceY < height) {
+        const start = sourceY * width + sourceX;
+        const length = Math.min(stretchLength, width - x, width - sourceX);
+        pixels.set(sourcePixels.subarray(start, start + length), y * width + x);
+      }
+    }
+  });
+  return { width, height, pixels };
 }

@@ -1,37 +1,57 @@
 // A span is the part of a rule between two borders that stand on it, or the rule's ends. Its box
 // reaches up to the next rule, so in a table it is a cell.
 import difference from 'lodash/difference';
+import range from 'lodash/range';
 import { getOverlapWidth, getWidth } from '../box';
 import { groupConsecutive } from '../group-consecutive';
 import { countInkAbove, countPaperAbove } from './ink-mask';
 import { findLargestBlank, MIN_BLANK_HEIGHT_PIXELS } from './largest-blank';
 
 const EDGE_ROUGHNESS_PIXELS = 1;
+const BORDER_ROUGHNESS_PIXELS = 2;
 const MIN_BORDER_HEIGHT_PIXELS = 14;
 const MAX_TICK_WIDTH_PIXELS = 4;
 const MAX_SEPARATOR_WIDTH_PIXELS = 9;
 const MIN_SPAN_WIDTH_PIXELS = 7;
 const MIN_COVERAGE_RATIO = 0.8;
 
-/** Measures what is above each pixel of the rule: a stroke that touches it, or paper. */
-function measureColumns(mask, rule) {
-  const columns = [];
-  for (const { left, right, y } of rule.segments) {
-    const startY = y - 1 - EDGE_ROUGHNESS_PIXELS;
-    for (let x = left; x < right; x++) {
-      const paperCount = countPaperAbove(mask, x, startY);
-      columns.push({
-        x,
-        clearance: rule.y - 1 - startY + paperCount,
-        strokeHeight: paperCount > 0 ? 0 : EDGE_ROUGHNESS_PIXELS + countInkAbove(mask, x, startY),
-      });
-    }
-  }
-  return columns;
-}
-
 const isStroke = column => column.strokeHeight > 0;
 const isClear = column => column?.clearance >= MIN_BLANK_HEIGHT_PIXELS;
+
+/** Measures what is above the rule's pixel (x, y): a stroke that touches it, or paper. */
+function measureColumn(mask, rule, x, y) {
+  const startY = y - 1 - EDGE_ROUGHNESS_PIXELS;
+  const paperCount = countPaperAbove(mask, x, startY);
+  return {
+    x,
+    clearance: rule.y - 1 - startY + paperCount,
+    strokeHeight: paperCount > 0 ? 0 : EDGE_ROUGHNESS_PIXELS + countInkAbove(mask, x, startY),
+  };
+}
+
+/** At a rough corner, the border stands just beyond the rule's end. */
+function measureColumns(mask, rule) {
+  const { segments } = rule;
+  const measureRange = (left, right, y) =>
+    range(left, right).map(x => measureColumn(mask, rule, x, y));
+  return [
+    ...measureRange(rule.left - BORDER_ROUGHNESS_PIXELS, rule.left, segments[0].y).filter(isStroke),
+    ...segments.flatMap(({ left, right, y }) => measureRange(left, right, y)),
+    ...measureRange(rule.right, rule.right + BORDER_ROUGHNESS_PIXELS, segments.at(-1).y).filter(
+      isStroke,
+    ),
+  ];
+}
+
+/** A rough border leans over the columns next to it, so they take the clearance of inner ones. */
+function ignoreBorderRoughness(columns) {
+  const lastIndex = columns.length - 1 - BORDER_ROUGHNESS_PIXELS;
+  for (let offset = 1; offset <= BORDER_ROUGHNESS_PIXELS; offset++) {
+    columns[BORDER_ROUGHNESS_PIXELS - offset].clearance =
+      columns[BORDER_ROUGHNESS_PIXELS].clearance;
+    columns[lastIndex + offset].clearance = columns[lastIndex].clearance;
+  }
+}
 
 /** Groups the columns into parts: a 'border', the 'tick' of a comb, or an 'interior' stretch. */
 function listParts(columns) {
@@ -91,6 +111,7 @@ export function listSpans(mask, rules, ruleIndex) {
     if (columns.length < MIN_SPAN_WIDTH_PIXELS) {
       return [];
     }
+    ignoreBorderRoughness(columns);
     const extent = { left: columns[0].x, right: columns.at(-1).x + 1 };
     const ruleAbove = findRuleAbove(rules, ruleIndex, extent);
     const separators = findSeparators(columns);

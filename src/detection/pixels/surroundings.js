@@ -1,11 +1,12 @@
 // Questions about the print around a span (spans.js).
 import range from 'lodash/range';
 import { getHeight, getWidth } from '../box';
-import { findInkBounds } from './ink-mask';
+import { countInkBelow, findInkBounds } from './ink-mask';
 
 export const RULE_THICKNESS_PIXELS = 5;
 export const TEXT_HEIGHT_PIXELS = 12;
 export const MAX_ROW_HEIGHT_PIXELS = 45;
+const MIN_CAPTION_HEIGHT_PIXELS = 9;
 const MAX_LABEL_GAP_PIXELS = 30;
 const MIN_WIDTH_BESIDE_LABEL_PIXELS = 45;
 const MAX_CAPTION_MARGIN_RATIO = 0.7;
@@ -55,7 +56,12 @@ export function isTopOfBox(mask, span) {
   );
 }
 
-export const hasPrintAboveBlank = span => span.blank.top - span.top > RULE_THICKNESS_PIXELS + 1;
+/** Returns whether borders hang from the span, as from the top of a table with open sides. */
+export function isTopOfTable(mask, { left, right, bottom }) {
+  return range(left, right).some(x => countInkBelow(mask, x, bottom + 1) > 2 * TEXT_HEIGHT_PIXELS);
+}
+
+export const hasPrintAboveBlank = span => span.blank.top - span.top >= MIN_CAPTION_HEIGHT_PIXELS;
 
 /** A caption is short and at the top of its cell. A heading is centered in it, or shaded. */
 export function isUnderCaption(mask, { left, top, right, blank }) {

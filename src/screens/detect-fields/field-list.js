@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import { Icon } from '../../components/icon';
 import { ListGroup } from '../../components/list-group';
 import { useContentStyle } from '../../components/screen';
 import { SwitchRow } from '../../components/switch-row';
@@ -25,11 +26,11 @@ export function FieldList({ placements, removedIds, onToggle }) {
     return (
       <ListGroup>
         <SwitchRow
-          icon={ICONS_BY_FIELD_TYPE[fieldType]}
+          leading={<Icon name={ICONS_BY_FIELD_TYPE[fieldType]} color="accent" />}
           label={label || t('detection.unlabelledField', { number: index + 1 })}
           description={`${t(`detection.types.${fieldType}`)} · ${pageLabel}`}
-          value={!removedIds.includes(id)}
-          onValueChange={() => onToggle(id)}
+          isOn={!removedIds.includes(id)}
+          onChange={() => onToggle(id)}
         />
       </ListGroup>
     );
