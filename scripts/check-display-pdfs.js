@@ -51,14 +51,18 @@ function listEditorWidgets({ fields }, pageIndex) {
     );
 }
 
-/** For a widget with no appearance, MuPDF draws a "Sign" tag or a square box of its own design. */
-function listViewerDrawnWidgets({ widgetAnnotations }, pageIndex) {
-  return [...widgetAnnotations.values()].filter(
-    ({ node, field, widget }) =>
-      widget.pageIndex === pageIndex &&
-      ['signature', 'checkbox'].includes(field.type) &&
-      !findAppearance(node.dict, getOnStateName(node.dict)),
-  );
+/**
+ * The editor leaves out screen-only buttons. For a widget with no appearance, MuPDF draws a "Sign"
+ * tag or a square box of its own design.
+ */
+function listExemptWidgets({ widgetAnnotations }, pageIndex) {
+  const isExempt = ({ node: { dict }, field: { type }, isVisible }) =>
+    type === 'button'
+      ? !isVisible
+      : ['signature', 'checkbox'].includes(type) && !findAppearance(dict, getOnStateName(dict));
+  return [...widgetAnnotations.values()]
+    .filter(({ widget }) => widget.pageIndex === pageIndex)
+    .filter(isExempt);
 }
 
 function findFaults({ pdf, sourcePath, displayPath, pageIndex }) {
@@ -66,7 +70,7 @@ function findFaults({ pdf, sourcePath, displayPath, pageIndex }) {
   const changedCount = countChangedPixels(
     renderPage(sourcePath, pageIndex),
     renderPage(displayPath, 0),
-    [...editorWidgets, ...listViewerDrawnWidgets(pdf, pageIndex)].map(({ widget }) => widget.rect),
+    [...editorWidgets, ...listExemptWidgets(pdf, pageIndex)].map(({ widget }) => widget.rect),
   );
   const countText = (pdfPath, index, text) =>
     drawPage(pdfPath, index, 'txt').toString().split(text).length - 1;

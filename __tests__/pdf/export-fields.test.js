@@ -5,8 +5,10 @@ import {
   buildPrefilledPdf,
   buildTextFieldPdf,
   formatForm,
+  formatPageRef,
   formatStream,
   formatText,
+  PAGE_SIZE,
   WIDGET_RECT,
 } from '../../test-utils/pdf-fixtures';
 import {
@@ -93,10 +95,12 @@ describe('widgets with no usable appearance', () => {
     ['no /AP', ''],
     ['a state that is not a stream', '/AP << /N << /Yes << >> >> >>'],
     ['an empty stream', '/AP << /N << /Yes 20 0 R >> >>'],
+    ['a missing font', '/AP << /N << /Yes 21 0 R >> >>'],
+    ['an empty state name', '/AP << /N << / 20 0 R >> >>'],
   ])('draws a mark in a check box with %s', async (_, entries) => {
     const source = buildFormPdf({
       widgets: [`/FT /Btn /T (agrees) /Rect [50 100 70 120] ${entries}`],
-      objects: { 20: formatForm('q Q') },
+      objects: { 20: formatForm('q Q'), 21: formatForm('BT /ZaDb 12 Tf (4) Tj ET') },
     });
 
     const ink = await measureInkBounds(await exportFlat(source, { agrees: 'Yes' }));
@@ -296,6 +300,12 @@ describe('what the user did not change', () => {
 });
 
 describe('form structure', () => {
+  it.each(MODES)('keeps a page that a field names as its parent in %s mode', async mode => {
+    const output = await exportBytes(buildTextFieldPdf(`/Parent ${formatPageRef(0)}`), { mode });
+
+    expect(await readFirstPage(output)).toMatchObject(PAGE_SIZE);
+  });
+
   it('leaves links as the only annotations of a flat export', async () => {
     const source = buildTextFieldPdf('', {
       page: '/Annots [10 0 R 20 0 R 77 0 R]',

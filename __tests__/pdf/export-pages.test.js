@@ -1,6 +1,6 @@
 import { createSourcePages } from '../../src/model/draft';
 import { createTextPlacement } from '../../src/model/placements';
-import { buildDraft } from '../../test-utils/builders';
+import { buildDraft, SOURCE_ID } from '../../test-utils/builders';
 import {
   buildPdf,
   buildTextFieldPdf,
@@ -43,6 +43,21 @@ it('draws placements on a blank page', async () => {
   });
 
   expect(await readPdfPages(output)).toMatchObject([{ width: 400, height: 500, text: 'Addendum' }]);
+});
+
+it('edits separately a page that the source lists twice', async () => {
+  const source = buildPdf({
+    pages: [buildTextPage('copy')],
+    pageTree: `/Kids [${formatPageRef(0)} ${formatPageRef(0)}]`,
+  });
+  const placements = [
+    createTextPlacement({ pageId: `${SOURCE_ID}-1`, x: 9, y: 9, content: 'two' }),
+  ];
+
+  expect(await readPageTexts(await exportBytes(source, { placements }))).toEqual([
+    'copy',
+    'copy two',
+  ]);
 });
 
 describe('a deleted page', () => {

@@ -244,3 +244,14 @@ it('keeps the placements of an earlier export when more are added', async () => 
 
   expect((await readFirstPage(second)).text).toBe('first second');
 });
+
+it('writes a signature that is repeated on every page once', async () => {
+  const placements = [0, 1, 2].map(index =>
+    buildSignaturePlacement({ pageId: `${SOURCE_ID}-${index}` }),
+  );
+
+  const output = await exportBytes(buildPdf({ pages: [{}, {}, {}] }), { placements });
+
+  expect(output.toString('latin1').match(/\/BBox/g)).toHaveLength(1);
+  expect(await measureInkBounds(output, 2)).not.toBeNull();
+});

@@ -33,6 +33,7 @@ async function createSources({ draft, pdfsBySourceId, mode, removesSignatures },
       fieldValues: draft.fieldValues[sourceId] ?? {},
       pageIndexes: pages.map(page => page.sourcePageIndex),
       keptWidgets: [],
+      appearancesByKey: new Map(),
     };
     source.revision.removeObject(getEntry(pdf.trailer, 'Root'));
     source.catalog = await removeDeletedPages(source);

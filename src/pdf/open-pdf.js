@@ -3,7 +3,7 @@ import { AppError } from '../services/app-error';
 import { readPdfFile } from './file/read-pdf-file';
 import { readForm } from './forms/read-form';
 import { getDict, getEntries, getEntry, getName, getNodes, getValue } from './objects/pdf-values';
-import { readPages } from './pages/page-tree';
+import { readPageTree } from './pages/page-tree';
 import { rethrowWithCode } from './pdf-errors';
 import { hasSignedMarker } from './signed-marker';
 import { createTask } from './task';
@@ -27,13 +27,13 @@ async function readPdf(fileSystem, path, task) {
   const { store, trailer, fileSize } = await readPdfFile(fileSystem, path, task);
   const catalog = getDict(trailer, 'Root');
   const acroForm = getDict(catalog, 'AcroForm');
-  const pages = await readPages(catalog, task);
-  const form = await readForm({ pages, acroForm }, task);
-  const pdf = { store, trailer, fileSize, catalog, acroForm, pages, ...form };
+  const pageTree = await readPageTree(catalog, task);
+  const form = await readForm({ ...pageTree, acroForm }, task);
+  const pdf = { store, trailer, fileSize, catalog, acroForm, ...pageTree, ...form };
   assertNotDynamicXfa(pdf);
   return {
     ...pdf,
-    pageSizes: pages.map(({ width, height }) => ({ width, height })),
+    pageSizes: pdf.pages.map(({ width, height }) => ({ width, height })),
     isSigned: hasSignedField(pdf) || hasSignedMarker(getDict(trailer, 'Info')),
     hasCalculatedFields: getEntries(acroForm, 'CO').length > 0,
   };

@@ -12,13 +12,9 @@ import {
   roundNumber,
 } from '../objects/pdf-values';
 import { getRect, hasArea, toCorners } from '../objects/rectangles';
-import { decodeStreamText } from '../objects/stream-decoding';
-import { createStream, FileStream } from '../objects/streams';
-import { tryParse } from '../pdf-errors';
+import { createStream } from '../objects/streams';
 
 const IDENTITY_MATRIX = [1, 0, 0, 1, 0, 0];
-const TEXT_OPERATOR_PATTERN = /T[jJ]|Do\b|[)>]\s*['"]/;
-const PAINT_OPERATOR_PATTERN = /T[jJ]|Do\b|\s(?:[fFbBsS]|sh|EI)(?:[\s*]|$)/;
 
 function getFormBounds({ dict }) {
   const box = getRect(dict, 'BBox');
@@ -37,22 +33,6 @@ export function findAppearance(annotationDict, stateName = getValue(annotationDi
   return stream && hasArea(rect) && hasArea(getFormBounds(stream))
     ? { ref, stream, rect }
     : undefined;
-}
-
-/** A stream that is large enough to stay on disk is taken to draw something. */
-function matchesContent({ stream }, pattern) {
-  return (
-    stream instanceof FileStream || pattern.test(tryParse(() => decodeStreamText(stream)) ?? '')
-  );
-}
-
-/** An XObject counts as text, since it may hold some. */
-export function showsText(appearance) {
-  return matchesContent(appearance, TEXT_OPERATOR_PATTERN);
-}
-
-export function paintsAnything(appearance) {
-  return matchesContent(appearance, PAINT_OPERATOR_PATTERN);
 }
 
 /** Returns the `cm` matrix under which the form, after its own /Matrix, exactly fills its rect. */

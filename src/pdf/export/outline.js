@@ -36,7 +36,7 @@ function linkItems(revision, node, items) {
 
 /** Removes the bookmarks whose destination isDangling. Their remaining children move up a level. */
 export function pruneOutline({ pdf, revision }, isDangling) {
-  const visitedDicts = new Set();
+  const visitedDicts = new Set(pdf.pageTreeDicts);
 
   function pruneNode(node, depth) {
     assertNestingDepth('the outline', depth);

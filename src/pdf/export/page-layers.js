@@ -6,10 +6,9 @@ import { completeAppearance, storeValue } from '../forms/store-value';
 import { getOriginalAppearance, getValueAppearance } from '../forms/widget-appearance';
 import { getNodes } from '../objects/pdf-values';
 import { intersectRects } from '../objects/rectangles';
-import { isAnnotationPrintable } from '../pages/annotation-flags';
 import {
   addPlacementAnnotation,
-  addPlacementAppearance,
+  getPlacementAppearance,
   isPersonalAnnotation,
 } from './placement-appearance';
 
@@ -46,11 +45,10 @@ function shouldFlatten({ mode, removesSignatures }, { field, widget }, placement
 }
 
 function getFlatAppearance(source, annotation) {
-  const { node, field, isVisible } = annotation;
-  if (!isVisible || (field.type === 'button' && !isAnnotationPrintable(node.dict))) {
+  if (!annotation.isVisible) {
     return undefined;
   }
-  const value = getNewValue(source, field);
+  const value = getNewValue(source, annotation.field);
   return value === undefined
     ? getOriginalAppearance(source, annotation)
     : getValueAppearance(source, annotation, value);
@@ -86,7 +84,7 @@ export async function buildPageLayers(source, { page, placements, signatures }) 
   });
 
   await task.forEach(placements, placement => {
-    const appearance = addPlacementAppearance(source, { page, placement, signatures });
+    const appearance = getPlacementAppearance(source, { page, placement, signatures });
     if (mode === 'flat' || placement.signerId) {
       appearances.push(appearance);
     } else if (appearance) {

@@ -1,7 +1,7 @@
-import { PDFHexString } from 'pdf-lib';
+import { PDFHexString, PDFStream } from 'pdf-lib';
 import { describePlacement } from '../../page-layout/placement-shapes';
 import { addAppearance } from '../drawing/appearance';
-import { getDict, getEntry, getStream } from '../objects/pdf-values';
+import { getDict, getEntry, getValue } from '../objects/pdf-values';
 import { toCorners } from '../objects/rectangles';
 import { createStream } from '../objects/streams';
 import { getPageResources } from '../page-content';
@@ -20,8 +20,7 @@ function isPersonalPlacement({ kind, content = '' }) {
   return PERSONAL_KINDS.includes(kind) || TIN_PATTERN.test(content);
 }
 
-/** Returns the placement's appearance, or undefined if it draws nothing. */
-export function addPlacementAppearance({ revision, painter }, { page, placement, signatures }) {
+function addPlacementAppearance({ revision, painter }, { page, placement, signatures }) {
   const shape = describePlacement(placement, signatures);
   if (!shape) {
     return undefined;
@@ -33,6 +32,22 @@ export function addPlacementAppearance({ revision, painter }, { page, placement,
     ...painter.paintShape(shape, placement.height),
     entries: { [PERSONAL_KEY]: isPersonalPlacement(placement) || undefined },
   });
+}
+
+/**
+ * Returns the placement's appearance, or undefined if it draws nothing. A placement that is repeated
+ * on every page is written once.
+ */
+export function getPlacementAppearance(source, { page, placement, signatures }) {
+  const { id, pageId, ...properties } = placement;
+  const key = JSON.stringify([properties, page.userToPageMatrix]);
+  if (!source.appearancesByKey.has(key)) {
+    source.appearancesByKey.set(
+      key,
+      addPlacementAppearance(source, { page, placement, signatures }),
+    );
+  }
+  return source.appearancesByKey.get(key);
 }
 
 /** Viewers show a stamp annotation's appearance as it is, where they would redraw ink or free text. */
@@ -49,19 +64,19 @@ export function addPlacementAnnotation(revision, { pageRef, placement, appearanc
   });
 }
 
+function isPersonalXObject(object) {
+  return object instanceof PDFStream && getEntry(object.dict, PERSONAL_KEY) !== undefined;
+}
+
 export function isPersonalAnnotation(dict) {
-  return getEntry(getStream(getDict(dict, 'AP'), 'N')?.dict, PERSONAL_KEY) !== undefined;
+  return isPersonalXObject(getValue(getDict(dict, 'AP'), 'N'));
 }
 
 /** Empties the personal placements that an earlier export drew into the page. */
 export function erasePersonalXObjects(revision, page) {
-  const xObjects = getDict(getPageResources(page), 'XObject');
-  const keys = xObjects?.keys().map(name => name.asString().slice(1)) ?? [];
-  for (const key of keys) {
-    const dict = getStream(xObjects, key)?.dict;
-    if (getEntry(dict, PERSONAL_KEY)) {
-      const emptyForm = createStream('', { Subtype: 'Form', BBox: [0, 0, 1, 1], Resources: {} });
-      revision.setObject(getEntry(xObjects, key), emptyForm);
+  for (const ref of getDict(getPageResources(page), 'XObject')?.values() ?? []) {
+    if (isPersonalXObject(revision.store.lookup(ref))) {
+      revision.setObject(ref, createStream('', { Subtype: 'Form', BBox: [0, 0, 1, 1] }));
     }
   }
 }

@@ -2,8 +2,11 @@ import { getEntries, getEntry, getNodes, resolveNode } from '../objects/pdf-valu
 
 /** Returns the tree's elements, parents first. A kid with no `element` is marked content. */
 async function listElements({ pdf, task }) {
-  const elements = getNodes(pdf.catalog, 'StructTreeRoot').map(node => ({ node }));
-  const visitedDicts = new Set(elements.map(({ node }) => node.dict));
+  const roots = getNodes(pdf.catalog, 'StructTreeRoot').filter(
+    root => !pdf.pageTreeDicts.has(root.dict),
+  );
+  const elements = roots.map(node => ({ node }));
+  const visitedDicts = new Set([...pdf.pageTreeDicts, ...roots.map(root => root.dict)]);
   await task.forEach(elements, parent => {
     parent.kids = getEntries(parent.node.dict, 'K').map(entry => {
       const node = resolveNode(pdf.store, entry);

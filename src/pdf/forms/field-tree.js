@@ -17,7 +17,7 @@ function groupByParent(widgetNodes) {
 
 /** Tags and actions refer to fields too, and would otherwise keep a dropped one in the file. */
 function removeOtherNodes({ pdf, revision, task }, keptDicts) {
-  const visitedDicts = new Set();
+  const visitedDicts = new Set(pdf.pageTreeDicts);
   const nodes = [...pdf.widgetAnnotations.values()].map(({ node }) => node);
   nodes.push(...getNodes(pdf.acroForm, 'Fields'));
   return task.forEach(nodes, ({ ref, dict, parent }) => {

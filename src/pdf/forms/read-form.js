@@ -5,15 +5,19 @@ import { readFieldNode } from './field-nodes';
 import { getFieldType, readField } from './read-field';
 import { readWidget } from './read-widget';
 
-async function readWidgetAnnotations({ pages, acroForm }, task) {
+async function readWidgetAnnotations({ pages, pageTreeDicts, acroForm }, task) {
   const annotationsByDict = new Map();
-  const nodesByDict = new Map();
+  // A page tree node that a field names as its /Parent counts as no parent.
+  const nodesByDict = new Map([...pageTreeDicts].map(dict => [dict, undefined]));
   const pageEntries = pages.flatMap((page, pageIndex) =>
     page.annotationEntries.map(entry => ({ entry, page, pageIndex })),
   );
   await task.forEach(pageEntries, ({ entry, page, pageIndex }, index) => {
     const annotationNode = resolveNode(page.dict.context, entry);
-    if (getName(annotationNode?.dict, 'Subtype') !== 'Widget') {
+    if (
+      getName(annotationNode?.dict, 'Subtype') !== 'Widget' ||
+      pageTreeDicts.has(annotationNode.dict)
+    ) {
       return;
     }
     const node = readFieldNode(annotationNode, nodesByDict);
@@ -47,8 +51,8 @@ function groupByField(annotations) {
  * `{ node, field, widget, isVisible, siblings }`, where siblings are all annotations of the field.
  * Push buttons are only in the latter.
  */
-export async function readForm({ pages, acroForm }, task) {
-  const widgetAnnotations = await readWidgetAnnotations({ pages, acroForm }, task);
+export async function readForm(structure, task) {
+  const widgetAnnotations = await readWidgetAnnotations(structure, task);
   const fields = [];
   await task.forEach(groupByField(widgetAnnotations.values()), annotations => {
     const field = readField(annotations);

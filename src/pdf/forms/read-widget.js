@@ -2,10 +2,11 @@ import { transformRect } from '../../page-layout/matrix';
 import { OFF_STATE } from '../../model/field-values';
 import { decodeName, getDict, getNumber, getText, toName } from '../objects/pdf-values';
 import { getRect, intersectRects } from '../objects/rectangles';
-import { isAnnotationHidden } from '../pages/annotation-flags';
+import { isAnnotationHidden, isAnnotationPrintable } from '../pages/annotation-flags';
 import { parseDefaultAppearance } from './default-appearance';
 import { getInherited } from './field-nodes';
 
+export const DEFAULT_ON_STATE = 'Yes';
 const ALIGNMENTS = ['left', 'center', 'right'];
 const EMPTY_RECT = { x: 0, y: 0, width: 0, height: 0 };
 const DEFAULT_MARK_STYLES = { checkbox: 'check', radio: 'circle' };
@@ -27,7 +28,7 @@ export function isToggleType(fieldType) {
 /** Returns the name object of the state in which a check box or radio widget is chosen. */
 export function getOnStateName(dict) {
   const stateNames = getDict(getDict(dict, 'AP'), 'N')?.keys() ?? [];
-  return stateNames.find(name => name !== toName(OFF_STATE)) ?? toName('Yes');
+  return stateNames.find(name => name !== toName(OFF_STATE)) ?? toName(DEFAULT_ON_STATE);
 }
 
 /** Returns `widget`, the plain data that the editor draws from, and whether it shows on the page. */
@@ -48,10 +49,13 @@ export function readWidget(node, { fieldType, page, pageIndex, acroForm }) {
     onState: null,
   };
   if (isToggleType(fieldType)) {
-    widget.onState = decodeName(getOnStateName(node.dict));
+    // LibreOffice can write an empty name, which would read as no value.
+    widget.onState = decodeName(getOnStateName(node.dict)) || DEFAULT_ON_STATE;
     widget.markStyle =
       MARK_STYLES_BY_CAPTION.get(getText(characteristics, 'CA')) ?? DEFAULT_MARK_STYLES[fieldType];
   }
   const isOnPage = intersectRects(userRect, page.visibleBox) !== undefined;
-  return { widget, isVisible: isOnPage && !isAnnotationHidden(node.dict) };
+  // A Print or Reset button runs a script, and so would do nothing in the editor or a flat export.
+  const isScreenOnlyButton = fieldType === 'button' && !isAnnotationPrintable(node.dict);
+  return { widget, isVisible: isOnPage && !isScreenOnlyButton && !isAnnotationHidden(node.dict) };
 }

@@ -11,13 +11,12 @@ import {
   findAppearance,
   getFitMatrix,
   getFormToUserMatrix,
-  paintsAnything,
-  showsText,
 } from '../drawing/appearance';
 import { formatXObject } from '../drawing/operators';
 import { getDict, getText, getValue, toName } from '../objects/pdf-values';
 import { hasArea } from '../objects/rectangles';
 import { prepareXObject } from '../pages/draw-appearances';
+import { showsMark, showsText } from './appearance-content';
 import { isWidgetChosen } from './read-field';
 import { getOnStateName, isToggleType } from './read-widget';
 import { formatWidgetFrame } from './widget-frame';
@@ -28,8 +27,8 @@ const hasAppearanceStates = dict => getDict(getDict(dict, 'AP'), 'N') !== undefi
 function findEmptyAppearance(annotation) {
   const { node, field } = annotation;
   if (isToggleType(field.type)) {
-    const showsMark = !hasAppearanceStates(node.dict) && isWidgetChosen(annotation);
-    return showsMark ? undefined : findAppearance(node.dict, toName(OFF_STATE));
+    const hasOnlyMark = !hasAppearanceStates(node.dict) && isWidgetChosen(annotation);
+    return hasOnlyMark ? undefined : findAppearance(node.dict, toName(OFF_STATE));
   }
   const appearance = field.value.length === 0 && !field.isSigned && findAppearance(node.dict);
   return appearance && !showsText(appearance) ? appearance : undefined;
@@ -73,7 +72,7 @@ function getChosenAppearance(source, annotation) {
   const { node, field, widget } = annotation;
   const hasOwnMark = hasAppearanceStates(node.dict) || isWidgetChosen(annotation);
   const appearance = hasOwnMark && findAppearance(node.dict, getOnStateName(node.dict));
-  return appearance && paintsAnything(appearance)
+  return appearance && showsMark(appearance, source.pdf.acroForm)
     ? appearance
     : generateAppearance(source, annotation, describeWidgetValue(field, widget, widget.onState));
 }
@@ -100,13 +99,15 @@ function getButtonAppearance(source, annotation) {
   );
 }
 
-/** /NeedAppearances says that a program set values without drawing them. */
+/**
+ * /NeedAppearances says that a program set values without drawing them. A value that the page font
+ * cannot draw keeps its appearance even so.
+ */
 function isAppearanceStale({ acroForm }, { value }, appearance) {
-  const canRedraw = () => findUnsupportedCharacters(String(value)).length === 0;
-  if (getValue(acroForm, 'NeedAppearances') === PDFBool.True && value.length > 0) {
-    return canRedraw();
+  if (value.length === 0 || findUnsupportedCharacters(String(value)).length > 0) {
+    return false;
   }
-  return value.length > 0 && !showsText(appearance);
+  return getValue(acroForm, 'NeedAppearances') === PDFBool.True || !showsText(appearance);
 }
 
 /** Returns the widget as it looks in the source. */

@@ -59,27 +59,35 @@ function isPageNode(dict) {
   return type === 'Page' || (type !== 'Pages' && !getEntry(dict, 'Kids'));
 }
 
-/** Returns the pages in order, each with the attributes that it inherits (see describePage). */
-export async function readPages(catalog, task) {
+/**
+ * Returns the `pages` in order (see describePage), and `pageTreeDicts`, the set of all nodes. A walk
+ * of any other tree must skip those, since faulty files link fields and tags to them.
+ */
+export async function readPageTree(catalog, task) {
   const [root] = getNodes(catalog, 'Pages');
   const declaredCount = getNumber(root?.dict, 'Count') ?? 0;
   assertWithinLimit('pageCount', declaredCount);
   const pages = [];
-  const branchDicts = new Set();
+  const pageTreeDicts = new Set();
 
   function visitNode(entry, inherited, depth) {
     const node = resolveNode(catalog.context, entry);
-    if (!node || branchDicts.has(node.dict)) {
-      throw createDamagedError(`page tree node ${entry} is missing or cyclic`);
+    if (!node) {
+      throw createDamagedError(`page tree node ${entry} is missing`);
     }
+    const isRepeated = pageTreeDicts.has(node.dict);
+    pageTreeDicts.add(node.dict);
     const attributes = readAttributes(node.dict, inherited);
     if (isPageNode(node.dict)) {
-      pages.push(describePage(node, attributes));
+      // A page that is listed twice becomes two pages, so that each can be edited.
+      pages.push(describePage(isRepeated ? { dict: node.dict.clone() } : node, attributes));
       task.reportProgress(pages.length, Math.max(pages.length, declaredCount));
       return assertWithinLimit('pageCount', pages.length);
     }
+    if (isRepeated) {
+      throw createDamagedError(`the page tree returns to node ${entry}`);
+    }
     assertNestingDepth('the page tree', depth);
-    branchDicts.add(node.dict);
     return task.forEach(getEntries(node.dict, 'Kids'), kid =>
       visitNode(kid, attributes, depth + 1),
     );
@@ -91,5 +99,5 @@ export async function readPages(catalog, task) {
   if (pages.length === 0) {
     throw createDamagedError('the file has no pages');
   }
-  return pages;
+  return { pages, pageTreeDicts };
 }
