@@ -2,8 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { DocumentViewport } from '../../canvas/document-viewport';
-import { DraftOverlay } from '../../canvas/draft-overlay';
 import { PageAnchor } from '../../canvas/page-anchor';
 import { ActionBar, ActionBarItem } from '../../components/action-bar';
 import { AppText } from '../../components/app-text';
@@ -19,7 +17,7 @@ import { selectUnsignedSignatureLines } from '../../state/signature-lines';
 import { createThemedStyles } from '../../theme/theme-context';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../../theme/tokens';
 import { LinesSheet } from './lines-sheet';
-import { SignerBoxes } from './signer-boxes';
+import { SessionViewport } from './session-viewport';
 import { SignerPicker } from './signer-picker';
 import { useBoxAssignment } from './use-box-assignment';
 import { useStartSession } from './use-start-session';
@@ -71,11 +69,9 @@ export function BoxesStep({ draft, onBack }) {
       >
         {t(`together.boxes.hint.${kind}`, { name: signer.name })}
       </AppText>
-      <DocumentViewport testID="boxes-viewport" revealRequest={revealRequest} onTap={handleTap}>
-        <DraftOverlay />
+      <SessionViewport activeSignerId={signerId} revealRequest={revealRequest} onTap={handleTap}>
         <FreeLines />
-        <SignerBoxes activeSignerId={signerId} />
-      </DocumentViewport>
+      </SessionViewport>
       <ViewportFooter
         status={<SignerPicker draft={draft} selectedId={signerId} onSelect={setSignerId} />}
       >

@@ -1,7 +1,7 @@
 // The screens between turns, on which the phone changes hands.
 import countBy from 'lodash/countBy';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../components/app-text';
 import { Button } from '../../components/button';
 import { FadeInView } from '../../components/fade-in-view';
@@ -13,13 +13,13 @@ import { isBoxFilled, listBoxesToSign } from '../../model/signer-boxes';
 import { getSignerStatus, listMissingSigners, listSigners } from '../../model/signing-session';
 import { createThemedStyles } from '../../theme/theme-context';
 import { RADIUS, SPACING } from '../../theme/tokens';
+import { useIsShortWindow } from '../editor/use-is-short-window';
 import { GuestHeader, useLeaveSession } from './guest-header';
 import { joinPhrases } from './join-phrases';
 import { SignerAvatar } from './signer-avatar';
 import { SIGNER_STATUSES } from './signer-statuses';
 
 const EMBLEM_SIZE = 92;
-const MIN_WINDOW_HEIGHT_FOR_EMBLEM = 500;
 
 export function HandOver({ draft, signer: { id, name }, onStart }) {
   const { t } = useTranslation();
@@ -70,15 +70,13 @@ export function HandBack({ draft }) {
 
 function HandOverLayout({ draft, emblem, title, message, action }) {
   const styles = useStyles();
-  const { height } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   return (
     <Screen testID="hand-over" style={styles.screen}>
       <GuestHeader />
       <ScreenContent contentStyle={styles.content}>
         <SaveErrorNotice />
-        {height >= MIN_WINDOW_HEIGHT_FOR_EMBLEM && (
-          <FadeInView style={styles.halo}>{emblem}</FadeInView>
-        )}
+        {!isShortWindow && <FadeInView style={styles.halo}>{emblem}</FadeInView>}
         <AppText role="heading" variant="display" color="onHeader" align="center">
           {title}
         </AppText>

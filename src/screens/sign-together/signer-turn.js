@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { DocumentViewport } from '../../canvas/document-viewport';
-import { DraftOverlay } from '../../canvas/draft-overlay';
 import { PageAnchor } from '../../canvas/page-anchor';
 import { CoveredLayer } from '../../components/covered-layer';
 import { useDialogs } from '../../components/dialog-provider';
@@ -18,7 +16,7 @@ import { createThemedStyles } from '../../theme/theme-context';
 import { RADIUS, SHADOWS, SPACING } from '../../theme/tokens';
 import { SignatureComposer } from '../signature-pad/signature-composer';
 import { GuestHeader } from './guest-header';
-import { SignerBoxes } from './signer-boxes';
+import { SessionViewport } from './session-viewport';
 import { TurnFooter } from './turn-footer';
 import { useTurn } from './use-turn';
 
@@ -37,15 +35,13 @@ export function SignerTurn({ draft, signer }) {
             label={t('together.turn.progressLabel')}
             fraction={turn.filledCount / turn.boxCount}
           />
-          <DocumentViewport
-            testID="turn-viewport"
+          <SessionViewport
+            activeSignerId={signer.id}
             revealRequest={turn.revealRequest}
             onTap={turn.handleTap}
           >
-            <DraftOverlay />
-            <SignerBoxes activeSignerId={signer.id} />
             {turn.nextBox && <BoxPointer key={turn.nextBox.id} box={turn.nextBox} />}
-          </DocumentViewport>
+          </SessionViewport>
           <TurnFooter turn={turn} pages={draft.pages} />
         </Screen>
       </CoveredLayer>
