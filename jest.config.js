@@ -17,6 +17,7 @@ const ES_MODULE_PACKAGES = [
 const REACT_NATIVE_TESTS = '/__tests__/(canvas|components|imaging|native|screens)/';
 
 const commonConfig = {
+  roots: ['<rootDir>/__tests__', '<rootDir>/src'],
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
   setupFilesAfterEnv: ['<rootDir>/test-utils/fail-on-console.js'],
 };

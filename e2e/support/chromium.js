@@ -1,6 +1,6 @@
 const which = require('which');
 
-const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const COMMAND_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium() {
   const executablePath =

@@ -49,8 +49,11 @@ function SheetModal({
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const modalRef = useRef(null);
+  // A closing modal no longer receives new props, so its onDismiss reads this instead of isOpen.
+  const isOpenRef = useRef(isOpen);
 
   useEffect(() => {
+    isOpenRef.current = isOpen;
     Keyboard.dismiss();
     if (isOpen) {
       modalRef.current.present();
@@ -70,7 +73,7 @@ function SheetModal({
       enableContentPanningGesture={isContentPanEnabled}
       handleComponent={SheetHandle}
       keyboardBlurBehavior="restore"
-      onDismiss={() => isOpen && onClose()}
+      onDismiss={() => isOpenRef.current && onClose()}
       stackBehavior="push"
       style={{ marginHorizontal }}
       topInset={insets.top + SPACING.sm}
