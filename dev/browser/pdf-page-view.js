@@ -10,7 +10,7 @@ export function PdfPageView({ path, width, height, onLoad, onError }) {
 
   const showCanvas = useEffectEvent(canvas => {
     canvas.style.cssText = 'display: block; width: 100%; height: 100%';
-    containerRef.current.replaceChildren(canvas);
+    containerRef.current?.replaceChildren(canvas);
     onLoad?.();
   });
   const reportError = useEffectEvent(error => onError?.(error));
