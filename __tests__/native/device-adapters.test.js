@@ -78,6 +78,15 @@ describe.each(PLATFORMS)('on %s', platform => {
       ]);
     });
 
+    it('lists an entry whose removal was interrupted', async () => {
+      const { queueDirectory } = phone.nativeModules.IncomingFilesModule.getConstants();
+      await phone.services.fileSystem.makeDirectory(`${queueDirectory}/1-a`);
+
+      expect(await phone.services.incomingFileQueue.listFiles()).toMatchObject([
+        { id: '1-a', name: '' },
+      ]);
+    });
+
     it('notifies a listener until it unsubscribes', () => {
       const listener = jest.fn();
       const unsubscribe = phone.services.incomingFileQueue.subscribe(listener);

@@ -201,6 +201,29 @@ describe.each(PLATFORMS)('on %s', platform => {
     });
   });
 
+  it.each([
+    ['loadComplete|1|612|792|[]', 'loaded'],
+    ['error|Load pdf failed.', 'render-error'],
+  ])('PdfPageView reports the native message "%s" as %s', (message, expected) => {
+    const { render } = require('@testing-library/react-native/pure');
+    const outcomes = [];
+    const path = '/cache/100% page.pdf';
+    const view = render(
+      require('react').createElement(phone.services.PdfPageView, {
+        path,
+        onLoad: () => outcomes.push('loaded'),
+        onError: error => outcomes.push(error.code),
+      }),
+    );
+
+    const nativeView = view.root.find(
+      ({ type, props }) => type === 'RNPDFPdfView' && props.path === path,
+    );
+    nativeView.props.onChange({ nativeEvent: { message } });
+
+    expect(outcomes).toEqual([expected]);
+  });
+
   it('has a document scanner on iOS only', () => {
     expect(phone.services.documentScanner.isAvailable).toBe(platform === 'ios');
   });

@@ -26,6 +26,7 @@ function buildBundle({ entryPath, platform, bundlePath, extraArguments }) {
       `--entry-file=${entryPath}`,
       `--platform=${platform}`,
       `--bundle-output=${bundlePath}`,
+      `--assets-dest=${path.dirname(bundlePath)}`,
       ...extraArguments,
     ],
     { cwd: ROOT_DIRECTORY, stdio: ['ignore', 'ignore', 'inherit'] },

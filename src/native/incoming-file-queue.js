@@ -14,8 +14,12 @@ export function createIncomingFileQueue() {
   const { queueDirectory } = IncomingFilesModule.getConstants();
 
   async function readEntry(id) {
-    const nameBytes = await readFileBytes(fileSystem, `${queueDirectory}/${id}/name.txt`);
-    return { id, path: `${queueDirectory}/${id}/document.pdf`, name: utf8toString(nameBytes) };
+    // An interrupted removal can leave an entry without its name, which must not block the queue.
+    const name = await readFileBytes(fileSystem, `${queueDirectory}/${id}/name.txt`).then(
+      utf8toString,
+      () => '',
+    );
+    return { id, path: `${queueDirectory}/${id}/document.pdf`, name };
   }
 
   return {

@@ -1,0 +1,7 @@
+appId: app.inkfield
+---
+- swipe:
+    from:
+      id: ink-canvas
+    direction: RIGHT
+    duration: 600
