@@ -2,6 +2,9 @@ import { name as appName } from '../../app.json';
 import { createNativeError } from '../../test-utils/native/file-module';
 import { PLATFORMS, simulatePlatform } from '../../test-utils/native/simulate-platform';
 
+// The first test loads the whole app, which Babel must transform when its cache is empty.
+jest.setTimeout(300_000);
+
 describe.each(PLATFORMS)('index.js on %s', platform => {
   const phone = simulatePlatform(platform);
   let testingLibrary;
