@@ -5,17 +5,17 @@ import { generateScene } from '../../dev/samples/random-scene';
 import {
   getCropAspectRatio,
   getDisplayPath,
-  importPhoto,
   processImageFile,
 } from '../../src/imaging/photo-files';
 import { writePageJpeg, writePagePreview } from '../../src/imaging/photo-pages';
-import { createRectQuad, getDistance, moveCorner, scaleQuad } from '../../src/imaging/quad';
+import { createRectQuad, moveCorner } from '../../src/imaging/quad';
 import { getImageSize, readRgbaPixels } from '../../src/imaging/skia-images';
 import { writeStampImage } from '../../src/imaging/stamp-image';
 import { createId } from '../../src/model/create-id';
 import { getRegionPaperSize } from '../../src/model/paper-sizes';
-import { readFileBytes, writeFileBytes } from '../../src/services/file-bytes';
-import { addExif, buildSamplePhoto, drawPhoto, EXIF_LOCATION } from '../../test-utils/photos';
+import { readFileBytes } from '../../src/services/file-bytes';
+import { importPhotoFile, measureCornerError } from '../../test-utils/import-photo-file';
+import { addExif, drawPhoto, EXIF_LOCATION } from '../../test-utils/photos';
 import { createTestDevice } from '../../test-utils/test-device';
 
 const LETTER = { width: 612, height: 792 };
@@ -24,13 +24,8 @@ const STRIP = { width: 40, height: 400 };
 
 const { fileSystem } = createTestDevice().createServices();
 
-async function importFile({ bytes }, options) {
-  const path = `${fileSystem.cacheDirectory}/${createId()}`;
-  await writeFileBytes(fileSystem, path, bytes);
-  return importPhoto(fileSystem, { path, parentDirectory: fileSystem.cacheDirectory, ...options });
-}
-
-const importCropped = file => importFile(file, { isCropped: true });
+const importFile = file => importPhotoFile(fileSystem, file);
+const importCropped = file => importPhotoFile(fileSystem, file, { isCropped: true });
 
 /** getColor takes fractions of the width and height, and returns `[red, green, blue]`. */
 function readImage(path) {
@@ -53,12 +48,7 @@ describe('finding the paper', () => {
   it.each(Object.keys(DESKS))('finds each corner on a %s desk', async deskName => {
     const scene = generateScene(6 + Object.keys(DESKS).indexOf(deskName), deskName);
 
-    const { quad, displaySize } = await importFile(await buildSamplePhoto('form', scene));
-
-    const errors = scaleQuad(quad, displaySize, scene.size).map((corner, index) =>
-      getDistance(corner, scene.quad[index]),
-    );
-    expect(Math.max(...errors)).toBeLessThan(0.01 * scene.size.height);
+    expect(await measureCornerError(fileSystem, scene)).toBeLessThan(0.01);
   });
 
   it('keeps all of a sheet that the frame cuts', async () => {

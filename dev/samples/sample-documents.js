@@ -1,10 +1,12 @@
 import { buildAgreement } from './agreement';
+import { buildPrintedForm } from './printed-form';
 import { buildEncryptedDocument, buildSignedDocument } from './restricted-documents';
 import { buildVendorForm } from './vendor-form';
 
 /** The generated documents that the panel offers and the tests use. */
 export const SAMPLE_DOCUMENTS = {
   vendorForm: { fileName: 'Vendor registration.pdf', buildBytes: buildVendorForm },
+  printedForm: { fileName: 'Volunteer application.pdf', buildBytes: buildPrintedForm },
   agreement: { fileName: 'Service agreement.pdf', buildBytes: buildAgreement },
   lease: {
     fileName: 'Apartment lease.pdf',

@@ -57,7 +57,7 @@ export function decodeImage(base64) {
 export function resizeImage(image, size) {
   return renderImage(size, (canvas, paint) => {
     canvas.scale(size.width / image.width(), size.height / image.height());
-    canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Nearest, paint);
+    canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear, paint);
   });
 }
 

@@ -1,7 +1,18 @@
-import { Canvas, Circle, Fill, Group, Image, Path, useImage } from '@shopify/react-native-skia';
+import {
+  Canvas,
+  Circle,
+  Fill,
+  FilterMode,
+  Group,
+  Image,
+  MipmapMode,
+  Path,
+  useImage,
+} from '@shopify/react-native-skia';
 import { useDerivedValue } from 'react-native-reanimated';
 import { useTheme } from '../../theme/theme-context';
 
+const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
 const OUTLINE_WIDTH = 2;
 const MAGNIFICATION = 3;
 const LENS_RADIUS = 54;
@@ -16,7 +27,7 @@ const LENS_CLIP = {
 function CroppedPhoto({ image, imageRect, outline, colors, outlineWidth }) {
   return (
     <>
-      <Image image={image} rect={imageRect} fit="fill" />
+      <Image image={image} rect={imageRect} fit="fill" sampling={SAMPLING} />
       <Group clip={imageRect}>
         <Group clip={outline} invertClip>
           <Fill color={colors.backdrop} />
