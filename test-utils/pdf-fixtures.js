@@ -25,7 +25,7 @@ export function formatWidget(entries) {
   return `<< /Type /Annot /Subtype /Widget /F 4 /Rect [50 100 250 120] ${entries} >>`;
 }
 
-export function formatRefs(objectNumbers) {
+function formatRefs(objectNumbers) {
   return `[${objectNumbers.map(objectNumber => `${objectNumber} 0 R`).join(' ')}]`;
 }
 

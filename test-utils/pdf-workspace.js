@@ -57,6 +57,8 @@ export function createPdfWorkspace(rootDirectory, outcomes) {
     openBytes,
     exportDraft,
     exportBytes,
+    exportFlat: (bytes, fieldValues) => exportBytes(bytes, { mode: 'flat', fieldValues }),
+    exportEditable: (bytes, fieldValues) => exportBytes(bytes, { mode: 'editable', fieldValues }),
     writeDisplayBytes: (pdf, pageIndex = 0) => readOutput(writeDisplayPdf, { pdf, pageIndex }),
   };
 }

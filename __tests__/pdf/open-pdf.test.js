@@ -59,6 +59,12 @@ describe('fields', () => {
     expect((await readFirstField(buildTextFieldPdf(`/V ${source}`))).value).toBe(expected);
   });
 
+  it('reads a value that is stored as a stream', async () => {
+    const bytes = buildTextFieldPdf('/V 20 0 R', { objects: { 20: formatStream('C:\\notes') } });
+
+    expect((await readFirstField(bytes)).value).toBe('C:\\notes');
+  });
+
   it('decodes an on-state with lowercase escapes', async () => {
     const bytes = buildFormPdf({ widgets: ['/FT /Btn /T (a) /AP << /N << /S#c3#ad 3 0 R >> >>'] });
 

@@ -9,7 +9,7 @@ import { createStream } from '../objects/streams';
 import { createFontSubset } from './font-subset';
 
 const UNITS_PER_EM = 1000;
-const FONT_BOUNDS = [-544, -390, 1302, 1042];
+const FONT_BOUNDS = [-482, -389, 2797, 1043];
 const SYMBOLIC_FLAG = 4;
 const STEM_WIDTH = 80;
 const MAX_MAPPINGS_PER_BLOCK = 100;

@@ -45,8 +45,8 @@ export async function readCrossReference(file, task) {
     }
     visitedOffsets.add(offset);
     const section = await readHybridSection(file, offset, task);
-    await task.forEach(section.entries, entry => addEntry(entry.objectNumber, entry));
-    await task.forEach(section.freeNumbers, objectNumber => addEntry(objectNumber, undefined));
+    section.entries.forEach(entry => addEntry(entry.objectNumber, entry));
+    section.freeNumbers.forEach(objectNumber => addEntry(objectNumber, undefined));
     assertWithinLimit('objectCount', entries.size);
     trailers.push(section.trailer);
     offset = getNumber(section.trailer, 'Prev');

@@ -1,4 +1,4 @@
-import { PDFArray } from 'pdf-lib';
+import { PDFArray, PDFString } from 'pdf-lib';
 import { OFF_STATE } from '../../model/field-values';
 import {
   decodeText,
@@ -9,6 +9,9 @@ import {
   getValue,
   hasFlag,
 } from '../objects/pdf-values';
+import { decodeStreamText } from '../objects/stream-decoding';
+import { MemoryStream } from '../objects/streams';
+import { tryParse } from '../pdf-errors';
 import { getInherited } from './field-nodes';
 import { isToggleType } from './read-widget';
 
@@ -50,9 +53,16 @@ function listItems(object) {
     : [object];
 }
 
+/** A long value can be a stream, in the encoding of a string. */
+function decodeTextOrStream(object) {
+  return object instanceof MemoryStream
+    ? tryParse(() => decodeText(PDFString.of(decodeStreamText(object).replace(/\\/g, '\\\\'))))
+    : decodeText(object);
+}
+
 function listTexts(object) {
   return listItems(object)
-    .map(decodeText)
+    .map(decodeTextOrStream)
     .filter(text => text !== undefined);
 }
 
