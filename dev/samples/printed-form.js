@@ -14,11 +14,11 @@ const COMB_CELL_SIZE = 18;
 export const PRINTED_FORM_POINTS = {
   fullName: { x: 300, y: 156 },
   email: { x: 200, y: 186 },
-  mornings: { x: MARGIN + 5, y: 386 },
 };
 
-function drawBox({ page }, { x, y, width, height }) {
-  page.drawRectangle({ x, y: PAGE_HEIGHT - y - height, width, height, ...OUTLINE });
+/** Draws an outline. style overrides the options of pdf-lib's drawRectangle. */
+export function drawBox({ page }, { x, y, width, height, ...style }) {
+  page.drawRectangle({ x, y: PAGE_HEIGHT - y - height, width, height, ...OUTLINE, ...style });
 }
 
 function drawCaptionedRow(sheet, y, widthsByCaption) {

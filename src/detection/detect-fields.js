@@ -2,12 +2,15 @@ import sortBy from 'lodash/sortBy';
 import { invertMatrix, transformPoint } from '../page-layout/matrix';
 import { areOverlapping, getHeight, getWidth } from './box';
 import { removeFalseBlanks } from './false-blanks';
+import { groupConsecutive } from './group-consecutive';
 import { classifyLabel, cleanLabel } from './label-text';
 import { findLabels } from './labels';
 import { groupPhrases } from './phrases';
 import { findBlanks } from './pixels/blanks';
 import { findPromptBlanks } from './prompt-blanks';
 import { findReservedAreas } from './reserved-areas';
+
+const MAX_ROW_OFFSET_PIXELS = 6;
 
 const getScale = matrix => Math.hypot(matrix[0], matrix[1]);
 
@@ -27,6 +30,11 @@ function transformBox(matrix, box) {
   });
   const [width, height] = [getWidth(box), getHeight(box)].map(length => length * getScale(matrix));
   return { x: center.x - width / 2, y: center.y - height / 2, width, height };
+}
+
+function sortInReadingOrder(blanks) {
+  const isSameRow = (upper, lower) => lower.bottom - upper.bottom < MAX_ROW_OFFSET_PIXELS;
+  return groupConsecutive(sortBy(blanks, 'bottom'), isSameRow).flatMap(row => sortBy(row, 'left'));
 }
 
 function describeField(blank, labelText, { maskToDisplayMatrix }) {
@@ -51,17 +59,15 @@ export async function detectFields(scan, words, task) {
   const phrases = groupPhrases(maskWords);
   const reservedAreas = findReservedAreas(scan, phrases);
   const isAvailable = blank => !reservedAreas.some(area => areOverlapping(area, blank));
-  const blanks = removeFalseBlanks(await findBlanks(mask, rules, task), maskWords).filter(
-    isAvailable,
-  );
-  await task.yieldIfDue();
-  const labelsByBlank = findLabels(blanks, phrases);
+  const blanks = removeFalseBlanks(await findBlanks(mask, rules, task), {
+    words: maskWords,
+    phrases,
+  }).filter(isAvailable);
+  const labelsByBlank = await findLabels(blanks, phrases, task);
   const promptBlanks = findPromptBlanks(scan, { phrases, blanks, labelsByBlank }).filter(
     isAvailable,
   );
-  const fields = [
-    ...blanks.map(blank => describeField(blank, labelsByBlank.get(blank)?.text ?? '', scan)),
-    ...promptBlanks.map(blank => describeField(blank, blank.prompt, scan)),
-  ];
-  return sortBy(fields, [({ rect }) => Math.round(rect.y + rect.height), 'rect.x']);
+  return sortInReadingOrder([...blanks, ...promptBlanks]).map(blank =>
+    describeField(blank, blank.prompt ?? labelsByBlank.get(blank)?.text ?? '', scan),
+  );
 }

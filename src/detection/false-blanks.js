@@ -1,9 +1,13 @@
-// Where the PDF has text, it corrects two mistakes that pixels alone cannot.
+// Where the PDF has text, it corrects mistakes that pixels alone cannot.
+import inRange from 'lodash/inRange';
 import { getHeight, getWidth } from './box';
+import { classifyLabel } from './label-text';
+import { findNeighborPhrases } from './neighbor-phrases';
 
 // A word in one letter case. In "oYes" the first character is a box from a symbol font.
 const LETTERS_PATTERN = /^\W?(?:[A-Z][A-Za-z]|[a-z]{2})/;
 const MAX_EDGE_WIDTH_PIXELS = 8;
+const MAX_SECTION_HEIGHT_EM = 12;
 const MIN_FORM_BLANK_COUNT = 3;
 const MAX_FORM_WORDS_PER_BLANK = 80;
 
@@ -23,6 +27,14 @@ function isLetterOfWord(blank, words) {
   );
 }
 
+/** Over other fields, "Signature" is the heading of a section instead. */
+function hasSigningCaption(line, blanks, phrases) {
+  const { below } = findNeighborPhrases(line, phrases);
+  const isInSection = blank =>
+    !blank.needsLabel && inRange(blank.top - line.bottom, MAX_SECTION_HEIGHT_EM * below.fontSize);
+  return Boolean(below && classifyLabel(below.text)) && !blanks.some(isInSection);
+}
+
 const isUnderPrint = ({ span }) => span?.kind === 'under-caption';
 const isBesidePrint = ({ span }) =>
   span &&
@@ -30,11 +42,13 @@ const isBesidePrint = ({ span }) =>
   getWidth(span) - getWidth(span.blank) > MAX_EDGE_WIDTH_PIXELS;
 
 /**
- * Removes letters, and on a page that is no form, the room left beside or under the text of a table.
- * Room after a prompt comes back through prompt-blanks.js.
+ * Removes letters, separators and, on a page that is no form, the room left around the text of a
+ * table. Room after a prompt comes back through prompt-blanks.js.
  */
-export function removeFalseBlanks(allBlanks, words) {
-  const blanks = allBlanks.filter(blank => !isLetterOfWord(blank, words));
+export function removeFalseBlanks(allBlanks, { words, phrases }) {
+  const blanks = allBlanks.filter(blank =>
+    blank.needsLabel ? hasSigningCaption(blank, allBlanks, phrases) : !isLetterOfWord(blank, words),
+  );
   const fullWidthBlanks = blanks.filter(blank => !isBesidePrint(blank));
   const sureBlanks = fullWidthBlanks.filter(blank => !isUnderPrint(blank));
   const mayBeForm =

@@ -12,6 +12,7 @@ import {
 } from './neighbor-phrases';
 
 const MAX_ADJACENT_GAP_EM = 3;
+const MAX_CAPTION_GAP_EM = 1.4;
 const MAX_LINE_GAP_EM = 0.7;
 const MIN_COLUMN_OVERLAP_RATIO = 0.8;
 const WORD_PATTERN = /[a-z\u00c0-\u1fff\u3040-\ud7ff]{2}|^X$/i;
@@ -43,12 +44,16 @@ function isDirectlyAbove(upper, lower) {
 
 /** A phrase with another box between it and box is `rowHeading` instead of `before`. */
 function findNeighbors(box, boxes, phrases) {
-  const { before, ...neighbors } = findNeighborPhrases(box, phrases);
+  const { before, above, ...otherNeighbors } = findNeighborPhrases(box, phrases);
+  const isCloseAbove = above && getGapAbove(above, box) <= MAX_CAPTION_GAP_EM;
   const isBetween = other =>
     other.left > before.left && other.left < box.left && isOnSameRow(other, box);
-  return before && boxes.some(isBetween)
-    ? { box, ...neighbors, rowHeading: before }
-    : { box, ...neighbors, before };
+  return {
+    box,
+    ...otherNeighbors,
+    ...(isCloseAbove ? { above } : { farAbove: above }),
+    ...(before && boxes.some(isBetween) ? { rowHeading: before } : { before }),
+  };
 }
 
 /** A check box is labelled by what follows it, except in the layout "Yes ☐    No ☐". */
@@ -85,19 +90,26 @@ function chooseTextPhrase({ box, before, above, below }, { usedPhrases, phrasesA
  * Returns a Map from each of boxes to its printed label, `{ phrase, text }`, if it has one. A box may
  * have the type 'checkbox'. A table cell with no label of its own takes that of its column or row.
  */
-export function findLabels(boxes, allPhrases) {
+export async function findLabels(boxes, allPhrases, task) {
   const phrases = allPhrases.filter(phrase => WORD_PATTERN.test(phrase.text));
-  const entries = sortBy(boxes, ['bottom', 'left']).map(box => findNeighbors(box, boxes, phrases));
+  const entries = [];
+  await task.forEach(sortBy(boxes, ['bottom', 'left']), box =>
+    entries.push(findNeighbors(box, boxes, phrases)),
+  );
   const usedPhrases = new Set();
   const phrasesAboveBoxes = new Set(entries.map(entry => entry.above));
   const labelsByBox = new Map();
 
-  function findDistantPhrase({ box, above, below, rowHeading }) {
+  function findDistantPhrase({ box, above, below, farAbove, rowHeading }) {
     const columnHeading = labelsByBox.get(boxes.find(other => isDirectlyAbove(other, box)))?.phrase;
-    return columnHeading ?? rowHeading ?? (usedPhrases.has(above) ? below : (above ?? below));
+    return (
+      columnHeading ??
+      rowHeading ??
+      [above, below, farAbove].find(phrase => phrase && !usedPhrases.has(phrase))
+    );
   }
 
-  for (const entry of entries) {
+  await task.forEach(entries, entry => {
     const choosePhrase = entry.box.type === 'checkbox' ? chooseCheckBoxPhrase : chooseTextPhrase;
     const phrase =
       choosePhrase(entry, { usedPhrases, phrasesAboveBoxes }) ?? findDistantPhrase(entry);
@@ -105,6 +117,6 @@ export function findLabels(boxes, allPhrases) {
       usedPhrases.add(phrase);
       labelsByBox.set(entry.box, { phrase, text: getFullText(phrase, phrases) });
     }
-  }
+  });
   return labelsByBox;
 }

@@ -4,7 +4,7 @@ import { getHeight, getOverlapHeight, getOverlapWidth, getWidth } from './box';
 
 const MAX_OVERLAP_EM = 0.8;
 const MAX_GAP_AFTER_EM = 3;
-const MAX_GAP_ABOVE_EM = 1.4;
+const MAX_GAP_ABOVE_EM = 3;
 const MAX_GAP_BELOW_EM = 1.2;
 const MAX_OUTDENT_EM = 3;
 

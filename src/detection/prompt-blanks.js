@@ -15,8 +15,6 @@ const MAX_RULE_DISTANCE_EM = 0.8;
 const MAX_PARAGRAPH_GAP_EM = 2.5;
 const PAGE_MARGIN_RATIO = 0.05;
 
-const isPrompt = phrase => phrase.text.includes(':') && PROMPT_PATTERN.test(phrase.text);
-
 /** Returns whether a rule runs under the phrase and on past it. */
 function isOnRule({ left, right, bottom, fontSize }, rules) {
   return rules.some(
@@ -25,6 +23,20 @@ function isOnRule({ left, right, bottom, fontSize }, rules) {
       rule.y <= bottom + MAX_RULE_DISTANCE_EM * fontSize &&
       rule.left <= left + fontSize &&
       rule.right >= right + MIN_WIDTH_EM * fontSize,
+  );
+}
+
+/** "Signature" on a rule, with no colon, is a heading unless "Date" shares the row. */
+function isPrompt(phrase, phrases, rules) {
+  if (phrase.text.includes(':')) {
+    return PROMPT_PATTERN.test(phrase.text);
+  }
+  const isPartner = other =>
+    other !== phrase && isOnSameRow(other, phrase) && classifyLabel(other.text);
+  return (
+    isOnRule(phrase, rules) &&
+    classifyLabel(phrase.text) &&
+    (phrase.text === 'X' || phrases.some(isPartner))
   );
 }
 
@@ -69,17 +81,15 @@ function isIntroduction(phrase, gap, { phrases, blanks }) {
 export function findPromptBlanks({ mask, rules }, { phrases, blanks, labelsByBlank }) {
   const labelPhrases = new Set([...labelsByBlank.values()].map(label => label.phrase));
   return phrases.flatMap(phrase => {
-    const hasRule = isOnRule(phrase, rules);
-    if (
-      labelPhrases.has(phrase) ||
-      !(isPrompt(phrase) || (hasRule && classifyLabel(phrase.text)))
-    ) {
+    if (labelPhrases.has(phrase) || !isPrompt(phrase, phrases, rules)) {
       return [];
     }
     const gap = findGap(mask, phrase);
     const touchesGap = blank =>
       isOnSameRow(blank, gap) && getOverlapWidth(blank, gap) > -phrase.fontSize;
     const hasRoom = getWidth(gap) >= MIN_WIDTH_EM * phrase.fontSize && !blanks.some(touchesGap);
-    return hasRoom && (hasRule || !isIntroduction(phrase, gap, { phrases, blanks })) ? gap : [];
+    return hasRoom && (isOnRule(phrase, rules) || !isIntroduction(phrase, gap, { phrases, blanks }))
+      ? gap
+      : [];
   });
 }

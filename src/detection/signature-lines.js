@@ -4,7 +4,7 @@ import { classifyLabel } from './label-text';
 import { isOnSameRow } from './neighbor-phrases';
 import { groupPhrases } from './phrases';
 
-const MIN_WIDTHS_POINTS = { signature: 50, initials: 12 };
+const MIN_WIDTHS_POINTS = { signature: 70, initials: 12 };
 const MIN_DATE_WIDTH_POINTS = 40;
 const MAX_DATE_DISTANCE_BELOW_POINTS = 80;
 const KEYWORD_PATTERN = /sign|firm|ini[tc]ial|unterschrift|^(?:by|fdo|x)\b/i;

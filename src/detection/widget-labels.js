@@ -21,13 +21,11 @@ export function listWidgetBoxes(fields, pageIndex) {
  * Returns the printed labels of a page's widgets: fieldLabels by field name, and widgetLabels as
  * `{ fieldName, onState, label }` for each check box and radio button.
  */
-export function findWidgetLabels(widgetBoxes, words) {
+export async function findWidgetLabels(widgetBoxes, words, task) {
+  const labelsByBox = await findLabels(widgetBoxes, groupPhrases(words), task);
   const fieldLabels = new Map();
   const widgetLabels = [];
-  for (const [{ type, fieldName, onState }, { text }] of findLabels(
-    widgetBoxes,
-    groupPhrases(words),
-  )) {
+  for (const [{ type, fieldName, onState }, { text }] of labelsByBox) {
     const label = cleanLabel(text);
     if (!fieldLabels.has(fieldName)) {
       fieldLabels.set(fieldName, label);

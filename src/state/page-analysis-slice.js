@@ -1,5 +1,7 @@
 // What is known about the print on the open document's pages. It is derived, so it is never stored.
-import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { createSelector, createSlice, lruMemoize } from '@reduxjs/toolkit';
+import isEmpty from 'lodash/isEmpty';
+import isEqual from 'lodash/isEqual';
 import { selectDraft } from './draft-slice';
 
 const INITIAL_STATE = { documentId: null, analysesByPageId: {}, rulesByPageId: {} };
@@ -28,19 +30,22 @@ export const pageAnalysisSlice = createSlice({
   },
 });
 
+const hasFindings = analysis =>
+  analysis && (analysis.signatureLines.length > 0 || !isEmpty(analysis.fieldLabels));
+
+// The result keeps its identity while pages with no findings arrive, so those render nothing again.
 const selectPageAnalyses = createSelector(
   [state => selectDraft(state)?.pages, state => state.pageAnalysis.analysesByPageId],
   (pages = [], analysesByPageId) =>
-    pages
-      .filter(page => analysesByPageId[page.id])
-      .map(page => ({ page, ...analysesByPageId[page.id] })),
+    pages.map(page => analysesByPageId[page.id]).filter(hasFindings),
+  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: isEqual } },
 );
 
 /** Returns `{ [sourceId]: { [fieldName]: label } }` for the pages analyzed so far. */
 export const selectNearbyLabels = createSelector([selectPageAnalyses], analyses => {
   const labelsBySourceId = {};
-  for (const { page, fieldLabels } of analyses) {
-    labelsBySourceId[page.sourceId] = { ...fieldLabels, ...labelsBySourceId[page.sourceId] };
+  for (const { sourceId, fieldLabels } of analyses) {
+    labelsBySourceId[sourceId] = { ...fieldLabels, ...labelsBySourceId[sourceId] };
   }
   return labelsBySourceId;
 });
@@ -48,8 +53,8 @@ export const selectNearbyLabels = createSelector([selectPageAnalyses], analyses 
 /** Returns `{ [sourceId]: { [fieldName]: { [onState]: label } } }` for check boxes and radios. */
 export const selectWidgetLabels = createSelector([selectPageAnalyses], analyses => {
   const labelsBySourceId = {};
-  for (const { page, widgetLabels } of analyses) {
-    const sourceLabels = (labelsBySourceId[page.sourceId] ??= {});
+  for (const { sourceId, widgetLabels } of analyses) {
+    const sourceLabels = (labelsBySourceId[sourceId] ??= {});
     for (const { fieldName, onState, label } of widgetLabels) {
       sourceLabels[fieldName] = { [onState]: label, ...sourceLabels[fieldName] };
     }

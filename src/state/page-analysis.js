@@ -49,7 +49,8 @@ async function readAnalysis(services, request) {
     ? await detectFields(await readPageScan(services, request, task), words, task)
     : [];
   return {
-    ...findWidgetLabels(widgetBoxes, words),
+    sourceId: request.page.sourceId,
+    ...(await findWidgetLabels(widgetBoxes, words, task)),
     signatureLines: findSignatureLines({ pageId: request.page.id, detectedFields, widgetBoxes }),
   };
 }

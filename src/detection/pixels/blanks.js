@@ -1,5 +1,5 @@
 // A blank is a box of the mask that can be filled, with its `type`: 'text' or 'checkbox'. One that
-// rests on a rule also has its `span`.
+// rests on a rule also has its `span`, and `needsLabel` if only the PDF's text can confirm it.
 import sortBy from 'lodash/sortBy';
 import { areOverlapping, getHeight, getOverlapHeight, getOverlapWidth, getWidth } from '../box';
 import { listCaptionsInCell, listCaptionsUnderLine } from './captions';
@@ -10,7 +10,7 @@ import { listSpans } from './spans';
 import { isShaded, isTopOfTable } from './surroundings';
 
 // From the surest kind to the least sure, which gives way where two overlap.
-const KINDS = ['comb', 'cell', 'line', 'separator', 'under-caption', 'beside-label'];
+const KINDS = ['comb', 'cell', 'line', 'under-caption', 'beside-label', 'separator'];
 const LINE_HEIGHT_PIXELS = 22;
 const FIELD_GAP_PIXELS = 6;
 const EDGE_TOLERANCE_PIXELS = 8;
@@ -53,6 +53,15 @@ function isNextRuledLine(span, blank) {
   );
 }
 
+/** Pixels cannot tell a long line with one caption from the rule above a heading. */
+function isPlainSeparator(span, blanks) {
+  return (
+    span.kind === 'separator' &&
+    span.captions.length < 2 &&
+    !blanks.some(blank => isNextRuledLine(span, blank))
+  );
+}
+
 /** Judges a span by the blanks that are already accepted. */
 function isFillable(mask, span, blanks) {
   switch (span.kind) {
@@ -69,10 +78,7 @@ function isFillable(mask, span, blanks) {
         !blanks.some(blank => !blank.span?.rule.isDotted && isFollowedBy(getFieldBox(span), blank))
       );
     case 'separator':
-      return (
-        (span.captions.length > 1 && !isTopOfTable(mask, span)) ||
-        blanks.some(blank => isNextRuledLine(span, blank))
-      );
+      return !isTopOfTable(mask, span);
     case 'under-caption':
       return !blanks.some(blank => isHeadingOf(span, blank));
     case 'beside-label':
@@ -138,7 +144,8 @@ export async function findBlanks(mask, rules, task) {
   await task.forEach(spans, span => {
     const box = getFieldBox(span);
     if (!blanks.some(blank => areOverlapping(blank, box)) && isFillable(mask, span, blanks)) {
-      blanks.push(...createBlanks(span));
+      const needsLabel = isPlainSeparator(span, blanks);
+      blanks.push(...createBlanks(span).map(blank => ({ ...blank, needsLabel })));
     }
   });
   return blanks;

@@ -2,6 +2,7 @@
 // faint rules and the edges of shaded cells count, and the uneven light of a photo does not.
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
+import { removeSpecks } from './specks';
 
 const NEIGHBOR_DISTANCE_PIXELS = 2;
 const MIN_CONTRAST = 8;
@@ -58,8 +59,9 @@ function listRuns({ width, ink }, y) {
 }
 
 /**
- * Adds to a gray bitmap: ink (1 or 0 a pixel, by rows), transposedInk (the same by columns) and
- * runsByRow (each row's `{ left, right }` stretches of ink). The bitmap's edge is never ink.
+ * Adds to a gray bitmap: paperLevel, noise, ink (1 or 0 a pixel, by rows), transposedInk (the same by
+ * columns) and runsByRow (each row's `{ left, right }` stretches of ink).
+ * The bitmap's edge is never ink.
  */
 export async function createInkMask(bitmap, task) {
   const { paperLevel, noise } = measurePaper(bitmap);
@@ -70,6 +72,7 @@ export async function createInkMask(bitmap, task) {
   const mask = {
     ...bitmap,
     paperLevel,
+    noise,
     ink: new Uint8Array(bitmap.pixels.length),
     transposedInk: new Uint8Array(bitmap.pixels.length),
     runsByRow: Array(bitmap.height).fill([]),
@@ -79,6 +82,7 @@ export async function createInkMask(bitmap, task) {
     markRow(mask, y, thresholds);
     mask.runsByRow[y] = listRuns(mask, y);
   });
+  await task.forEach(rows, y => removeSpecks(mask, y));
   return mask;
 }
 

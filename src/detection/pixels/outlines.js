@@ -8,8 +8,10 @@ const MIN_ROUND_HOLE_PIXELS = 7;
 const MAX_HOLE_PIXELS = 32;
 
 const MAX_ASPECT_RATIO = 1.55;
+const MAX_ROUGHNESS_PIXELS = 2;
 const CORNER_SIZE_RATIO = 1 / 8;
-const ROUNDNESS_TOLERANCE_RATIO = 1 / 5;
+const ROUNDNESS_TOLERANCE_RATIO = 1 / 3;
+const MAX_ROUND_ASPECT_RATIO = 1.2;
 const MIN_CORNER_DARKNESS_RATIO = 0.45;
 const LETTER_SPACING_PIXELS = 3;
 
@@ -53,14 +55,16 @@ function measureInsets(mask, { left, top, right, bottom }) {
 
 function isStraight(insets) {
   const cornerSize = Math.round(CORNER_SIZE_RATIO * insets.length);
-  return insets.slice(cornerSize, -cornerSize).every(inset => Math.abs(inset) <= 1);
+  return insets
+    .slice(cornerSize, -cornerSize)
+    .every(inset => Math.abs(inset) <= Math.min(cornerSize, MAX_ROUGHNESS_PIXELS));
 }
 
 function isRound(insets) {
   const radius = insets.length / 2;
   return insets.every((inset, index) => {
-    const expectedInset = radius - Math.sqrt(radius ** 2 - (index + 0.5 - radius) ** 2);
-    return Math.abs(inset - expectedInset) <= 1 + ROUNDNESS_TOLERANCE_RATIO * radius;
+    const distanceFromCenter = Math.hypot(index + 0.5 - radius, radius - inset);
+    return Math.abs(distanceFromCenter - radius) <= ROUNDNESS_TOLERANCE_RATIO * radius;
   });
 }
 
@@ -116,7 +120,11 @@ function isLetter(mask, hole, box) {
   if (hasCorners(mask, hole, box)) {
     return width < MIN_ROUND_HOLE_PIXELS && countFreeSides(mask, box) === 0;
   }
-  return width < MIN_ROUND_HOLE_PIXELS || height - width > 1 || countFreeSides(mask, box) < 2;
+  return (
+    width < MIN_ROUND_HOLE_PIXELS ||
+    height > MAX_ROUND_ASPECT_RATIO * width ||
+    countFreeSides(mask, box) < 2
+  );
 }
 
 function findOutline(mask, hole) {

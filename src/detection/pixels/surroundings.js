@@ -11,14 +11,19 @@ const MAX_LABEL_GAP_PIXELS = 30;
 const MIN_WIDTH_BESIDE_LABEL_PIXELS = 45;
 const MAX_CAPTION_MARGIN_RATIO = 0.7;
 const MIN_UNSHADED_BRIGHTNESS = 0.92;
+const PAPER_SAMPLE_OFFSETS = [-70, -25, 0, 25, 70];
 
 const hasInk = (mask, box) => findInkBounds(mask, box) !== null;
 const getTextRow = ({ bottom }) => ({ top: bottom - TEXT_HEIGHT_PIXELS, bottom: bottom - 2 });
 
-/** Returns the gray level inside a blank box, as a fraction of the paper's. */
-export function getBrightness({ pixels, width, paperLevel }, { left, bottom }) {
-  const index = (bottom - RULE_THICKNESS_PIXELS) * width + left + RULE_THICKNESS_PIXELS;
-  return pixels[index] / paperLevel;
+/** Returns the gray level inside a blank box, as a fraction of the brightest paper near it. */
+export function getBrightness({ pixels, width, noise }, { left, bottom }) {
+  const index =
+    (Math.floor(bottom) - RULE_THICKNESS_PIXELS) * width + Math.floor(left) + RULE_THICKNESS_PIXELS;
+  const nearbyLevels = PAPER_SAMPLE_OFFSETS.flatMap(offsetY =>
+    PAPER_SAMPLE_OFFSETS.map(offsetX => pixels[index + offsetY * width + offsetX] ?? 0),
+  );
+  return (pixels[index] + noise) / (Math.max(...nearbyLevels) - noise);
 }
 
 export const isShaded = (mask, box) => getBrightness(mask, box) < MIN_UNSHADED_BRIGHTNESS;
