@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { App } from '../app';
 import { BASE_COLORS } from '../theme/palettes';
 import { createNativeServices } from './create-native-services';
+import { localeProvider } from './device';
 import { StartupFailure } from './startup-failure';
 
 /** Creates the services and then shows the app. Until then it continues the launch screen. */
@@ -17,7 +18,8 @@ export function NativeApp() {
   useEffect(startApp, [startApp]);
 
   if (error) {
-    return <StartupFailure error={error} onRetry={startApp} />;
+    const { languageCode } = localeProvider.getLocale();
+    return <StartupFailure error={error} languageCode={languageCode} onRetry={startApp} />;
   }
   return services ? <App services={services} /> : <View style={styles.launchBackground} />;
 }

@@ -36,5 +36,6 @@ export function PdfPageView({ path, width, height, onLoad, onError }) {
 
 const styles = StyleSheet.create({
   // The library's gray background would hide the page image underneath while the file loads.
-  page: { backgroundColor: 'transparent' },
+  // Android treats 'transparent' as no background, for which the native view paints white.
+  page: { backgroundColor: '#ffffff00' },
 });

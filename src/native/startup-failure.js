@@ -6,14 +6,13 @@ import { describeError } from '../i18n/describe-error';
 import { buildTheme } from '../theme/build-theme';
 import { ThemeContext } from '../theme/theme-context';
 import { SPACING } from '../theme/tokens';
-import { localeProvider } from './device';
 
 // The user's settings cannot be read yet. The dark theme follows on from the navy launch screen.
 const THEME = buildTheme({ colorScheme: 'dark' });
 
 /** Explains why the services could not be created. */
-export function StartupFailure({ error, onRetry }) {
-  const { t } = createI18n(resolveLanguage('system', localeProvider.getLocale().languageCode));
+export function StartupFailure({ error, languageCode, onRetry }) {
+  const { t } = createI18n(resolveLanguage('system', languageCode));
   return (
     <ThemeContext value={THEME}>
       <StatusBar barStyle="light-content" />
