@@ -52,14 +52,14 @@ function listEditorWidgets({ fields }, pageIndex) {
 }
 
 /**
- * The editor leaves out screen-only buttons. For a widget with no appearance, MuPDF draws a "Sign"
- * tag or a square box of its own design.
+ * The editor leaves out screen-only buttons. MuPDF draws its own "Sign" tag in an empty signature
+ * field, and its own square for a check box with no appearance.
  */
 function listExemptWidgets({ widgetAnnotations }, pageIndex) {
-  const isExempt = ({ node: { dict }, field: { type }, isVisible }) =>
-    type === 'button'
-      ? !isVisible
-      : ['signature', 'checkbox'].includes(type) && !findAppearance(dict, getOnStateName(dict));
+  const isExempt = ({ node: { dict }, field: { type, isSigned }, isVisible }) =>
+    (type === 'button' && !isVisible) ||
+    (type === 'signature' && !isSigned) ||
+    (type === 'checkbox' && !findAppearance(dict, getOnStateName(dict)));
   return [...widgetAnnotations.values()]
     .filter(({ widget }) => widget.pageIndex === pageIndex)
     .filter(isExempt);
