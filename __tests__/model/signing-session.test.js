@@ -1,4 +1,9 @@
-import { addInitialsToEveryPage, assignLine, removeBox } from '../../src/model/box-assignment';
+import {
+  addBoxAtPoint,
+  addInitialsToEveryPage,
+  assignLine,
+  removeBox,
+} from '../../src/model/box-assignment';
 import { listBoxesToSign } from '../../src/model/signer-boxes';
 import { SIGNERS_SCHEMA } from '../../src/model/signers-schema';
 import { getOverlapFraction } from '../../src/model/signing-geometry';
@@ -8,6 +13,7 @@ import {
   listMissingSigners,
   markDeclined,
   markSigned,
+  removeSession,
   reopenSession,
   setSigners,
 } from '../../src/model/signing-session';
@@ -58,6 +64,20 @@ describe('boxes', () => {
     const assignedDraft = assignLine(buildDraft(), assignment);
 
     expect(removeBox(assignedDraft, assignedDraft.placements[0].id).placements).toEqual([]);
+  });
+
+  it('stand on the printed rule that was tapped', () => {
+    const point = { pageId: draft.pages[0].id, x: 110, y: 503 };
+    const rules = [{ x: 100, y: 500, width: 250 }];
+
+    const [box] = addBoxAtPoint(buildDraft(), {
+      signerId: 'ana',
+      kind: 'signature',
+      point,
+      rules,
+    }).placements;
+
+    expect({ left: box.x, bottom: box.y + box.height }).toEqual({ left: 100, bottom: 500 });
   });
 
   it('for initials go on each page once', () => {
@@ -129,6 +149,10 @@ describe('a turn', () => {
 
 describe('a session', () => {
   const completeDraft = ['ana', 'sam'].reduce(completeTurn, draft);
+
+  it('leaves nothing behind when it is removed', () => {
+    expect(removeSession(draft)).toEqual(buildDraft({ pageCount: 3 }));
+  });
 
   it('misses nobody once all boxes are signed', () => {
     expect(listMissingSigners(completeDraft)).toEqual([]);

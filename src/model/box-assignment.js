@@ -1,6 +1,9 @@
 // Giving empty boxes to the signers of a session. dateFormat is the pattern of a date box that no
 // form prescribes a pattern for.
+import clamp from 'lodash/clamp';
 import groupBy from 'lodash/groupBy';
+import inRange from 'lodash/inRange';
+import minBy from 'lodash/minBy';
 import range from 'lodash/range';
 import { getBoxBounds } from '../page-layout/box-geometry';
 import { invertMatrix, transformPoint } from '../page-layout/matrix';
@@ -15,6 +18,8 @@ import { MAX_SIGNER_COUNT } from './signing-session';
 
 const PAGE_MARGIN_POINTS = 22;
 const INITIALS_GAP_POINTS = 6;
+// How far below a printed rule a tap can be and still mean that rule.
+const MAX_OVERSHOOT_POINTS = 10;
 
 function createSignerBox({ dateFormat, ...properties }) {
   return createPlacement({
@@ -24,10 +29,34 @@ function createSignerBox({ dateFormat, ...properties }) {
   });
 }
 
-/** Centers a box on point (`{ pageId, x, y }`). kind is 'signature', 'initials' or 'date'. */
-export function addBoxAtPoint(draft, { signerId, kind, point, dateFormat }) {
+/** Returns a box of size that stands on the printed rule under point, or null if there is none. */
+function createBoxOnRule(rules, point, size) {
+  const getDistance = rule => Math.abs(rule.y - point.y);
+  const nearRules = rules.filter(
+    rule =>
+      inRange(point.x - rule.x, rule.width) &&
+      inRange(rule.y - point.y, -MAX_OVERSHOOT_POINTS, size.height),
+  );
+  const rule = minBy(nearRules, getDistance);
+  if (!rule) {
+    return null;
+  }
+  const width = Math.min(size.width, rule.width);
+  const x = clamp(point.x - width / 2, rule.x, rule.x + rule.width - width);
+  return { x, y: rule.y - size.height, width, height: size.height, rotationDeg: 0 };
+}
+
+/**
+ * Adds a 'signature', 'initials' or 'date' box at point (`{ pageId, x, y }`). rules are the page's
+ * printed rules, `{ x, y, width }`, which are horizontal only while the page is not rotated.
+ */
+export function addBoxAtPoint(draft, { signerId, kind, point, rules = [], dateFormat }) {
   const { pageId } = point;
-  const box = createBoxAround(getPage(draft, pageId), point, DEFAULT_BOX_SIZES[kind]);
+  const page = getPage(draft, pageId);
+  const size = DEFAULT_BOX_SIZES[kind];
+  const box =
+    createBoxOnRule(page.rotation === 0 ? rules : [], point, size) ??
+    createBoxAround(page, point, size);
   return addPlacements(draft, [createSignerBox({ signerId, pageId, kind, dateFormat, ...box })]);
 }
 

@@ -45,6 +45,12 @@ function createChildBox(parentBox, rect) {
   return centerBox({ ...rect, rotationDeg: parentBox.rotationDeg }, center);
 }
 
+/** Returns box with a height of at least minHeight and the same bottom edge. */
+export function extendBoxUpward(box, minHeight) {
+  const height = Math.max(box.height, minHeight);
+  return createChildBox(box, { x: 0, y: box.height - height, width: box.width, height });
+}
+
 /** Returns the size in points at which signature looks handwritten in a box of boxSize. */
 export function computeNaturalSize(signature, boxSize) {
   const height = clamp(

@@ -56,6 +56,10 @@ export function setSigners(draft, entries) {
   };
 }
 
+export function removeSession(draft) {
+  return { ...removePlacements(draft, ({ signerId }) => signerId !== null), signingSession: null };
+}
+
 function updateSession(draft, changes) {
   return { ...draft, signingSession: { ...draft.signingSession, ...changes } };
 }

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { PageAnchor } from '../../canvas/page-anchor';
 import { ActionBar, ActionBarItem } from '../../components/action-bar';
 import { AppText } from '../../components/app-text';
@@ -13,6 +13,7 @@ import { useBackHandler } from '../../components/use-back-handler';
 import { getLineBox } from '../../model/signature-lines';
 import { listBoxesToSign } from '../../model/signer-boxes';
 import { listSigners } from '../../model/signing-session';
+import { findPageRules } from '../../state/page-analysis';
 import { selectUnsignedSignatureLines } from '../../state/signature-lines';
 import { createThemedStyles } from '../../theme/theme-context';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../../theme/tokens';
@@ -32,13 +33,14 @@ const ICONS_BY_KIND = {
 export function BoxesStep({ draft, onBack }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const dispatch = useDispatch();
   const signers = listSigners(draft);
   const [signerId, setSignerId] = useState(signers[0].id);
   const [kind, setKind] = useState('signature');
   const [isLinesSheetOpen, setIsLinesSheetOpen] = useState(false);
   const [revealRequest, setRevealRequest] = useState(null);
   const signer = signers.find(({ id }) => id === signerId);
-  const assignment = useBoxAssignment(draft, signer);
+  const assignment = useBoxAssignment(draft, signerId);
   useBackHandler(useIsFocused(), onBack);
 
   function handleTap(tap) {
@@ -69,7 +71,12 @@ export function BoxesStep({ draft, onBack }) {
       >
         {t(`together.boxes.hint.${kind}`, { name: signer.name })}
       </AppText>
-      <SessionViewport activeSignerId={signerId} revealRequest={revealRequest} onTap={handleTap}>
+      <SessionViewport
+        activeSignerId={signerId}
+        revealRequest={revealRequest}
+        onTap={handleTap}
+        onSettle={({ pageId }) => dispatch(findPageRules(pageId))}
+      >
         <FreeLines />
       </SessionViewport>
       <ViewportFooter

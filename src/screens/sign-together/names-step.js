@@ -1,36 +1,33 @@
 import { joiResolver } from '@hookform/resolvers/joi';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useController, useFieldArray, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../components/app-text';
 import { Button } from '../../components/button';
 import { Header } from '../../components/header';
-import { IconButton } from '../../components/icon-button';
+import { ListGroup } from '../../components/list-group';
+import { ListRow } from '../../components/list-row';
 import { Notice } from '../../components/notice';
 import { Screen, ScreenContent, ScreenFooter } from '../../components/screen';
-import { TextField } from '../../components/text-field';
+import { useToast } from '../../components/toast-provider';
 import { useDiscardConfirmation } from '../../components/use-discard-confirmation';
-import { MAX_SIGNER_NAME_LENGTH, SIGNERS_SCHEMA } from '../../model/signers-schema';
-import {
-  listSigners,
-  MAX_SIGNER_COUNT,
-  MIN_SIGNER_COUNT,
-  setSigners,
-} from '../../model/signing-session';
+import { SIGNERS_SCHEMA } from '../../model/signers-schema';
+import { listSigners, removeSession, setSigners } from '../../model/signing-session';
 import { useServices } from '../../services/services-context';
-import { editDraft } from '../../state/draft-slice';
+import { editDraft, selectDraft, undoToDraft } from '../../state/draft-slice';
 import { selectRemainingUses } from '../../state/entitlement-slice';
 import { selectMyDetails } from '../../state/my-details-slice';
 import { selectIsSessionCounted, SIGN_TOGETHER_REQUEST } from '../../state/signing-session';
-import { SPACING } from '../../theme/tokens';
 import { SignatureRuleNotice } from '../tax-forms/signature-rule-notice';
+import { SignerFields } from './signer-fields';
 import { useSessionGate } from './use-start-session';
 
 export function NamesStep({ draft, onNext }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const navigation = useNavigation();
   const checkSessionGate = useSessionGate();
   const ownerName = useSelector(selectMyDetails).name;
   const remainingCount = useSelector(state =>
@@ -43,7 +40,12 @@ export function NamesStep({ draft, onNext }) {
     },
     resolver: joiResolver(SIGNERS_SCHEMA),
   });
-  useDiscardConfirmation(form.formState.isDirty);
+  const allowLeaving = useDiscardConfirmation(form.formState.isDirty);
+
+  function closeScreen() {
+    allowLeaving();
+    navigation.goBack();
+  }
 
   function saveSigners({ signers }) {
     dispatch(editDraft(currentDraft => setSigners(currentDraft, signers)));
@@ -68,6 +70,7 @@ export function NamesStep({ draft, onNext }) {
         <SignerFields form={form} />
         <DeviceLockNotice />
         <SignatureRuleNotice />
+        {savedSigners.length > 0 && <RemoveSessionButton onRemoved={closeScreen} />}
       </ScreenContent>
       <ScreenFooter>
         <Button
@@ -81,62 +84,30 @@ export function NamesStep({ draft, onNext }) {
   );
 }
 
-function SignerFields({ form: { control, setFocus } }) {
+function RemoveSessionButton({ onRemoved }) {
   const { t } = useTranslation();
-  const { fields, append, remove } = useFieldArray({ control, name: 'signers', keyName: 'key' });
-  return (
-    <>
-      {fields.map(({ key }, index) => (
-        <View key={key} style={styles.row}>
-          <SignerField
-            control={control}
-            index={index}
-            onNext={
-              index < fields.length - 1 ? () => setFocus(`signers.${index + 1}.name`) : undefined
-            }
-          />
-          {fields.length > MIN_SIGNER_COUNT && (
-            <IconButton
-              icon="minus-circle-outline"
-              color="danger"
-              label={t('together.names.remove', { number: index + 1 })}
-              onPress={() => remove(index)}
-              style={styles.removeButton}
-            />
-          )}
-        </View>
-      ))}
-      {fields.length < MAX_SIGNER_COUNT && (
-        <Button
-          variant="text"
-          icon="account-plus-outline"
-          label={t('together.names.add')}
-          onPress={() => append({ name: '' })}
-        />
-      )}
-    </>
-  );
-}
+  const dispatch = useDispatch();
+  const draft = useSelector(selectDraft);
+  const showToast = useToast();
 
-function SignerField({ control, index, onNext }) {
-  const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name: `signers.${index}.name` });
+  function handlePress() {
+    dispatch(editDraft(removeSession));
+    showToast(t('together.names.sessionRemoved'), {
+      label: t('common.undo'),
+      onPress: () => dispatch(undoToDraft(draft)),
+    });
+    onRemoved();
+  }
+
   return (
-    <TextField
-      ref={field.ref}
-      label={t('together.names.label', { number: index + 1 })}
-      value={field.value}
-      error={fieldState.error && t(fieldState.error.message)}
-      onChangeText={field.onChange}
-      onBlur={field.onBlur}
-      onSubmitEditing={onNext}
-      enterKeyHint={onNext ? 'next' : 'done'}
-      submitBehavior={onNext ? 'submit' : 'blurAndSubmit'}
-      autoCapitalize="words"
-      autoCorrect={false}
-      maxLength={MAX_SIGNER_NAME_LENGTH}
-      style={styles.field}
-    />
+    <ListGroup>
+      <ListRow
+        label={t('together.names.removeSession')}
+        trailingIcon="trash-can-outline"
+        isDestructive
+        onPress={handlePress}
+      />
+    </ListGroup>
   );
 }
 
@@ -153,9 +124,3 @@ function DeviceLockNotice() {
     <Notice tone="warning" message={t('together.names.noDeviceLock')} />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.xs },
-  field: { flex: 1 },
-  removeButton: { marginTop: SPACING.xl },
-});

@@ -7,15 +7,14 @@ import { PageNavigator } from '../editor/page-navigator';
 import { SignerBoxes } from './signer-boxes';
 
 /** The pages with the signers' boxes and no editing tool. children lie over the pages. */
-export function SessionViewport({ activeSignerId, revealRequest, onTap, children }) {
+export function SessionViewport({ activeSignerId, children, ...viewportProps }) {
   const { left, right } = useSafeAreaInsets();
   return (
     <DocumentViewport
       testID="session-viewport"
       bottomInset={MIN_TOUCH_TARGET + SPACING.lg}
-      revealRequest={revealRequest}
-      onTap={onTap}
       style={{ marginLeft: left, marginRight: right }}
+      {...viewportProps}
     >
       <DraftOverlay />
       <SignerBoxes activeSignerId={activeSignerId} />

@@ -5,10 +5,14 @@ import { PageAnchor } from '../../canvas/page-anchor';
 import { useViewport } from '../../canvas/viewport-context';
 import { AppText } from '../../components/app-text';
 import { isBoxFilled } from '../../model/signer-boxes';
+import { extendBoxUpward } from '../../model/signing-geometry';
 import { selectDraft } from '../../state/draft-slice';
 import { selectPlacements } from '../../state/editor-selectors';
 import { createThemedStyles } from '../../theme/theme-context';
 import { getMonogram } from './signer-avatar';
+
+// Tall enough for the caption when a page fits a phone's width.
+const MIN_OUTLINE_HEIGHT_POINTS = 26;
 
 /** A child of DocumentViewport that outlines the signers' empty boxes, and highlights one signer's. */
 export function SignerBoxes({ activeSignerId }) {
@@ -42,7 +46,7 @@ function SignerBox({ box, name, isActive }) {
       role="img"
       aria-label={t('together.boxes.label', { kind: kindName, name })}
       pageId={box.pageId}
-      box={box}
+      box={extendBoxUpward(box, MIN_OUTLINE_HEIGHT_POINTS)}
       style={[styles.box, isActive && styles.activeBox]}
     >
       <AppText

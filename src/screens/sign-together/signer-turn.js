@@ -108,16 +108,10 @@ function DeclineButton() {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  pointerFrame: {
-    alignItems: 'center',
-    borderWidth: 2,
-    borderRadius: 3,
-    borderColor: colors.highlight,
-    pointerEvents: 'none',
-  },
+  pointerFrame: { alignItems: 'center', pointerEvents: 'none' },
   pointer: {
     position: 'absolute',
-    top: -POINTER_SIZE - SPACING.sm,
+    top: -POINTER_SIZE - SPACING.md,
     width: POINTER_SIZE,
     height: POINTER_SIZE,
     alignItems: 'center',

@@ -1,6 +1,4 @@
-import { useTranslation } from 'react-i18next';
 import { useSelector, useStore } from 'react-redux';
-import { useToast } from '../../components/toast-provider';
 import {
   addBoxAtPoint,
   addInitialsToEveryPage,
@@ -14,6 +12,7 @@ import { getLineBox } from '../../model/signature-lines';
 import { useServices } from '../../services/services-context';
 import { editDraft } from '../../state/draft-slice';
 import { selectOpenDocument } from '../../state/open-document-slice';
+import { selectPrintedRules } from '../../state/page-analysis-slice';
 import {
   selectPlacementsByLineId,
   selectUnsignedSignatureLines,
@@ -21,16 +20,13 @@ import {
 import { selectFormDateFormat } from '../../state/tax-form-selectors';
 import { findTappedBox } from './find-tapped-box';
 
-/** Returns the edits with which the owner gives boxes to signer and takes them away. */
-export function useBoxAssignment(draft, signer) {
-  const { t } = useTranslation();
+/** Returns the edits with which the owner gives boxes to a signer and takes them away. */
+export function useBoxAssignment(draft, signerId) {
   const store = useStore();
-  const showToast = useToast();
   const { haptics, localeProvider } = useServices();
   const { sources } = useSelector(selectOpenDocument);
   const freeLines = useSelector(selectUnsignedSignatureLines);
   const placementsByLineId = useSelector(selectPlacementsByLineId);
-  const { id: signerId, name } = signer;
   const isEveryPageInitialed = hasInitialsOnEveryPage(draft, signerId);
 
   const getDateFormat = pageId =>
@@ -60,19 +56,21 @@ export function useBoxAssignment(draft, signer) {
     } else if (tappedBox && kind !== 'date') {
       toggleLine(tappedBox.line);
     } else {
+      const rules = selectPrintedRules(store.getState(), tap.pageId);
       applyDraft(
-        addBoxAtPoint(draft, { signerId, kind, point: tap, dateFormat: getDateFormat(tap.pageId) }),
+        addBoxAtPoint(draft, {
+          rules,
+          signerId,
+          kind,
+          point: tap,
+          dateFormat: getDateFormat(tap.pageId),
+        }),
       );
     }
   }
 
   function toggleInitials() {
     applyDraft((isEveryPageInitialed ? removeInitials : addInitialsToEveryPage)(draft, signerId));
-    showToast(
-      t(isEveryPageInitialed ? 'together.boxes.initialsRemoved' : 'together.boxes.initialsAdded', {
-        name,
-      }),
-    );
   }
 
   return { isEveryPageInitialed, toggleLine, toggleBoxAt, toggleInitials };

@@ -19,6 +19,8 @@ import { WidePad } from './wide-pad';
 
 const ICONS_BY_SOURCE = { drawn: 'draw', typed: 'keyboard-outline' };
 const TYPED_PREVIEW_HEIGHT = 128;
+// Initials shrink more than a signature when they are placed, so they are drawn with wider ink.
+const INK_WIDTH_FACTORS = { signature: 1, initials: 1.5 };
 
 /**
  * A full screen on which a signature is drawn or typed. It stores nothing and opens no other
@@ -42,23 +44,26 @@ export function SignatureComposer({
   const [ink, setInk] = useState(initialInk);
   const [isWide, setIsWide] = useState(false);
   const isDrawn = source === 'drawn';
+  const padInk = { ...ink, width: ink.width * INK_WIDTH_FACTORS[kind] };
   const drawing = useDrawing();
   const typedName = useTypedName({ kind, initialName, isEnabled: !isDrawn });
 
   function submitSignature() {
-    const outline = isDrawn ? traceStrokes(drawing.strokes, ink) : typedName.selectedSample.outline;
+    const outline = isDrawn
+      ? traceStrokes(drawing.strokes, padInk)
+      : typedName.selectedSample.outline;
     onSubmit(createSignature({ kind, source, outline, ink }), ink);
   }
 
   const renderPad = style =>
     isDrawn ? (
-      <DrawingPad drawing={drawing} ink={ink} onWiden={() => setIsWide(true)} style={style} />
+      <DrawingPad drawing={drawing} ink={padInk} onWiden={() => setIsWide(true)} style={style} />
     ) : (
       <TypedNamePreview typedName={typedName} color={ink.color} style={style} />
     );
 
   if (isWide) {
-    return <WidePad drawing={drawing} ink={ink} onClose={() => setIsWide(false)} />;
+    return <WidePad drawing={drawing} ink={padInk} onClose={() => setIsWide(false)} />;
   }
   return (
     <Screen testID="signature-composer">
