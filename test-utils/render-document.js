@@ -10,5 +10,6 @@ export async function renderAppWithDocument(file = 'vendorForm', device = undefi
   const [openButton] = await screen.findAllByRole('button', { name: 'Open file' });
   fireEvent.press(openButton);
   await screen.findByRole('button', { name: 'Done', disabled: false });
+  await screen.findAllByTestId('page-image', { includeHiddenElements: true });
   return app;
 }

@@ -7,9 +7,12 @@ function buildTextField(name, { x = 50, y = 100, pageIndex = 0, ...overrides } =
   return { name, type: 'text', tooltip: '', value: '', widgets: [widget], ...overrides };
 }
 
-function getPlan({ fields = [], values = {}, hints, labels, ...draftOverrides }) {
+function getPlan({ fields = [], values = {}, hints, labels, foreignTin = '', ...draftOverrides }) {
   const draft = buildDraft({ fieldValues: { [SOURCE_ID]: values }, ...draftOverrides });
-  const plan = planTemplate(draft, { [SOURCE_ID]: { fields, hints, labels } });
+  const plan = planTemplate(draft, {
+    sourcesById: { [SOURCE_ID]: { fields, hints, labels } },
+    foreignTin,
+  });
   return {
     draft: plan.templateDraft,
     draftValues: plan.templateDraft.fieldValues[SOURCE_ID],
@@ -163,6 +166,18 @@ describe('placements', () => {
     const { draft } = getPlan({ placements: [...keptPlacements, ...droppedPlacements] });
 
     expect(draft.placements).toEqual(keptPlacements);
+  });
+
+  it.each([
+    ['RFC: RIAA-800101-X1', ''],
+    ['riaa 800101 x1', 'RIAA-800101-X1'],
+  ])('drops the foreign TIN "%s" when My details has "%s"', (content, foreignTin) => {
+    const { draft } = getPlan({
+      placements: [buildPlacement({ kind: 'text', content })],
+      foreignTin,
+    });
+
+    expect(draft.placements).toEqual([]);
   });
 
   it('empties a detected field that is labelled as a date', () => {

@@ -17,3 +17,12 @@ export async function exportDocument(phone, { mode = 'Flat', action = 'Save to f
   const file = await phone.captureFile(action);
   return { ...file, pages: await readPdfPages(file.bytes) };
 }
+
+/** From Home, imports each file and returns to Home. */
+export async function addDocuments(phone, files, { t = translateToEnglish } = {}) {
+  for (const file of files) {
+    await openFile(phone, file, { t });
+    await phone.tapControl(t('common.back'));
+    await phone.page.getByTestId('done-button').waitFor({ state: 'detached' });
+  }
+}

@@ -5,7 +5,7 @@ import { PaperImage } from './paper-image';
 import { useRenderedUri } from './use-rendered-uri';
 
 // Widths are rounded up to this step, so that similar sizes share one rendition.
-const PIXEL_WIDTH_STEP = 64;
+const PIXEL_WIDTH_STEP = 128;
 
 /** A page of a document in page space, without the user's entries or rotation. */
 export function PageImage({ documentId, page, width, height }) {

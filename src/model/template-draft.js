@@ -30,16 +30,25 @@ function findReplacementValues(source, getValue) {
     .filter(field => ['text', 'choice'].includes(field.type) && !field.isMultiSelect)
     .map(field => createFieldEntry(field, getValue(field), source))
     .filter(entry => entry.text !== '');
-  const changedEntries = addSafeTexts(entries).filter(entry => entry.safeText !== entry.text);
+  const changedEntries = addSafeTexts(entries, source.foreignTin).filter(
+    entry => entry.safeText !== entry.text,
+  );
   return new Map(changedEntries.map(entry => [entry.name, entry.safeText]));
 }
 
-function getSafePlacements(placements) {
+function getSafePlacements(placements, foreignTin) {
   const keptPlacements = placements.filter(({ kind }) => !DROPPED_KINDS.includes(kind));
   const entries = keptPlacements
     .filter(({ kind, fieldType }) => kind === 'text' || fieldType === 'text')
-    .map(box => ({ text: box.content, box, pageKey: box.pageId, descriptions: [box.label] }));
-  const safeTextsById = new Map(addSafeTexts(entries).map(entry => [entry.box.id, entry.safeText]));
+    .map(box => ({
+      text: box.content,
+      box,
+      pageKey: box.pageId,
+      descriptions: [box.label, box.purpose],
+    }));
+  const safeTextsById = new Map(
+    addSafeTexts(entries, foreignTin).map(entry => [entry.box.id, entry.safeText]),
+  );
 
   return keptPlacements
     .map(placement => ({
@@ -81,13 +90,14 @@ function planSource(draft, sourceId, source) {
 }
 
 /**
- * Plans a template of draft. sourcesById holds each source's `{ fields, hints, labels }`. Returns
- * the template's draft, and for each source the draft whose export is the template's copy of it.
- * What the user entered stays out of those PDFs, because only drafts are encrypted.
+ * Plans a template of draft. sourcesById holds each source's `{ fields, hints, labels }`, and
+ * foreignTin is the one in My details. Returns the template's draft, and for each source the draft
+ * whose export is the template's copy of it. What the user entered stays out of those PDFs, because
+ * only drafts are encrypted.
  */
-export function planTemplate(draft, sourcesById) {
+export function planTemplate(draft, { sourcesById, foreignTin }) {
   const plansBySourceId = mapValues(pick(sourcesById, listSourceIds(draft)), (source, sourceId) =>
-    planSource(draft, sourceId, source),
+    planSource(draft, sourceId, { ...source, foreignTin }),
   );
   const pdfDraftsBySourceId = mapValues(plansBySourceId, 'pdfDraft');
   const pageIndexesById = new Map(
@@ -101,7 +111,7 @@ export function planTemplate(draft, sourcesById) {
       sourcePageIndex: pageIndexesById.get(page.id) ?? null,
     })),
     fieldValues: mapValues(plansBySourceId, 'fieldValues'),
-    placements: getSafePlacements(draft.placements),
+    placements: getSafePlacements(draft.placements, foreignTin),
     signatures: {},
     signingSession: null,
   };

@@ -13,19 +13,27 @@ const ROW_TOLERANCE_POINTS = 5;
 const SIGNATURE_WORDS = /\b(signature|signed|sig|firma|(?<!middle )initials|iniciales)\b/;
 const DATE_WORDS = /\b(dated?|fecha|mm|dd|yy|yyyy)\b/;
 
-function isDescribedAsSensitive({ text, descriptions }) {
-  return descriptions.filter(Boolean).some(description => {
-    const foldedWords = foldText(words(description).join(' '));
-    const isSecret = matchDetailKeys({ label: description }).some(key =>
-      SECRET_DETAIL_KEYS.includes(key),
-    );
+function namesSignatureOrDate(description) {
+  const foldedWords = foldText(words(description).join(' '));
+  return SIGNATURE_WORDS.test(foldedWords) || DATE_WORDS.test(foldedWords);
+}
+
+const namesSecret = label =>
+  matchDetailKeys({ label }).some(key => SECRET_DETAIL_KEYS.includes(key));
+
+const getAlphanumerics = text => foldText(text).replace(/[^a-z\d]/g, '');
+
+/** Catches what has no fixed format, such as a foreign TIN or a typed signature. */
+function isSensitiveByContext(text, entry, foreignTin) {
+  const descriptions = entry.descriptions.filter(Boolean);
+  const savedTin = getAlphanumerics(foreignTin);
+  return (
+    entry.isSensitive ||
+    descriptions.some(namesSignatureOrDate) ||
     // "Name as on your Social Security card" asks for no number.
-    return (
-      (isSecret && /\d/.test(text)) ||
-      SIGNATURE_WORDS.test(foldedWords) ||
-      DATE_WORDS.test(foldedWords)
-    );
-  });
+    (/\d/.test(text) && [...descriptions, text].some(namesSecret)) ||
+    (savedTin !== '' && getAlphanumerics(text).includes(savedTin))
+  );
 }
 
 /** Returns the center of box in a space where its text runs from left to right. */
@@ -53,12 +61,12 @@ function groupIntoRows(entries) {
 }
 
 /** Returns entries in any order, each with the safeText that a template may keep. */
-export function addSafeTexts(entries) {
+export function addSafeTexts(entries, foreignTin) {
   return groupIntoRows(entries).flatMap(row => {
     const safeTexts = removeSensitiveText(row.map(entry => entry.text));
     return row.map((entry, index) => ({
       ...entry,
-      safeText: entry.isSensitive || isDescribedAsSensitive(entry) ? '' : safeTexts[index],
+      safeText: isSensitiveByContext(safeTexts[index], entry, foreignTin) ? '' : safeTexts[index],
     }));
   });
 }

@@ -40,11 +40,11 @@ export function duplicateDocument(documentId) {
 export function deleteDocument(documentId) {
   return async (dispatch, getState, services) => {
     const { enqueueTask, unsavedDraftsById } = getAutosave(services);
-    dispatch(closeDocument(documentId));
     await enqueueTask(async () => {
       await removeItem(services, { collection: DOCUMENTS, id: documentId });
       unsavedDraftsById.delete(documentId);
       dispatch(documentRemoved(documentId));
+      dispatch(closeDocument(documentId));
     });
     await removeTemporaryPath(services.fileSystem, getDocumentCacheDirectory(services, documentId));
     // The freed space may be what another document's draft was waiting for.

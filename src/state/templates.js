@@ -8,6 +8,7 @@ import { writeSummary } from '../storage/item-summaries';
 import { openDraftPdfs } from '../storage/source-pdfs';
 import { selectDraft } from './draft-slice';
 import { copyToNewDocument } from './import-document';
+import { selectMyDetails } from './my-details-slice';
 import { closeDocument, openDocument } from './open-document';
 import { selectOpenDocument } from './open-document-slice';
 import { analyzeAllPages } from './page-analysis';
@@ -23,7 +24,8 @@ function selectTemplatePlan(state) {
     hints: hintsBySourceId[sourceId],
     labels: labelsBySourceId[sourceId],
   }));
-  return planTemplate(selectDraft(state), sourcesById);
+  const { foreignTin } = selectMyDetails(state);
+  return planTemplate(selectDraft(state), { sourcesById, foreignTin });
 }
 
 function writeTemplate(services, { documentId, title, plan, ...taskOptions }) {

@@ -45,7 +45,7 @@ export function HomeScreen({ navigation }) {
       )}
       <DocumentMenu
         {...menu}
-        onClose={() => setMenu({ ...menu, isOpen: false })}
+        onClose={() => setMenu(current => ({ ...current, isOpen: false }))}
         onExport={() => openEditor(menu.documentId, 'export')}
         onOpenPages={() => openEditor(menu.documentId, 'pages')}
       />
