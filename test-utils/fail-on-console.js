@@ -6,6 +6,8 @@ const LIBRARY_WARNING_PATTERNS = [
   /^InteractionManager has been deprecated/,
   // These components set their own timers, which can fire while a test awaits a file.
   /^An update to (VirtualizedList|StackView|CardStack|Animated\(\w+\)) inside a test was not wrapped/,
+  // Page images finish rendering in the background, also between a test's steps.
+  /^An update to (ItemThumbnail|PageImage) inside a test was not wrapped/,
 ];
 
 let messages = [];

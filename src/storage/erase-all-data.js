@@ -1,10 +1,5 @@
+import { clearDirectory } from './directories';
 import { ENTITLEMENT_KEY } from './entitlement-repository';
-
-async function emptyDirectory(fileSystem, directory) {
-  for (const name of await fileSystem.listDirectory(directory)) {
-    await fileSystem.removePath(`${directory}/${name}`);
-  }
-}
 
 /**
  * Removes everything but the entitlement. The encryption key goes last, so an interruption leaves
@@ -15,8 +10,8 @@ export async function eraseAllData(services) {
   for (const { id } of await incomingFileQueue.listFiles()) {
     await incomingFileQueue.removeFile(id);
   }
-  await emptyDirectory(fileSystem, fileSystem.cacheDirectory);
-  await emptyDirectory(fileSystem, fileSystem.appDirectory);
+  await clearDirectory(fileSystem, fileSystem.cacheDirectory);
+  await clearDirectory(fileSystem, fileSystem.appDirectory);
   keyValueStore
     .listKeys()
     .filter(key => key !== ENTITLEMENT_KEY)
