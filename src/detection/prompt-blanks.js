@@ -64,8 +64,7 @@ function findGap(mask, phrase) {
 
 /** A phrase with a colon can also introduce the text or the fields after the gap, or below it. */
 function isIntroduction(phrase, gap, { phrases, blanks }) {
-  const isAfter = box =>
-    box.right > gap.left && box.left < gap.right + phrase.fontSize && isOnSameRow(box, gap);
+  const isAfter = box => Math.abs(box.left - gap.right) < phrase.fontSize && isOnSameRow(box, gap);
   const isBelow = box =>
     box.top > phrase.bottom &&
     box.top - phrase.bottom <= MAX_PARAGRAPH_GAP_EM * phrase.fontSize &&

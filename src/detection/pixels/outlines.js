@@ -6,7 +6,6 @@ import { getHeight, getWidth } from '../box';
 const MIN_HOLE_PIXELS = 5;
 const MIN_ROUND_HOLE_PIXELS = 7;
 const MAX_HOLE_PIXELS = 32;
-
 const MAX_ASPECT_RATIO = 1.55;
 const MAX_ROUGHNESS_PIXELS = 2;
 const CORNER_SIZE_RATIO = 1 / 8;
@@ -25,7 +24,7 @@ function countPixels({ width, ink }, value, x, y, stepX, stepY) {
   return count;
 }
 
-const getMiddle = (start, end) => Math.floor((start + end) / 2);
+const getMiddle = (start, end) => Math.floor((start + end - 1) / 2);
 
 /** Returns the paper between left and right as a box, if row y passes through its middle. */
 function findHole(mask, left, right, y) {
