@@ -20,7 +20,7 @@ name: Two people sign, and a relaunch between them stays inside the session
 - tapOn: Start signing
 - tapOn: I'm Ana, start
 - runFlow: steps/sign-own-box.yaml
-- assertVisible: Hand the phone to Ben
+- assertVisible: I'm Ben, start
 - launchApp
 - tapOn: I'm Ben, start
 - runFlow: steps/sign-own-box.yaml

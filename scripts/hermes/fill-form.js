@@ -1,6 +1,7 @@
 // The entry point that scripts/run-engine-on-hermes.js bundles. The VM has no file access: the input
 // arrives in a global, and the output leaves as base64 on stdout.
 /* global print */
+import nth from 'lodash/nth';
 import { arrayAsString, decodeFromBase64, encodeToBase64, typedArrayFor } from 'pdf-lib';
 import { createDraft } from '../../src/model/draft';
 import { setFieldValues } from '../../src/model/field-values';
@@ -12,6 +13,12 @@ const SOURCE_ID = 'source';
 // The phone's Hermes has these built in.
 globalThis.atob = base64 => arrayAsString(decodeFromBase64(base64));
 globalThis.btoa = text => encodeToBase64(typedArrayFor(text));
+// eslint-disable-next-line no-extend-native
+Object.defineProperty(Array.prototype, 'at', {
+  value(index) {
+    return nth(this, index);
+  },
+});
 
 async function fillForm({ formBase64, assets, fieldValues }) {
   const formBytes = decodeFromBase64(formBase64);
