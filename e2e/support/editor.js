@@ -1,6 +1,7 @@
 // A page point is `{ x, y }` in points from the top left of a page as it displays, or a rectangle,
 // which stands for its center. Options are `{ pageNumber = 1, pageWidth = 612 }`.
 import clamp from 'lodash/clamp';
+import zip from 'lodash/zip';
 
 const LETTER_WIDTH_POINTS = 612;
 const STILL_FRAME_COUNT = 8;
@@ -109,4 +110,32 @@ export async function tapTool(phone, tool) {
     await moreButton.tap();
   }
   await toolButton.tap();
+}
+
+export async function getElementCenter(phone, testId) {
+  await waitForViewport(phone);
+  const { x, y, width, height } = await phone.page.getByTestId(testId).boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Puts fingers down at points. Resolves with `{ moveFingers(...paths), liftFingers() }`. */
+export async function pressFingers(phone, ...points) {
+  const session = await phone.page.context().newCDPSession(phone.page);
+  const sendTouches = (type, touches) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: touches.map(({ x, y }, id) => ({ x, y, id })),
+    });
+  await sendTouches('touchStart', points);
+  return {
+    async moveFingers(...paths) {
+      for (const touches of zip(...paths)) {
+        await sendTouches('touchMove', touches);
+      }
+    },
+    async liftFingers() {
+      await sendTouches('touchEnd', []);
+      await session.detach();
+    },
+  };
 }

@@ -17,7 +17,7 @@ import { ViewportContext } from './viewport-context';
 /**
  * The open draft's pages, continuous and zoomable. children lie over them and can call useViewport.
  * - onTap and onLongPress receive `{ pageId, x, y, scale }`: a point in page space, and the screen
- *   points per page point. onTap returns whether it used the tap; two unused taps zoom.
+ *   points per page point. Each returns whether it used the touch; two unused taps zoom.
  * - onSettle receives the viewport's center as `{ pageId, x, y }` when scrolling comes to rest.
  * - Each new revealRequest, a `{ pageId, rect }` whose rect is optional, scrolls there.
  * - bottomInset is the height of whatever floats over the bottom edge.

@@ -140,6 +140,8 @@ const useStyles = createThemedStyles(colors => ({
     height: MIN_TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
+    // On Android a view stops the gestures below it only if it has a background, as a radius gives it.
+    borderRadius: RADIUS.pill,
   },
   knob: {
     width: HANDLE_SIZE,
@@ -147,8 +149,16 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: colors.paperRule,
     backgroundColor: colors.paper,
     boxShadow: SHADOWS.floating,
   },
-  bar: { borderRadius: RADIUS.card, backgroundColor: colors.surface, boxShadow: SHADOWS.floating },
+  bar: {
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: SHADOWS.floating,
+  },
 }));

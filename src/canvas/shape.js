@@ -1,5 +1,13 @@
 // Skia renders these components in its own React tree, which has none of the app's contexts.
-import { FilterMode, Glyphs, Group, Image, MipmapMode, Path } from '@shopify/react-native-skia';
+import {
+  FilterMode,
+  Glyphs,
+  Group,
+  ImageShader,
+  MipmapMode,
+  Path,
+  Rect,
+} from '@shopify/react-native-skia';
 import { measureText } from '../fonts/page-font-metrics';
 import { getBoxToPageMatrix } from '../page-layout/page-geometry';
 
@@ -41,15 +49,22 @@ function PathShape({ shape }) {
   );
 }
 
+// A shader, because Skia's Image ignores mipmaps and so breaks the thin lines of a reduced stamp.
 function ImageShape({ shape: { imageId, width, height }, resources: { imagesById } }) {
-  return (
-    <Image
-      image={imagesById[imageId] ?? null}
-      rect={{ x: 0, y: 0, width, height }}
-      fit="fill"
-      sampling={IMAGE_SAMPLING}
-    />
-  );
+  const image = imagesById[imageId];
+  const rect = { x: 0, y: 0, width, height };
+  return image ? (
+    <Rect rect={rect}>
+      <ImageShader
+        image={image}
+        rect={rect}
+        fit="fill"
+        tx="clamp"
+        ty="clamp"
+        sampling={IMAGE_SAMPLING}
+      />
+    </Rect>
+  ) : null;
 }
 
 const COMPONENTS_BY_TYPE = { text: TextShape, path: PathShape, image: ImageShape };

@@ -131,7 +131,7 @@ export function usePlacementDrag({ placement, frame, dragResult }) {
           }
         });
     return {
-      move: createDragGesture(computeMove, true).withTestId('placement-move'),
+      move: createDragGesture(computeMove, true),
       resize: createDragGesture(computeResize, false),
       rotate: createDragGesture(computeRotation, false),
     };

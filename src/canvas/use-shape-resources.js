@@ -1,4 +1,4 @@
-import { Skia } from '@shopify/react-native-skia';
+import { FontHinting, Skia } from '@shopify/react-native-skia';
 import uniq from 'lodash/uniq';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
@@ -17,7 +17,11 @@ export async function loadPageFont(assetReader) {
   if (!fontsByAssetReader.has(assetReader)) {
     const base64 = await assetReader.readAssetBase64(`fonts/${PAGE_FONT_NAME}.ttf`);
     const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(Skia.Data.fromBase64(base64));
-    fontsByAssetReader.set(assetReader, Skia.Font(typeface, REFERENCE_FONT_SIZE));
+    const font = Skia.Font(typeface, REFERENCE_FONT_SIZE);
+    // Small text is unevenly spaced when its glyphs snap to pixels.
+    font.setSubpixel(true);
+    font.setHinting(FontHinting.None);
+    fontsByAssetReader.set(assetReader, font);
   }
   return fontsByAssetReader.get(assetReader);
 }

@@ -8,17 +8,19 @@ import { useStableCallback } from './use-stable-callback';
 
 const DOUBLE_TAP_ZOOM = 2.5;
 const MAX_FITTED_ZOOM = 1.2;
-const DOUBLE_TAP_INTERVAL_MS = 350;
+const DOUBLE_TAP_INTERVAL_MS = 400;
 const DOUBLE_TAP_DISTANCE = 40;
 const MAX_TAP_DISTANCE = 10;
+
+// A slow tap still counts, unless it has already acted as a long press.
+const MAX_TAP_DURATION_MS = 3000;
 
 // A touch is not a tap if the pages moved this far in one frame, this recently: it stops a scroll.
 const MIN_SCROLL_DISTANCE = 2;
 const SCROLL_TIMEOUT_MS = 50;
 
-function createScrollGesture({ getCamera, moveCamera, startMomentum, stopMomentum }, bounds) {
-  const pan = Gesture.Pan()
-    .withTestId('viewport-pan')
+function createPanGesture({ getCamera, moveCamera, startMomentum, stopMomentum }, bounds) {
+  return Gesture.Pan()
     .minDistance(MAX_TAP_DISTANCE)
     .averageTouches(true)
     .enableTrackpadTwoFingerGesture(true)
@@ -29,26 +31,38 @@ function createScrollGesture({ getCamera, moveCamera, startMomentum, stopMomentu
       moveCamera(clampCamera({ x: offset.x, y: offset.y, scale: camera.scale }, bounds));
     })
     .onEnd(({ velocityX, velocityY }) => startMomentum({ x: -velocityX, y: -velocityY }));
-
-  const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
-    if (Number.isFinite(scaleChange + focalX + focalY)) {
-      const camera = getCamera();
-      const zoom = { scale: camera.scale * scaleChange, focalPoint: { x: focalX, y: focalY } };
-      moveCamera(zoomCamera(camera, zoom, bounds));
-    }
-  });
-
-  return Gesture.Simultaneous(pan, pinch);
 }
 
-function createTapGesture({ getCamera, lastScrollTime, isStoppingScroll, onTap }) {
+function createPinchGesture({ getCamera, moveCamera }, bounds, focalPoint) {
+  return Gesture.Pinch()
+    .onTouchesMove(({ allTouches: [first, second] }) => {
+      // The pinch's own focal point jumps to the remaining finger when the other lifts.
+      if (second) {
+        focalPoint.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
+      }
+    })
+    .onChange(({ scaleChange }) => {
+      if (Number.isFinite(scaleChange)) {
+        const camera = getCamera();
+        const zoom = { scale: camera.scale * scaleChange, focalPoint: focalPoint.get() };
+        moveCamera(zoomCamera(camera, zoom, bounds));
+      }
+    });
+}
+
+function createTapGesture({ getCamera, lastScrollTime, tapStart, onTap }) {
   return Gesture.Tap()
     .withTestId('viewport-tap')
     .maxDistance(MAX_TAP_DISTANCE)
-    .onBegin(() => isStoppingScroll.set(Date.now() - lastScrollTime.get() < SCROLL_TIMEOUT_MS))
+    .maxDuration(MAX_TAP_DURATION_MS)
+    .onBegin(() => {
+      const time = Date.now();
+      tapStart.set({ time, stopsScroll: time - lastScrollTime.get() < SCROLL_TIMEOUT_MS });
+    })
     .onStart(({ x, y }) => {
-      if (!isStoppingScroll.get()) {
-        scheduleOnRN(onTap, getCamera(), { x, y }, Date.now());
+      const { time, stopsScroll } = tapStart.get();
+      if (!stopsScroll) {
+        scheduleOnRN(onTap, getCamera(), { x, y, time });
       }
     });
 }
@@ -77,8 +91,10 @@ function isDoubleTap(first, second) {
 /** Returns the gesture of a DocumentViewport, which documents onTap and onLongPress. */
 export function useViewportGesture({ controls, bounds, frames, onTap, onLongPress }) {
   const lastScrollTime = useLastScrollTime(controls.camera);
-  const isStoppingScroll = useSharedValue(false);
+  const tapStart = useSharedValue({ time: 0, stopsScroll: false });
+  const focalPoint = useSharedValue({ x: bounds.width / 2, y: bounds.height / 2 });
   const unhandledTapRef = useRef(null);
+  const longPressTimeRef = useRef(0);
 
   function locateTouch(camera, screenPoint) {
     const point = toDocumentPoint(camera, screenPoint);
@@ -90,37 +106,39 @@ export function useViewportGesture({ controls, bounds, frames, onTap, onLongPres
     };
   }
 
-  function toggleZoom(camera, focalPoint) {
+  function toggleZoom(camera, point) {
     const fittedScale = getFittedScale(bounds);
     const isFitted = camera.scale < fittedScale * MAX_FITTED_ZOOM;
     const scale = isFitted ? fittedScale * DOUBLE_TAP_ZOOM : fittedScale;
-    scheduleOnUI(controls.animateCamera, zoomCamera(camera, { scale, focalPoint }, bounds));
+    scheduleOnUI(controls.animateCamera, zoomCamera(camera, { scale, focalPoint: point }, bounds));
   }
 
   // A tap acts at once instead of waiting for a second one, so only taps on bare paper zoom.
-  const handleTap = useStableCallback((camera, point, time) => {
-    const tap = { ...point, time };
+  const handleTap = useStableCallback((camera, tap) => {
     if (isDoubleTap(unhandledTapRef.current, tap)) {
       unhandledTapRef.current = null;
-      toggleZoom(camera, point);
-    } else {
-      unhandledTapRef.current = onTap?.(locateTouch(camera, point)) ? null : tap;
+      toggleZoom(camera, tap);
+    } else if (tap.time > longPressTimeRef.current) {
+      unhandledTapRef.current = onTap?.(locateTouch(camera, tap)) ? null : tap;
     }
   });
-  const handleLongPress = useStableCallback((camera, point) =>
-    onLongPress?.(locateTouch(camera, point)),
-  );
+  const handleLongPress = useStableCallback((camera, point) => {
+    if (onLongPress?.(locateTouch(camera, point))) {
+      longPressTimeRef.current = Date.now();
+    }
+  });
 
   return useMemo(() => {
     const { getCamera } = controls;
     const longPress = Gesture.LongPress().onStart(({ x, y }) =>
       scheduleOnRN(handleLongPress, getCamera(), { x, y }),
     );
-    const tap = createTapGesture({ getCamera, lastScrollTime, isStoppingScroll, onTap: handleTap });
-    // The long press is simultaneous so that a finger which rests first can still scroll.
-    return Gesture.Simultaneous(
-      longPress,
-      Gesture.Race(createScrollGesture(controls, bounds), tap),
+    const tap = createTapGesture({ getCamera, lastScrollTime, tapStart, onTap: handleTap });
+    const scroll = Gesture.Simultaneous(
+      createPanGesture(controls, bounds),
+      createPinchGesture(controls, bounds, focalPoint),
     );
-  }, [controls, bounds, lastScrollTime, isStoppingScroll, handleTap, handleLongPress]);
+    // The long press is simultaneous so that a finger which rests first can still scroll.
+    return Gesture.Simultaneous(longPress, Gesture.Race(scroll, tap));
+  }, [controls, bounds, focalPoint, lastScrollTime, tapStart, handleTap, handleLongPress]);
 }

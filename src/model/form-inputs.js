@@ -1,17 +1,21 @@
 // An input is a form field or a detected placement, as the editor fills it: `{ id, label, field,
 // hint, locations, segmentFields, exclusiveFields }` with a sourceId or a placementId. locations
-// lists `{ pageId, widget }`. segmentFields are the fields that one number is split across, and
-// exclusiveFields the check boxes of which one may be checked; both include the input's own field.
+// lists `{ pageId, widget, displayRect }`. segmentFields are the fields that one number is split
+// across, and exclusiveFields the check boxes of which one may be checked; both include the input's
+// own field.
 import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
 import lowerCase from 'lodash/lowerCase';
 import sortBy from 'lodash/sortBy';
 import upperFirst from 'lodash/upperFirst';
+import { getBoxBounds } from '../page-layout/box-geometry';
 import { toDetectedField } from '../page-layout/detected-field';
+import { transformRect } from '../page-layout/matrix';
+import { getPageToDisplayMatrix } from '../page-layout/page-geometry';
 import { findSegmentRuns, sortInReadingOrder } from './input-order';
 import { isFillable } from './page-widgets';
 
-export function getInputId(sourceId, field) {
+function getInputId(sourceId, field) {
   return `${sourceId}/${field.name}`;
 }
 
@@ -27,6 +31,17 @@ function humanizeFieldName(name) {
       ),
     ) || name
   );
+}
+
+/** displayRect is where the user sees the widget, without the skew of a scan. */
+function createLocation({ page, widget }) {
+  const rotationDeg = Math.round((widget.rect.rotationDeg ?? 0) / 90) * 90;
+  const bounds = getBoxBounds({ ...widget.rect, rotationDeg });
+  return {
+    pageId: page.id,
+    widget,
+    displayRect: transformRect(getPageToDisplayMatrix(page), bounds),
+  };
 }
 
 function listFieldInputs({ pages, widgetsByPageId, hints, nearbyLabels }) {
@@ -47,12 +62,12 @@ function listFieldInputs({ pages, widgetsByPageId, hints, nearbyLabels }) {
       hint,
       nearbyLabel,
       label: hint.label || field.tooltip || nearbyLabel || humanizeFieldName(field.name),
-      locations: fieldEntries.map(entry => ({ pageId: entry.page.id, widget: entry.widget })),
+      locations: fieldEntries.map(createLocation),
     };
   });
 }
 
-function createDetectedInput(placement) {
+function createDetectedInput(placement, page) {
   const field = toDetectedField(placement);
   return {
     id: placement.id,
@@ -60,7 +75,7 @@ function createDetectedInput(placement) {
     field,
     hint: {},
     label: placement.label,
-    locations: [{ pageId: placement.pageId, widget: field.widgets[0] }],
+    locations: [createLocation({ page, widget: field.widgets[0] })],
   };
 }
 
@@ -96,7 +111,13 @@ function linkRelatedFields(inputs) {
 
 /** Returns the inputs of pages in the order that a person fills them. */
 export function listFormInputs({ detectedPlacements, ...form }) {
-  const inputs = [...listFieldInputs(form), ...detectedPlacements.map(createDetectedInput)];
+  const pagesById = keyBy(form.pages, 'id');
+  const inputs = [
+    ...listFieldInputs(form),
+    ...detectedPlacements.map(placement =>
+      createDetectedInput(placement, pagesById[placement.pageId]),
+    ),
+  ];
   const inputsByPageId = groupBy(
     inputs.filter(input => isFillable(input.field)),
     input => input.locations[0].pageId,

@@ -8,7 +8,7 @@ const SEGMENT_LENGTH_PATTERNS = [
 ];
 const MAX_SEGMENT_GAP_POINTS = 20;
 
-const getRect = input => input.locations[0].widget.rect;
+const getRect = input => input.locations[0].displayRect;
 
 function isOnSameRow(first, second) {
   return Math.abs(second.y - first.y) < Math.min(first.height, second.height) / 2;

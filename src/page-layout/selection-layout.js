@@ -27,6 +27,14 @@ export function getOutlineBox(screenBox) {
   return centerBox({ width, height, rotationDeg: screenBox.rotationDeg }, getCenter(screenBox));
 }
 
+/** Keeps a handle in the viewport for as long as its item's center is. */
+function keepInReach(position, itemCenter, viewportLength) {
+  'worklet';
+  const min = Math.min(0, itemCenter) + HANDLE_SIZE / 2;
+  const max = Math.max(viewportLength, itemCenter) - HANDLE_SIZE / 2;
+  return clampValue(position, min, max);
+}
+
 /** A handle sits just outside its corner, and moves inward only to stay within reach. */
 export function getHandleCenter(outline, corner, bounds) {
   'worklet';
@@ -35,9 +43,7 @@ export function getHandleCenter(outline, corner, bounds) {
     y: corner.y * (outline.height + 2 * HANDLE_OFFSET) - HANDLE_OFFSET,
   });
   const center = getCenter(outline);
-  const minX = Math.min(HANDLE_SIZE / 2, center.x);
-  const maxX = Math.max(bounds.width - HANDLE_SIZE / 2, center.x);
-  return { x: clampValue(x, minX, maxX), y };
+  return { x: keepInReach(x, center.x, bounds.width), y: keepInReach(y, center.y, bounds.height) };
 }
 
 /** Returns the top left of the format bar: above the outline, or below when there is no room. */

@@ -2,7 +2,7 @@
 import minBy from 'lodash/minBy';
 import partition from 'lodash/partition';
 import { isToggleField } from '../model/input-values';
-import { getDistanceToBox } from '../page-layout/box-geometry';
+import { getBoxBounds, getDistanceToBox } from '../page-layout/box-geometry';
 import { toDetectedField } from '../page-layout/detected-field';
 import { createGuides } from '../page-layout/snapping';
 import { selectInputWidgetsByPageId } from './editor-inputs';
@@ -70,7 +70,7 @@ function partitionFieldRects(state, pageId) {
     .map(field => ({ field, widget: field.widgets[0] }));
   const widgets = [...selectWidgetsByPageId(state)[pageId], ...detectedWidgets];
   return partition(widgets, ({ field }) => isToggleField(field)).map(entries =>
-    entries.map(({ widget }) => widget.rect),
+    entries.map(({ widget }) => getBoxBounds(widget.rect)),
   );
 }
 

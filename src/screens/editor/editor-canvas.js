@@ -37,7 +37,8 @@ function usePageAnalysis(needsRules) {
   }, [dispatch, mountedFrames, needsRules]);
 }
 
-function EditingLayers({ focus, onSign }) {
+/** children lie over the pages but under the selection, whose handles must stay within reach. */
+function EditingLayers({ focus, onSign, children }) {
   const selectedPlacement = useSelector(selectSelectedPlacement);
   const hasActiveTool = useSelector(selectActiveTool) !== null;
   const dragResult = useSharedValue(null);
@@ -49,6 +50,7 @@ function EditingLayers({ focus, onSign }) {
       <SignerBoxes />
       {!hasActiveTool && <SignHereTags onSign={onSign} />}
       {focus && <PageTextInput focus={focus} />}
+      {children}
       {selectedPlacement && (
         <SelectionControls
           key={selectedPlacement.id}
@@ -79,8 +81,9 @@ export function EditorCanvas({ focus, onSign }) {
         testID="editor-viewport"
         {...touchHandlers}
       >
-        <EditingLayers focus={focus} onSign={onSign} />
-        {!focus && <FloatingControls bottom={controlsBottom} />}
+        <EditingLayers focus={focus} onSign={onSign}>
+          {!focus && <FloatingControls bottom={controlsBottom} />}
+        </EditingLayers>
       </DocumentViewport>
       {choiceSheet}
     </>

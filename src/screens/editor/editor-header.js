@@ -1,19 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
-import { HeaderBackButton, HeaderBar, HeaderIconButton, HeaderText } from '../../components/header';
+import { HeaderBackButton, HeaderBar, HeaderText } from '../../components/header';
 import { Icon } from '../../components/icon';
 import { Touchable } from '../../components/touchable';
-import { redoEdit, selectCanRedo, selectCanUndo, undoEdit } from '../../state/draft-slice';
+import { UndoRedoButtons } from '../../components/undo-redo-buttons';
 import { createThemedStyles } from '../../theme/theme-context';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '../../theme/tokens';
 
 export function EditorHeader({ title, onOpenMenu, onDone }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const dispatch = useDispatch();
-  const canUndo = useSelector(selectCanUndo);
-  const canRedo = useSelector(selectCanRedo);
 
   return (
     <HeaderBar>
@@ -29,20 +25,7 @@ export function EditorHeader({ title, onOpenMenu, onDone }) {
         </HeaderText>
         <Icon name="menu-down" size={22} color="onHeader" />
       </Touchable>
-      <HeaderIconButton
-        icon="undo"
-        label={t('common.undo')}
-        isDisabled={!canUndo}
-        onPress={() => dispatch(undoEdit())}
-        testID="undo-button"
-      />
-      <HeaderIconButton
-        icon="redo"
-        label={t('common.redo')}
-        isDisabled={!canRedo}
-        onPress={() => dispatch(redoEdit())}
-        testID="redo-button"
-      />
+      <UndoRedoButtons undoTestID="undo-button" redoTestID="redo-button" />
       <Touchable onPress={onDone} style={styles.doneButton} testID="done-button">
         <View style={styles.donePill}>
           <HeaderText variant="detail" weight="bold" color="header">

@@ -12,6 +12,7 @@ import {
   selectActiveTool,
   selectFocus,
 } from '../../state/editor-slice';
+import { selectIsFrozen } from '../../state/signing-session';
 import { ExportSheet } from '../export/export-sheet';
 import { usePrintDocument } from '../export/use-print-document';
 import { DocumentMenu } from '../home/document-menu';
@@ -82,6 +83,14 @@ export function EditorWorkspace({ documentId, title, action }) {
   const { startSigning, signingSheet } = useSigning();
   const [openSheet, setOpenSheet] = useState(null);
   useBackHandler(isEditing && isScreenFocused, () => dispatch(finishEditing()));
+
+  // An undo can bring back the signatures that freeze the document.
+  const isFrozen = useSelector(selectIsFrozen);
+  useEffect(() => {
+    if (isFrozen) {
+      dispatch(finishEditing());
+    }
+  }, [dispatch, isFrozen]);
 
   function showSheet(name) {
     dispatch(finishEditing());

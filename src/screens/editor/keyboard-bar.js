@@ -16,6 +16,8 @@ import { useInputLabel, useInputNavigation } from './use-input-navigation';
 import { useIsShortWindow } from './use-is-short-window';
 import { useTextEditing, useTextEntry } from './use-text-editing';
 
+const MAX_TOOLTIP_LENGTH = 40;
+
 // Only iOS announces the keyboard before it moves.
 const KEYBOARD_EVENT_PREFIX = Platform.OS === 'ios' ? 'keyboardWill' : 'keyboardDid';
 
@@ -39,7 +41,10 @@ const FieldNavigation = memo(({ input }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useDispatch();
-  const label = useInputLabel(input);
+  const fullLabel = useInputLabel(input);
+  // A long tooltip tends to start with its section's name, which is all that would fit.
+  const isLongTooltip = fullLabel === input.field.tooltip && fullLabel.length > MAX_TOOLTIP_LENGTH;
+  const label = (isLongTooltip && input.nearbyLabel) || fullLabel;
   const { position, hasPrevious, hasNext, focusPrevious, focusNext } = useInputNavigation(input);
   return (
     <>

@@ -35,8 +35,9 @@ function ThumbnailStrip({ pages }) {
   );
 
   useEffect(() => {
-    listRef.current.scrollToIndex({ index: currentPageIndex, viewPosition: 0.5 });
-  }, [currentPageIndex]);
+    const offset = Math.max(0, (currentPageIndex + 0.5) * ITEM_WIDTH - bounds.width / 2);
+    listRef.current.scrollToOffset({ offset });
+  }, [currentPageIndex, bounds.width]);
 
   function renderPage({ item: page, index }) {
     const isCurrent = index === currentPageIndex;
@@ -125,6 +126,8 @@ const useStyles = createThemedStyles(colors => ({
     gap: SPACING.xs,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
     boxShadow: SHADOWS.floating,
   },

@@ -6,7 +6,7 @@ import { StyleSheet, TextInput } from 'react-native';
 import { ScaledBox } from '../../canvas/page-anchor';
 import { useViewport } from '../../canvas/viewport-context';
 import { PAGE_FONT_NAME } from '../../fonts/font-files';
-import { measureText } from '../../fonts/page-font-metrics';
+import { ASCENT, measureText } from '../../fonts/page-font-metrics';
 import { getTextEndRect } from '../../model/text-editing';
 import { getBoxBounds } from '../../page-layout/box-geometry';
 import { useTheme } from '../../theme/theme-context';
@@ -67,7 +67,8 @@ function getTextStyle(editing, layoutScale) {
     return { ...style, ...getCombStyle(editing, layoutScale) };
   }
   const paddingHorizontal = input ? FIELD_PADDING_POINTS * layoutScale : 0;
-  return { ...style, color: shape.color, paddingHorizontal };
+  const paddingTop = isMultiline ? (shape.runs[0].y - ASCENT * shape.fontSize) * layoutScale : 0;
+  return { ...style, color: shape.color, paddingHorizontal, paddingTop };
 }
 
 function FocusedTextInput({ focus, editing, isCurrent, onFocus }) {

@@ -139,6 +139,7 @@ export function usePageTouches({ onChoose, onSign }) {
       haptics.triggerFeedback('select');
       activateTarget(target);
     }
+    return target !== null;
   }
 
   return { onTap: handleTap, onLongPress: handleLongPress };

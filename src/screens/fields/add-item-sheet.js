@@ -13,7 +13,7 @@ import { Sheet } from '../../components/sheet';
 import { PLACEMENT_TOOLS } from '../../model/placement-tools';
 import { buildToolPlacement, insertPlacements } from '../../state/editor-placement-edits';
 import { selectPages } from '../../state/editor-selectors';
-import { viewportMoved } from '../../state/editor-slice';
+import { revealRequested, viewportMoved } from '../../state/editor-slice';
 import { TOOL_ICONS } from '../editor/tool-icons';
 
 const KINDS = [...PLACEMENT_TOOLS, 'signature', 'initials'];
@@ -56,6 +56,7 @@ export function AddItemSheet({ isOpen, onClose, onAdded, onSign }) {
     const { id: pageId, width, height } = pages[pageIndex];
     const point = { pageId, x: width / 2, y: height / 2 };
     onClose();
+    dispatch(revealRequested({ pageId, rect: { x: 0, y: 0, width, height } }));
     if (!PLACEMENT_TOOLS.includes(kind)) {
       // A signature with no line goes to the center of the editor's viewport.
       dispatch(viewportMoved(point));

@@ -2,7 +2,6 @@ import { useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { PagePreview } from '../../canvas/page-preview';
 import { Card } from '../../components/card';
 import { ColorSwatches } from '../../components/color-swatches';
 import { IconButton } from '../../components/icon-button';
@@ -18,10 +17,10 @@ import { SPACING } from '../../theme/tokens';
 import { DateSheet } from '../editor/date-sheet';
 import { describeTextProblem } from '../editor/text-input-options';
 import { usePlacementActions } from '../editor/use-placement-actions';
+import { ItemCloseUp } from './item-close-up';
 import { describePosition } from './item-rows';
 
 const STEPS = { large: { points: 20, degrees: 45 }, small: { points: 2, degrees: 5 } };
-const PREVIEW_SIZE = { width: 124, height: 160 };
 
 function TextEditor({ placement, page }) {
   const { t } = useTranslation();
@@ -82,7 +81,7 @@ function AdjustmentPad({ placement, page, actions }) {
   return (
     <>
       <Card style={styles.padCard}>
-        <PagePreview page={page} {...PREVIEW_SIZE} />
+        <ItemCloseUp placement={placement} page={page} />
         <View>
           <View style={styles.padRow}>
             {renderRotate('rotate-left', 'rotateLeft', -degrees)}
@@ -192,8 +191,8 @@ const styles = StyleSheet.create({
   padCard: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-evenly',
-    paddingVertical: SPACING.sm,
+    gap: SPACING.sm,
+    padding: SPACING.sm,
   },
   padRow: { flexDirection: 'row', justifyContent: 'space-between' },
 });
