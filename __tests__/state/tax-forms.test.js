@@ -116,11 +116,11 @@ describe('one-tap fill', () => {
 
   it('reports the required answers that are left', async () => {
     const { store, formSource } = await openForm('w-9');
-    await store.dispatch(saveMyDetails({ ssn: '' }));
+    await store.dispatch(saveMyDetails({ city: '', ssn: '' }));
 
     const { missingInputs } = store.dispatch(fillFromMyDetails(formSource));
 
-    expect(missingInputs.map(({ input }) => input.key)).toEqual(['ssn']);
+    expect(missingInputs.map(({ input }) => input.key)).toEqual(['mailing_cityLine', 'ssn']);
   });
 
   it('consumes the free use of that form only', async () => {

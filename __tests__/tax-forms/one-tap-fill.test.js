@@ -13,11 +13,19 @@ const ABROAD = {
 };
 const W_9_ADDRESS = { 'f1_07[0]': '418 Pecan Street', 'f1_08[0]': 'Austin, TX 78701' };
 
-function planFill(formId, detailOverrides, formValues) {
+function planFill(formId, detailOverrides, formValues, filerAnswers) {
   const { draft, formSource } = buildFormDraft(formId, formValues);
-  const plan = planOneTapFill(draft, formSource, buildDetails(detailOverrides));
+  const plan = planOneTapFill(draft, formSource, {
+    details: buildDetails(detailOverrides),
+    filerAnswers,
+  });
   const values = mapKeys(plan.values, (_, name) => getShortName(name));
-  return { values, fieldNames: Object.keys(values), obstacles: plan.obstacles };
+  return {
+    values,
+    fieldNames: Object.keys(values),
+    obstacles: plan.obstacles,
+    filerOptions: plan.filerChoice?.options.map(option => option.value),
+  };
 }
 
 describe('W-9', () => {
@@ -60,10 +68,11 @@ describe('W-9', () => {
     );
   });
 
-  it('fills only the address when a person and a business are saved with no classification', () => {
-    const { values, obstacles } = planFill('w-9', { taxClassification: '' });
+  it('asks for the classification when a person and a business are saved without one', () => {
+    const { values, filerOptions } = planFill('w-9', { taxClassification: '' });
 
-    expect({ values, obstacles }).toEqual({ values: W_9_ADDRESS, obstacles: ['unknownFiler'] });
+    expect(values).toEqual({});
+    expect(filerOptions).toHaveLength(7);
   });
 
   it('follows the box checked on the form when no classification is saved', () => {
@@ -72,8 +81,8 @@ describe('W-9', () => {
     expect(values['f1_01[0]']).toBe('Rivera Studio LLC');
   });
 
-  it('fills only the address when the checked box contradicts the saved classification', () => {
-    expect(planFill('w-9', { ein: EIN }, { 'c1_1[5]': '6' }).values).toEqual(W_9_ADDRESS);
+  it('asks to confirm a checked box that contradicts the saved classification', () => {
+    expect(planFill('w-9', { ein: EIN }, { 'c1_1[5]': '6' }).filerOptions).toEqual(['llc']);
   });
 
   it.each(['Sam Ortiz', 'Ana Rivera Jr', 'Ana Rivera LLC'])(
@@ -138,15 +147,32 @@ it('names an LLC as the SS-4 applicant and its owner as the responsible party', 
   });
 });
 
-it.each(['8821', '2848'])(
-  'leaves the taxpayer of %s to an owner who also has a business',
-  formId => {
-    const { values, obstacles } = planFill(formId, { ein: EIN });
+it.each(['8821', '2848'])('asks who files %s when a person and a business are saved', formId => {
+  const { values, filerOptions } = planFill(formId, { ein: EIN });
 
-    expect(Object.values(values).join()).not.toMatch(/LLC|6789|2345678/);
-    expect(obstacles).toEqual(['unknownFiler']);
-  },
-);
+  expect({ values, filerOptions }).toEqual({
+    values: {},
+    filerOptions: ['individual', 'business'],
+  });
+});
+
+it.each([
+  ['individual', 'Ana Rivera', '123-45-6789'],
+  ['business', 'Rivera Studio LLC', EIN],
+])('fills an 8821 for the %s that the user chose', (taxpayerType, expectedName, expectedTin) => {
+  expect(planFill('8821', { ein: EIN }, {}, { taxpayerType }).values).toMatchObject({
+    'f1_6[0]': `${expectedName}\n418 Pecan Street\nAustin, TX 78701`,
+    'f1_7[0]': expectedTin,
+  });
+});
+
+it('fills nothing on a W-7 for another applicant, even if the saved name cannot be split', () => {
+  const formValues = { 'f1_07[0]': 'Luis', 'f1_09[0]': 'Rivera López' };
+
+  expect(planFill('w-7', { name: 'Ana Rivera López' }, formValues).obstacles).toEqual([
+    'otherFiler',
+  ]);
+});
 
 it('puts an ITIN in the ITIN field of a 2848', () => {
   expect(

@@ -8,16 +8,15 @@ import { selectMyDetails } from './my-details-slice';
 
 /**
  * Fills a guided form from My details as one undo step, and consumes the free use if it wrote
- * anything. Returns `{ hasFilled, detailKeys, obstacles, missingInputs, previousDraft }`.
+ * anything. Returns planOneTapFill's report with `{ hasFilled, missingInputs, previousDraft }`.
  */
-export function fillFromMyDetails(formSource) {
+export function fillFromMyDetails(formSource, filerAnswers) {
   return (dispatch, getState) => {
     const previousDraft = selectDraft(getState());
-    const { values, ...report } = planOneTapFill(
-      previousDraft,
-      formSource,
-      selectMyDetails(getState()),
-    );
+    const { values, ...report } = planOneTapFill(previousDraft, formSource, {
+      details: selectMyDetails(getState()),
+      filerAnswers,
+    });
     const hasFilled =
       !isEmpty(values) &&
       dispatch(editDraft(draft => setFieldValues(draft, formSource.sourceId, values)));

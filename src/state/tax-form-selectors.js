@@ -4,7 +4,7 @@ import isEqual from 'lodash/isEqual';
 import { EMPTY_DETAILS } from '../model/my-details';
 import { buildFieldHints } from '../tax-forms/field-hints';
 import { listSignatureLines } from '../tax-forms/form-source';
-import { planOneTapFill } from '../tax-forms/one-tap-fill';
+import { hasAnotherFiler } from '../tax-forms/one-tap-fill';
 import { listMissingInputs, readAnswers } from '../tax-forms/read-answers';
 import { recognizeForm } from '../tax-forms/recognize-form';
 import { selectDraft } from './draft-slice';
@@ -40,7 +40,7 @@ export const selectUnfinishedFormSource = createSelector(
     ),
 );
 
-export const selectTaxFormsBySourceId = createSelector([selectFormSources], formSources =>
+const selectTaxFormsBySourceId = createSelector([selectFormSources], formSources =>
   Object.fromEntries(formSources.map(({ sourceId, form }) => [sourceId, form])),
 );
 
@@ -74,11 +74,10 @@ export function selectWizardSources(state, sourceId) {
     return { details };
   }
   const draft = selectDraft(state);
-  const { obstacles } = planOneTapFill(draft, formSource, details);
   return {
     formSource,
     formAnswers: readAnswers(draft, formSource),
-    details: obstacles.includes('otherFiler') ? EMPTY_DETAILS : details,
+    details: hasAnotherFiler(draft, formSource, details) ? EMPTY_DETAILS : details,
   };
 }
 

@@ -2,7 +2,7 @@
 import countBy from 'lodash/countBy';
 import keyBy from 'lodash/keyBy';
 import sortBy from 'lodash/sortBy';
-import { getFullLabel, isTinInput, listFieldNames } from './questions';
+import { getFullLabel, isTinInput, listFieldNames, listInputs } from './questions';
 import { readQuestions } from './read-answers';
 
 const INPUT_MODES = { count: 'numeric', phone: 'tel' };
@@ -65,10 +65,7 @@ function listInputHints({ question, input, applicableInput }, language) {
 
 function buildMappedHints(draft, formSource, language) {
   const { fieldMap } = formSource.form;
-  const applicableInputs = keyBy(
-    readQuestions(draft, formSource).flatMap(question => question.inputs),
-    'key',
-  );
+  const applicableInputs = keyBy(listInputs(readQuestions(draft, formSource)), 'key');
   const entries = fieldMap.questions.flatMap(question =>
     question.inputs.map(input => ({
       question,

@@ -5,7 +5,7 @@ import uniqBy from 'lodash/uniqBy';
 import { getDetailValue } from '../model/detail-suggestions';
 import { EMPTY_DETAILS, TAX_CLASSIFICATIONS } from '../model/my-details';
 import { getCleanAnswer } from './answer-schemas';
-import { flattenInputs } from './questions';
+import { flattenInputs, listInputs } from './questions';
 
 const SINGLE_KEYS = [
   'name',
@@ -50,10 +50,7 @@ function getAddressChanges(form, questions, details) {
 
 /** Returns the changes to My details that the valid answers of resolved questions would make. */
 export function getDetailChanges(form, questions, details) {
-  const answers = getAnswersByDetailKey(
-    form,
-    questions.flatMap(question => question.inputs),
-  );
+  const answers = getAnswersByDetailKey(form, listInputs(questions));
   const taxClassification = [answers.taxClassification, answers.classification].find(value =>
     TAX_CLASSIFICATIONS.includes(value),
   );

@@ -5,39 +5,53 @@ import { createDetailDefaults } from './detail-answers';
 import { getFormValues, isFieldLocked } from './form-source';
 import {
   flattenInputs,
-  isTinInput,
+  getChosenOption,
   isTypedInput,
   listFieldNames,
+  listInputs,
   resolveQuestions,
 } from './questions';
 import { readAnswers } from './read-answers';
 import { isSameEntry } from './same-entry';
 import { getInputValues } from './write-answers';
 
+const EMPTY_PLAN = { values: {}, detailKeys: [], obstacles: [], filerChoice: null };
+
 const isBlank = value => value === OFF_STATE || value.trim() === '';
 
-/** Answers every question from details, except that the choices already made on the form stand. */
-function proposeQuestions(draft, formSource, details) {
+/** Answers every question from details, except that the choices already made stand. */
+function proposeQuestions(draft, formSource, { details, filerAnswers }) {
   const { fieldMap } = formSource.form;
   const formAnswers = readAnswers(draft, formSource);
-  const choices = fieldMap.questions
-    .flatMap(question => question.inputs)
+  const choices = listInputs(fieldMap.questions)
     .filter(input => !isTypedInput(input))
     .map(({ key }) => [key, formAnswers[key]]);
-  return resolveQuestions(fieldMap, Object.fromEntries(choices), createDetailDefaults(details));
+  const answers = { ...Object.fromEntries(choices), ...filerAnswers };
+  return resolveQuestions(fieldMap, answers, createDetailDefaults(details));
 }
 
-/** The filer is unknown if neither the form nor details choose one, or if they disagree. */
-function canDetermineFiler(questions, details) {
-  const getDetailAnswer = createDetailDefaults(details);
-  return questions
-    .flatMap(question => question.inputs)
-    .filter(input => input.determinesFiler)
-    .every(input => input.value !== '' && ['', input.value].includes(getDetailAnswer(input, {})));
+/** The user must say who files if neither the form nor details do, and confirm it if they disagree. */
+function findFilerChoice(questions, details) {
+  const input = listInputs(questions).find(({ determinesFiler }) => determinesFiler);
+  if (!input || input.value === '') {
+    return input;
+  }
+  const detailAnswer = createDetailDefaults(details)(input, {});
+  const isContradicted = detailAnswer !== '' && detailAnswer !== input.value;
+  return isContradicted ? { ...input, options: [getChosenOption(input)] } : undefined;
 }
 
-function isAboutFiler(question) {
-  return question.inputs.some(input => input.identifiesFiler || isTinInput(input));
+/** Returns whether the form already names a filer who is neither the saved person nor their business. */
+export function hasAnotherFiler(draft, formSource, details) {
+  const formAnswers = readAnswers(draft, formSource);
+  const filerName = listInputs(formSource.form.fieldMap.questions)
+    .filter(input => input.identifiesFiler)
+    .map(input => formAnswers[input.key])
+    .join(' ');
+  return (
+    !isBlank(filerName) &&
+    ![details.name, details.businessName].some(name => isSameEntry(name, filerName))
+  );
 }
 
 function listProposals(question, form, currentValues) {
@@ -58,21 +72,29 @@ function listProposals(question, form, currentValues) {
  * Returns what one tap writes to a guided form: `values` by field name, the `detailKeys` that they
  * come from, and the `obstacles` that kept it from writing more:
  * - 'otherFiler': the form names someone else, so nothing is written;
- * - 'unknownFiler': details do not say whether the person or the business files;
  * - 'conflict': part of a question holds other text, which the rest of it must not be mixed with;
  * - 'ambiguousAddress': the saved address may be the old or the new one.
+ * If either the person or their business could be the filer, nothing is written and `filerChoice` is
+ * the input to ask. Pass the user's answer to it as filerAnswers, by input key.
  */
-export function planOneTapFill(draft, formSource, details) {
+export function planOneTapFill(draft, formSource, { details, filerAnswers }) {
   const { form } = formSource;
+  const questions = proposeQuestions(draft, formSource, { details, filerAnswers });
+  const filerChoice = !filerAnswers && findFilerChoice(questions, details);
+  if (filerChoice) {
+    return { ...EMPTY_PLAN, filerChoice };
+  }
+
   const currentValues = getFormValues(draft, formSource);
-  const questions = proposeQuestions(draft, formSource, details);
-  const isFilerKnown = canDetermineFiler(questions, details);
   const proposalGroups = questions
-    .filter(question => !question.hasAmbiguousAddress && (isFilerKnown || !isAboutFiler(question)))
+    .filter(question => !question.hasAmbiguousAddress)
     .map(question => listProposals(question, form, currentValues));
   const conflicts = proposalGroups.flat().filter(proposal => proposal.isConflicting);
-  if (conflicts.some(({ input }) => input.identifiesFiler)) {
-    return { values: {}, detailKeys: [], obstacles: ['otherFiler'] };
+  if (
+    conflicts.some(({ input }) => input.identifiesFiler) ||
+    hasAnotherFiler(draft, formSource, details)
+  ) {
+    return { ...EMPTY_PLAN, obstacles: ['otherFiler'] };
   }
 
   const isWritable = name => isBlank(currentValues[name]) && !isFieldLocked(formSource, name);
@@ -81,12 +103,12 @@ export function planOneTapFill(draft, formSource, details) {
     .flat()
     .filter(({ input }) => listFieldNames(input).every(isWritable));
   return {
+    ...EMPTY_PLAN,
     values: Object.assign({}, ...proposals.map(proposal => proposal.values)),
     detailKeys: flattenInputs(proposals.map(proposal => proposal.input))
-      .filter(input => input.isDefault)
+      .filter(input => input.value)
       .map(input => input.detailKey),
     obstacles: [
-      !isFilerKnown && 'unknownFiler',
       conflicts.length > 0 && 'conflict',
       form.fieldMap.questions.some(question => question.hasAmbiguousAddress) && 'ambiguousAddress',
     ].filter(Boolean),

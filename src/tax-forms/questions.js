@@ -10,6 +10,10 @@ function isConditionMet(condition, answers) {
   );
 }
 
+export function listInputs(questions) {
+  return questions.flatMap(question => question.inputs);
+}
+
 /** Returns the inputs that take an answer: a joined field is replaced by its parts. */
 export function flattenInputs(inputs) {
   return inputs.flatMap(input => input.parts ?? input);

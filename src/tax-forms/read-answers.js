@@ -74,7 +74,7 @@ export function readQuestions(draft, formSource) {
 
 /** Returns `{ question, input }` for each required input whose fields are empty. */
 export function listMissingInputs(draft, formSource) {
-  const isMissing = input => input.isRequired && input.value === '';
+  const isMissing = input => input.isRequired && input.type !== 'checkbox' && !input.value;
   return readQuestions(draft, formSource).flatMap(question =>
     question.inputs
       .filter(input => isMissing(input) && listFieldNames(input).length > 0)

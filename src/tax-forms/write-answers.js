@@ -18,7 +18,7 @@ import {
   isAnswerPlacement,
   isFieldLocked,
 } from './form-source';
-import { getChosenOption, isTypedInput, listFieldNames } from './questions';
+import { getChosenOption, isTypedInput, listFieldNames, listInputs } from './questions';
 import { wrapAcrossFields } from './text-fitting';
 
 const DEFAULT_SEPARATOR = ', ';
@@ -73,10 +73,6 @@ export function getInputValues(form, input) {
     return zipObject(input.lines, wrapAcrossFields(form, input.lines, text));
   }
   return { [input.field]: text, ...getTargetValues(input.alsoChecks) };
-}
-
-function listInputs(questions) {
-  return questions.flatMap(question => question.inputs);
 }
 
 function getBlankValues(form) {

@@ -10,14 +10,34 @@ import { describeLocation } from '../../tax-forms/describe-location';
 import { getFullLabel } from '../../tax-forms/questions';
 import { useFreeUseCaption } from './use-free-use-caption';
 
-/** Says what one tap filled and what it left. report is the result of fillFromMyDetails, or null. */
-export function FillReportSheet({ isOpen, onClose, report, formId, onUndo, onOpenWizard }) {
+/** Asks who files, or says what was filled and what is left. report comes from fillFromMyDetails. */
+export function FillReportSheet({
+  isOpen,
+  onClose,
+  report,
+  formId,
+  onChooseFiler,
+  onUndo,
+  onOpenWizard,
+}) {
   const { t, i18n } = useTranslation();
   const wizardCaption = useFreeUseCaption({ feature: 'wizard', formId });
   if (report === null) {
     return null;
   }
-  const { hasFilled, detailKeys, obstacles, missingInputs } = report;
+  const { hasFilled, detailKeys, obstacles, missingInputs, filerChoice } = report;
+  if (filerChoice) {
+    return (
+      <Sheet
+        isOpen={isOpen}
+        onClose={onClose}
+        title={t('taxForms.oneTap.filerTitle')}
+        subtitle={t('taxForms.oneTap.filerMessage')}
+      >
+        <FilerOptions input={filerChoice} onChoose={onChooseFiler} />
+      </Sheet>
+    );
+  }
 
   function closeAndRun(action) {
     onClose();
@@ -65,5 +85,22 @@ export function FillReportSheet({ isOpen, onClose, report, formId, onUndo, onOpe
         onPress={() => closeAndRun(onOpenWizard)}
       />
     </Sheet>
+  );
+}
+
+function FilerOptions({ input, onChoose }) {
+  const { language } = useTranslation().i18n;
+  return (
+    <ListGroup>
+      {input.options.map(({ value, label, description }) => (
+        <ListRow
+          key={value}
+          label={label[language]}
+          description={description?.[language]}
+          trailingIcon="chevron-right"
+          onPress={() => onChoose({ [input.key]: value })}
+        />
+      ))}
+    </ListGroup>
   );
 }

@@ -37,9 +37,10 @@ export function useOneTapFill(formSource) {
   }
 
   function showReport(newReport) {
-    if (newReport.missingInputs.length > 0) {
+    const isIncomplete = newReport.missingInputs.length > 0;
+    setIsReportOpen(isIncomplete);
+    if (isIncomplete) {
       setReport(newReport);
-      setIsReportOpen(true);
     } else {
       const details = describeDetails(t, newReport.detailKeys);
       showToast(t('taxForms.oneTap.complete', { details }), {
@@ -49,14 +50,14 @@ export function useOneTapFill(formSource) {
     }
   }
 
-  async function fillForm() {
+  async function fillForm(filerAnswers) {
     if (!checkProGate({ feature: 'oneTapFill', formId: formSource.form.id })) {
       return;
     }
     if (!hasDetails) {
       await offerMyDetails();
     } else if (await ensureEditable()) {
-      showReport(dispatch(fillFromMyDetails(formSource)));
+      showReport(dispatch(fillFromMyDetails(formSource, filerAnswers)));
     }
   }
 
@@ -66,6 +67,7 @@ export function useOneTapFill(formSource) {
       report,
       isOpen: isReportOpen,
       onClose: () => setIsReportOpen(false),
+      onChooseFiler: filerAnswers => fillForm(filerAnswers).catch(showError),
       onUndo: () => undoFill(report),
     },
   };

@@ -22,6 +22,7 @@ export function ChoiceInput({ input, isLocked }) {
         <OptionCard
           key={option.value}
           label={option.label[i18n.language]}
+          description={option.description?.[i18n.language]}
           isSelected={option.value === input.value}
           isDisabled={isLocked}
           onPress={() => chooseOption(option)}

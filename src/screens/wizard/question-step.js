@@ -1,9 +1,13 @@
+import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/notice';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/app-text';
+import { Icon } from '../../components/icon';
 import { describeLocation } from '../../tax-forms/describe-location';
 import { isFieldLocked } from '../../tax-forms/form-source';
 import { flattenInputs, isTypedInput, listFieldNames } from '../../tax-forms/questions';
+import { SPACING } from '../../theme/tokens';
 import { CheckboxInput, ChoiceInput } from './choice-inputs';
 import { StepLayout } from './step-layout';
 import { TypedInput } from './typed-input';
@@ -21,7 +25,10 @@ export function QuestionStep({ wizard }) {
     .filter(input => !isTypedInput(input))
     .map(input => errors[input.key])
     .find(Boolean);
-  const isPrefilled = inputs.some(input => input.isDefault && input.detailKey && !input.defaultKey);
+  // Fixed for the step, so that the inputs do not move when the user changes one.
+  const [isPrefilled] = useState(
+    inputs.some(input => input.isDefault && input.detailKey && !input.defaultKey),
+  );
   const captionParts = [
     t('wizard.questionNumber', { number: stepIndex + 1, total: questions.length }),
     describeLocation(t, language, question),
@@ -42,9 +49,7 @@ export function QuestionStep({ wizard }) {
       onBack={stepIndex > 0 ? wizard.showPreviousStep : undefined}
       onNext={wizard.showNextStep}
     >
-      {isPrefilled && (
-        <Notice icon="card-account-details-outline" message={t('wizard.prefilled')} />
-      )}
+      {isPrefilled && <PrefillNote />}
       {inputs.map((input, index) => {
         const Input = COMPONENTS_BY_TYPE[input.type] ?? TypedInput;
         return (
@@ -59,3 +64,25 @@ export function QuestionStep({ wizard }) {
     </StepLayout>
   );
 }
+
+function PrefillNote() {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.note}>
+      <Icon name="card-account-details-outline" size={18} color="textSecondary" />
+      <AppText variant="caption" weight="medium" color="textSecondary" style={styles.noteText}>
+        {t('wizard.prefilled')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    marginHorizontal: SPACING.xs,
+  },
+  noteText: { flex: 1 },
+});

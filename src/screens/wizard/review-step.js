@@ -1,4 +1,5 @@
 import isEmpty from 'lodash/isEmpty';
+import upperFirst from 'lodash/upperFirst';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -33,7 +34,7 @@ export function ReviewStep({ form, wizard, onFinish }) {
         <ListGroup>
           <SwitchRow
             label={t('wizard.saveDetails')}
-            description={describeDetails(t, Object.keys(detailChanges))}
+            description={upperFirst(describeDetails(t, Object.keys(detailChanges)))}
             isOn={savesDetails}
             onChange={setSavesDetails}
           />

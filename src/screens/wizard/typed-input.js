@@ -19,6 +19,7 @@ const PROPS_BY_TYPE = {
     ...INPUT_PROPS.text,
     multiline: true,
     rows: 4,
+    textAlignVertical: 'top',
     enterKeyHint: 'enter',
     submitBehavior: 'newline',
   },

@@ -58,11 +58,16 @@ export function useStoredProgress({ formId, sourceId }) {
     return removeWizardProgress(services, wizard);
   }
 
+  function restartWizard() {
+    setReadResult({});
+    removeProgress().then(readProgress, readError => setReadResult({ readError }));
+  }
+
   return {
     ...readResult,
     hasSaveFailed,
     readProgress,
-    ignoreProgress: () => setReadResult({ initialProgress: NO_PROGRESS }),
+    restartWizard,
     saveProgress,
     removeProgress,
   };

@@ -73,10 +73,5 @@ export function useWizard({ form, sourceId, initialProgress, onProgress }) {
       setIsRevising(true);
       showStep(revisedQuestion);
     },
-    resetWizard() {
-      hookForm.reset({});
-      setIsRevising(false);
-      setStepId(null);
-    },
   };
 }

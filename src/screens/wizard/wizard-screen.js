@@ -36,11 +36,7 @@ function ReadFailure({ storage }) {
         message={describeError(t, storage.readError).message}
       >
         <Button label={t('common.retry')} onPress={storage.readProgress} />
-        <Button
-          variant="secondary"
-          label={t('wizard.startOver')}
-          onPress={storage.ignoreProgress}
-        />
+        <Button variant="secondary" label={t('wizard.startOver')} onPress={storage.restartWizard} />
       </EmptyState>
     </ScreenContent>
   );

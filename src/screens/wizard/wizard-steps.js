@@ -14,7 +14,7 @@ import { useWizardCompletion } from './use-wizard-completion';
 /** storage is the result of useStoredProgress, once it has been read. */
 export function WizardSteps({ form, sourceId, storage }) {
   const { t } = useTranslation();
-  const { askConfirmation, showError } = useDialogs();
+  const { askConfirmation } = useDialogs();
   const { initialProgress, saveProgress, removeProgress, hasSaveFailed } = storage;
   const wizard = useWizard({ form, sourceId, initialProgress, onProgress: saveProgress });
   const finishWizard = useWizardCompletion({ form, wizard, removeProgress });
@@ -29,8 +29,7 @@ export function WizardSteps({ form, sourceId, storage }) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      wizard.resetWizard();
-      await removeProgress().catch(showError);
+      storage.restartWizard();
     }
   }
 

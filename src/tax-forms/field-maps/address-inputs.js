@@ -7,7 +7,7 @@ const FOREIGN_PIECE_NAMES = ['street', 'city', 'province', 'postalCode', 'countr
 
 export const ADDRESS_LABELS = {
   address: { en: 'Address', es: 'Dirección' },
-  street: { en: 'Street and apartment or suite', es: 'Calle y apartamento u oficina' },
+  street: { en: 'Street address', es: 'Calle y número' },
   cityLine: { en: 'City, state and ZIP code', es: 'Ciudad, estado y código postal' },
   foreignCityLine: {
     en: 'City, province and postal code',

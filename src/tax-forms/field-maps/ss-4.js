@@ -299,7 +299,7 @@ export const FORM_SS_4 = {
       id: 'streetAddress',
       line: '5a–5b',
       when: { hasStreetAddress: true },
-      labelPrefix: { en: 'Street address', es: 'Dirección física' },
+      labelPrefix: { en: 'Location', es: 'Dirección física' },
       title: { en: 'What is the street address?', es: '¿Cuál es la dirección física?' },
       help: { en: 'This cannot be a P.O. box.', es: 'No puede ser un apartado postal.' },
       inputs: defineTwoLineAddress({

@@ -255,7 +255,13 @@ export const FORM_W_7 = {
           detailKey: 'firstName',
           field: `${PAGE}.f1_07[0]`,
         },
-        { key: 'middleName', type: 'text', label: MIDDLE_NAME, field: `${PAGE}.f1_08[0]` },
+        {
+          key: 'middleName',
+          type: 'text',
+          label: MIDDLE_NAME,
+          identifiesFiler: true,
+          field: `${PAGE}.f1_08[0]`,
+        },
         {
           key: 'lastName',
           type: 'text',

@@ -65,6 +65,10 @@ export const FORM_W_9 = {
             {
               value: 'individual',
               label: { en: 'Individual or sole proprietor', es: 'Individuo o dueño único' },
+              description: {
+                en: 'Also your one-owner LLC, unless it is taxed as a corporation',
+                es: 'También tu LLC de un solo dueño, salvo que tribute como corporación',
+              },
               field: `${LINE_3}.c1_1[0]`,
               onState: '1',
             },

@@ -1,0 +1,140 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { saveMyDetails } from '../../src/state/my-details-slice';
+import { buildDetails } from '../../test-utils/builders';
+import { launchStore } from '../../test-utils/launch-store';
+import { pressControl, renderApp } from '../../test-utils/render-app';
+import { renderAppWithDocument } from '../../test-utils/render-document';
+import { buildSampleFormFile } from '../../test-utils/tax-forms';
+
+async function createDeviceWithDetails(overrides) {
+  const { device, store } = await launchStore();
+  await store.dispatch(saveMyDetails(buildDetails(overrides)));
+  return device;
+}
+
+async function enterText(label, text) {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
+}
+
+async function openW9Wizard(device) {
+  await renderApp(device);
+  const [libraryButton] = await screen.findAllByRole('button', { name: 'Tax forms' });
+  fireEvent.press(libraryButton);
+  await enterText('Search by name or purpose', 'w9');
+  await screen.findByTestId('page-image');
+  await pressControl(/Answer step by step/);
+}
+
+async function pressNext(count = 1) {
+  for (let index = 0; index < count; index++) {
+    await pressControl('Next');
+  }
+}
+
+/** Opens the W-9 wizard with details saved, and accepts answers up to the step at stepIndex. */
+async function openWizardAt(stepIndex, detailOverrides) {
+  const device = await createDeviceWithDetails(detailOverrides);
+  await openW9Wizard(device);
+  await pressControl('Yes', 'radio');
+  await pressNext(stepIndex);
+  return device;
+}
+
+const [NAME_STEP, TIN_STEP, REVIEW_STEP] = [2, 4, 7];
+
+describe('the wizard', () => {
+  it('blocks Next on an invalid SSN', async () => {
+    await openWizardAt(TIN_STEP);
+
+    await enterText('SSN or ITIN', '12345');
+    await pressNext();
+
+    expect(screen.getByText('Enter 9 digits, like 123-45-6789.')).toBeOnTheScreen();
+  });
+
+  it('resumes after a relaunch, at no cost', async () => {
+    const device = await openWizardAt(NAME_STEP);
+    await enterText('Full name', 'Sam Ortiz');
+
+    await act(async () => screen.unmount());
+    await openW9Wizard(device);
+
+    expect(await screen.findByDisplayValue('Sam Ortiz')).toBeOnTheScreen();
+  });
+
+  it('forgets the answers on Start over', async () => {
+    await openWizardAt(NAME_STEP);
+
+    await pressControl('Start over');
+    await pressControl('Start over');
+
+    expect(await screen.findByRole('radio', { name: 'Yes' })).not.toBeChecked();
+  });
+
+  it('returns to Review after an answer is changed from there', async () => {
+    await openWizardAt(REVIEW_STEP);
+
+    await pressControl(/What is your address/);
+    await enterText('City', 'Dallas');
+    await pressNext();
+
+    expect(screen.getByText('City: Dallas')).toBeOnTheScreen();
+  });
+
+  it('saves new answers to My details when asked to', async () => {
+    const device = await openWizardAt(NAME_STEP, { businessName: '' });
+    await enterText('Business name', 'Pecan Press');
+    await pressNext(REVIEW_STEP - NAME_STEP);
+
+    await pressControl(/Save to My details/, 'switch');
+    await pressControl('Fill the form');
+    await screen.findByRole('button', { name: 'Done', disabled: false });
+
+    expect((await launchStore(device)).store.getState().myDetails.businessName).toBe('Pecan Press');
+  });
+});
+
+describe('an imported W-9', () => {
+  async function openImportedW9(device) {
+    await renderAppWithDocument(await buildSampleFormFile('w-9'), device);
+    const layout = { x: 0, y: 0, width: 390, height: 400 };
+    fireEvent(screen.getByTestId(/viewport$/), 'layout', { nativeEvent: { layout } });
+    await screen.findAllByTestId('pdf-page-view', { includeHiddenElements: true });
+  }
+
+  const pressUndo = () => act(async () => fireEvent.press(screen.getByTestId('undo-button')));
+
+  it('needs Pro for a second one-tap fill', async () => {
+    await openImportedW9(await createDeviceWithDetails());
+    await pressControl(/Fill from My details/);
+    await pressUndo();
+
+    await pressControl(/Fill from My details/);
+
+    expect(await screen.findByTestId('pro-screen')).toBeOnTheScreen();
+  });
+
+  it('needs Pro for a second wizard', async () => {
+    await openImportedW9(await createDeviceWithDetails());
+    await pressControl('Answer step by step');
+    await pressControl('Yes', 'radio');
+    await pressNext(REVIEW_STEP);
+    await pressControl('Fill the form');
+    await screen.findByText('Form filled. Check it, then sign.');
+    await pressUndo();
+
+    await pressControl('Answer step by step');
+
+    expect(await screen.findByTestId('pro-screen')).toBeOnTheScreen();
+  });
+
+  it('offers My details when one-tap fill has nothing to use', async () => {
+    await openImportedW9();
+
+    await pressControl(/Fill from My details/);
+    await pressControl('Add my details');
+
+    expect(await screen.findByTestId('my-details-screen')).toBeOnTheScreen();
+  });
+});
