@@ -61,7 +61,7 @@ test('acceptance 3: the W-9 wizard is free once, and then opens the Pro screen',
   await startTaxForm(phone, { formId: 'w-9', action: 'answerStepByStep' });
   await phone.tapControl('Yes', 'radio');
   await goToNextStep('How are you taxed?');
-  await phone.tapControl('Individual or sole proprietor', 'radio');
+  await phone.getText('Individual or sole proprietor').tap();
   await goToNextStep('What name is on your tax return?');
   await enterText('Full name', 'Ana Rivera');
   await goToNextStep('What is your address?');

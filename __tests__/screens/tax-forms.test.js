@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
 import { saveMyDetails } from '../../src/state/my-details-slice';
 import { buildDetails } from '../../test-utils/builders';
 import { launchStore } from '../../test-utils/launch-store';
@@ -44,6 +44,9 @@ async function openWizardAt(stepIndex, detailOverrides) {
 const [NAME_STEP, TIN_STEP, REVIEW_STEP] = [2, 4, 7];
 
 describe('the wizard', () => {
+  // The automatic cleanup yields to timers first, so an autosave could render outside act().
+  afterEach(cleanup);
+
   it('blocks Next on an invalid SSN', async () => {
     await openWizardAt(TIN_STEP);
 
@@ -96,10 +99,12 @@ describe('the wizard', () => {
 });
 
 describe('an imported W-9', () => {
+  afterEach(cleanup);
+
   async function openImportedW9(device) {
     await renderAppWithDocument(await buildSampleFormFile('w-9'), device);
     const layout = { x: 0, y: 0, width: 390, height: 400 };
-    fireEvent(screen.getByTestId(/viewport$/), 'layout', { nativeEvent: { layout } });
+    fireEvent(screen.getByTestId('editor-viewport'), 'layout', { nativeEvent: { layout } });
     await screen.findAllByTestId('pdf-page-view', { includeHiddenElements: true });
   }
 
@@ -127,6 +132,17 @@ describe('an imported W-9', () => {
     await pressControl('Answer step by step');
 
     expect(await screen.findByTestId('pro-screen')).toBeOnTheScreen();
+  });
+
+  it('asks who files when My details does not say, and then fills', async () => {
+    await openImportedW9(
+      await createDeviceWithDetails({ taxClassification: '', ein: '01-2345678' }),
+    );
+
+    await pressControl(/Fill from My details/);
+    await pressControl('S corporation');
+
+    expect(screen.getByText(/^Filled business, tax type, address, EIN\./)).toBeOnTheScreen();
   });
 
   it('offers My details when one-tap fill has nothing to use', async () => {
