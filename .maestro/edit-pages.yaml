@@ -11,6 +11,5 @@ name: Rotate and delete pages, and undo the deletion in the editor
 - tapOn: Delete page 2
 - tapOn: Back
 - assertVisible: Page 1 of 5
-- tapOn:
-    id: undo-button
+- tapOn: Undo
 - assertVisible: Page 1 of 6
