@@ -11,5 +11,6 @@ name: Rotate and delete pages, and undo the deletion in the editor
 - tapOn: Delete page 2
 - tapOn: Back
 - assertVisible: Page 1 of 5
-- tapOn: Undo
+- tapOn:
+    id: undo-button
 - assertVisible: Page 1 of 6

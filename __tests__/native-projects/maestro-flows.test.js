@@ -28,7 +28,9 @@ function buildTemplatePattern(template) {
 }
 
 const appSource = listProjectFiles('src', /\.js$/).map(readProjectFile).join('\n');
-const testIdPatterns = listCaptures(appSource, /testID=\{?["`]([^"`]+)/g).map(buildTemplatePattern);
+const testIdPatterns = listCaptures(appSource, /[tT]estID=\{?["`]([^"`]+)/g).map(
+  buildTemplatePattern,
+);
 const labelPatterns = [
   ...collectStrings(englishStrings),
   ...listCaptures(appSource, /\ben: '([^']+)'/g),
