@@ -1,4 +1,5 @@
 import countBy from 'lodash/countBy';
+import range from 'lodash/range';
 import { grayscale } from 'pdf-lib';
 import { buildAgreement } from '../../dev/samples/agreement';
 import { buildPrintedForm, drawBox } from '../../dev/samples/printed-form';
@@ -140,6 +141,18 @@ it('finds the box that dots lead to, and not the dots', async () => {
   });
 
   expect(await detectFields(bytes)).toMatchObject([{ label: 'Total', x: expect.closeTo(400, -1) }]);
+});
+
+it('finds no check boxes in graph paper', async () => {
+  const labels = await detectLabels(sheet => {
+    for (const offset of range(100, 400, 12)) {
+      const style = { borderColor: grayscale(0.6) };
+      drawBox(sheet, { x: offset, y: 100, width: 6, height: 294, ...style });
+      drawBox(sheet, { x: 100, y: offset, width: 294, height: 6, ...style });
+    }
+  });
+
+  expect(labels).toEqual([]);
 });
 
 it('leaves out a frame that is for office use', async () => {

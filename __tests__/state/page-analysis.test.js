@@ -96,6 +96,12 @@ describe('printed signature lines', () => {
     expect(await findLines(app)).toMatchObject([{ kind: 'initials' }]);
   });
 
+  it('include a line with "(initials)" after it', async () => {
+    const app = await launchWithPage(({ drawText }) => drawText('________ (initials)', { y: 300 }));
+
+    expect(await findLines(app)).toMatchObject([{ kind: 'initials' }]);
+  });
+
   it('name the text field on the date line', async () => {
     const app = await launchWithPage(({ page, drawSignatureLine }) => {
       drawSignatureLine(300);

@@ -4,7 +4,7 @@ const MIN_OVERLAP_RATIO = 0.4;
 
 export const getWidth = box => box.right - box.left;
 export const getHeight = box => box.bottom - box.top;
-export const getArea = box => getWidth(box) * getHeight(box);
+const getArea = box => getWidth(box) * getHeight(box);
 
 /** A negative result is the horizontal gap between the boxes. */
 export function getOverlapWidth(first, second) {
@@ -16,7 +16,7 @@ export function getOverlapHeight(first, second) {
   return Math.min(first.bottom, second.bottom) - Math.max(first.top, second.top);
 }
 
-export function getOverlapArea(first, second) {
+function getOverlapArea(first, second) {
   const height = getOverlapHeight(first, second);
   return height > 0 ? height * Math.max(0, getOverlapWidth(first, second)) : 0;
 }

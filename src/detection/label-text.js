@@ -15,7 +15,7 @@ const SIGNATURE_PATTERNS = [
   /^(?:signed|signed by|by|firmado|firmado por|fdo|x)$/,
 ];
 const INITIALS_PATTERN =
-  /^(?:initial|(?:\S+ ){0,2}(?:initials|initial here|iniciales)\b\S*(?: \S+){0,3})$/;
+  /^\(?(?:initial\)?|(?:\S+ ){0,2}(?:initials|initial here|iniciales)\b\S*(?: \S+){0,3})$/;
 const DATE_PATTERN =
   /^(?:today.s )?(?:dated?|fecha)(?: signed| of signature| de (?:la )?firma)?$|^signature date$/;
 const SENTENCE_END_PATTERN = /^(?:by|signed|x)\b|^[a-z]\S* .*\.$/;

@@ -66,7 +66,10 @@ function chooseCheckBoxPhrase({ box, before, after, above }, { usedPhrases }) {
 }
 
 /** A caption between two stacked boxes belongs to the lower one, unless the upper has no other. */
-function chooseTextPhrase({ box, before, above, below }, { usedPhrases, phrasesAboveBoxes }) {
+function chooseTextPhrase(
+  { box, before, after, above, below },
+  { usedPhrases, phrasesAboveBoxes },
+) {
   const isCaption = phrase =>
     phrase && !usedPhrases.has(phrase) && phrase.right <= box.right + phrase.fontSize;
   const isAdjacent = before && getGapBefore(before, box) <= MAX_ADJACENT_GAP_EM;
@@ -74,14 +77,18 @@ function chooseTextPhrase({ box, before, above, below }, { usedPhrases, phrasesA
   if (isAdjacent && (before.text.endsWith(':') || classifyLabel(before.text))) {
     return before;
   }
+  if (!before && after && !after.text.endsWith(':') && classifyLabel(after.text) === 'initials') {
+    return after;
+  }
   if (ownsBelow && classifyLabel(below.text)) {
     return below;
   }
-  if (
-    isCaption(above) &&
-    !(ownsBelow && isCaption(below) && getGapBelow(below, box) < getGapAbove(above, box))
-  ) {
-    return above;
+  if (isCaption(above)) {
+    const isBelowNearer =
+      ownsBelow && isCaption(below) && getGapBelow(below, box) < getGapAbove(above, box);
+    if (!isBelowNearer) {
+      return above;
+    }
   }
   return !isAdjacent && isCaption(below) ? below : before;
 }

@@ -126,6 +126,10 @@ describe('text', () => {
     expect(await readTexts(showAt(`${string} Tj`), { font: { Encoding } })).toEqual([expectedText]);
   });
 
+  it('outside the page is left out', async () => {
+    expect(await readTexts(showAt('(On) Tj 9000 0 Td (Off) Tj'))).toEqual(['On']);
+  });
+
   it('follows the characters and ranges of /ToUnicode', async () => {
     const unicodeMap = `1 beginbfchar <01> <0053> endbfchar
       2 beginbfrange <02> <04> <0067> <05> <06> [<006E> <00650064>] endbfrange`;

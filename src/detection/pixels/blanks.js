@@ -116,14 +116,14 @@ async function findCandidateSpans(mask, rules, task) {
   ]);
 }
 
-/** Returns one blank for each of the span's captions, or each stretch between its separators. */
+/** Returns one blank for each of the span's captions, or each stretch between its delimiters. */
 function createBlanks(span) {
   if (span.kind === 'cell' && span.isCheckColumn) {
     return [{ ...createCheckBox(span.blank, getWidth(span.blank)), span }];
   }
   const box = getFieldBox(span);
   const captionStarts = span.captions.slice(1).map(caption => caption.left);
-  const innerStarts = span.separatorEnds.length > 0 ? span.separatorEnds : captionStarts;
+  const innerStarts = span.delimiterEnds.length > 0 ? span.delimiterEnds : captionStarts;
   const starts = [
     box.left,
     ...innerStarts.filter(x => x > box.left + FIELD_GAP_PIXELS && x < box.right),

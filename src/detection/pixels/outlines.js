@@ -13,6 +13,8 @@ const ROUNDNESS_TOLERANCE_RATIO = 1 / 3;
 const MAX_ROUND_ASPECT_RATIO = 1.2;
 const MIN_CORNER_DARKNESS_RATIO = 0.45;
 const LETTER_SPACING_PIXELS = 3;
+// More than this are a pattern, such as graph paper.
+const MAX_OUTLINE_COUNT = 800;
 
 /** Counts the consecutive pixels of value from (x, y) in a direction, up to just over a hole's size. */
 function countPixels({ width, ink }, value, x, y, stepX, stepY) {
@@ -148,5 +150,5 @@ export async function findOutlines(mask, task) {
       }
     }
   });
-  return outlines;
+  return outlines.length <= MAX_OUTLINE_COUNT ? outlines : [];
 }

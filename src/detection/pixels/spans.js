@@ -11,7 +11,7 @@ const EDGE_ROUGHNESS_PIXELS = 1;
 const BORDER_ROUGHNESS_PIXELS = 2;
 const MIN_BORDER_HEIGHT_PIXELS = 14;
 const MAX_TICK_WIDTH_PIXELS = 4;
-const MAX_SEPARATOR_WIDTH_PIXELS = 9;
+const MAX_DELIMITER_WIDTH_PIXELS = 9;
 const MIN_SPAN_WIDTH_PIXELS = 7;
 const MIN_COVERAGE_RATIO = 0.8;
 
@@ -72,17 +72,17 @@ function listParts(columns) {
 }
 
 /** Returns the columns of each slash or hyphen in a blank such as "  /  /    ". */
-function findSeparators(columns) {
+function findDelimiters(columns) {
   const groups = groupConsecutive(columns, (a, b) => isClear(a) === isClear(b));
-  const hasRoom = group => group?.length > MAX_SEPARATOR_WIDTH_PIXELS;
-  const separators = groups.filter(
+  const hasRoom = group => group?.length > MAX_DELIMITER_WIDTH_PIXELS;
+  const delimiters = groups.filter(
     (group, index) =>
       !isClear(group[0]) &&
       !hasRoom(group) &&
       hasRoom(groups[index - 1]) &&
       hasRoom(groups[index + 1]),
   );
-  return separators.length === 2 ? separators : [];
+  return delimiters.length === 2 ? delimiters : [];
 }
 
 function findRuleAbove(rules, ruleIndex, extent) {
@@ -97,7 +97,7 @@ function findRuleAbove(rules, ruleIndex, extent) {
 
 /**
  * Returns the spans of one rule. A span is a box with its `rule`, the `ruleAbove`, the heights of
- * its borders (0 for none), the x of its `ticks`, and its largest `blank` box or null.
+ * its borders (0 for none), the x of its `ticks` and `delimiterEnds`, and its largest `blank` or null.
  */
 export function listSpans(mask, rules, ruleIndex) {
   const rule = rules[ruleIndex];
@@ -114,7 +114,7 @@ export function listSpans(mask, rules, ruleIndex) {
     ignoreBorderRoughness(columns);
     const extent = { left: columns[0].x, right: columns.at(-1).x + 1 };
     const ruleAbove = findRuleAbove(rules, ruleIndex, extent);
-    const separators = findSeparators(columns);
+    const delimiters = findDelimiters(columns);
     return {
       ...extent,
       top: ruleAbove?.y ?? 0,
@@ -124,8 +124,8 @@ export function listSpans(mask, rules, ruleIndex) {
       leftBorderHeight: groups[index - 1]?.[0].height ?? 0,
       rightBorderHeight: groups[index + 1]?.[0].height ?? 0,
       ticks: parts.filter(part => part.type === 'tick').map(part => part.columns[0].x),
-      separatorEnds: separators.map(separator => separator.at(-1).x + 1),
-      blank: findLargestBlank(difference(columns, ...separators), rule.y),
+      delimiterEnds: delimiters.map(delimiter => delimiter.at(-1).x + 1),
+      blank: findLargestBlank(difference(columns, ...delimiters), rule.y),
     };
   });
 }

@@ -1,5 +1,5 @@
 import { composeMatrices } from '../../page-layout/matrix';
-import { getPageToDisplayMatrix } from '../../page-layout/page-geometry';
+import { getDisplaySize, getPageToDisplayMatrix } from '../../page-layout/page-geometry';
 import { getDict, getName, getNumbers, getStream } from '../objects/pdf-values';
 import { readStreamBytes } from '../objects/stream-decoding';
 import { readPageContent } from '../page-content';
@@ -8,7 +8,7 @@ import { readFont } from './read-font';
 import { IDENTITY_MATRIX, INITIAL_TEXT_STATE, TEXT_OPERATORS } from './text-operators';
 import { createWordCollector } from './word-collector';
 
-// A dense form has about 10,000 operations. The limits end the reading of a map, or of a cycle.
+// The limits end the reading of a map, or of a cycle.
 const MAX_OPERATION_COUNT = 200_000;
 const MAX_FORM_DEPTH = 8;
 const OPERATIONS_PER_YIELD_CHECK = 100;
@@ -60,11 +60,11 @@ async function readContent(bytes, context) {
  * leaders and symbols separate words. Damaged content gives the words before the damage.
  */
 export async function readPageWords(pdf, { pageIndex, rotation = 0 }, task) {
+  const page = { ...pdf.pageSizes[pageIndex], rotation };
   const { words, addGlyph } = createWordCollector();
   try {
     const { bytes, resources, userToPageMatrix } = await readPageContent(pdf, pageIndex);
-    const pageToDisplayMatrix = getPageToDisplayMatrix({ ...pdf.pageSizes[pageIndex], rotation });
-    const matrix = composeMatrices(userToPageMatrix, pageToDisplayMatrix);
+    const matrix = composeMatrices(userToPageMatrix, getPageToDisplayMatrix(page));
     const state = { ...INITIAL_TEXT_STATE, matrix };
     const totals = { operationCount: 0 };
     await readContent(bytes, { task, totals, addGlyph, resources, state, depth: 0 });
@@ -73,5 +73,6 @@ export async function readPageWords(pdf, { pageIndex, rotation = 0 }, task) {
       throw error;
     }
   }
-  return words;
+  const { width, height } = getDisplaySize(page);
+  return words.filter(({ x, y }) => x >= 0 && x <= width && y >= 0 && y <= height);
 }

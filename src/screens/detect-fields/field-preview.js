@@ -6,7 +6,7 @@ import { toSkiaMatrix } from '../../canvas/shape';
 import { getBoxToPageMatrix } from '../../page-layout/page-geometry';
 import { useTheme } from '../../theme/theme-context';
 import { findTappedBox } from '../sign-together/find-tapped-box';
-import { choosePageToShow } from './choose-page-to-show';
+import { createFirstFieldRequest } from './first-field-request';
 
 const CORNER_RADIUS_POINTS = 2;
 const OUTLINE_WIDTH_POINTS = 1.25;
@@ -37,11 +37,11 @@ const FieldBox = memo(({ placement, isRemoved, colors }) => {
   );
 });
 
-/** Opens on the visible page, and moves once to the first fields if that page has none. */
+/** Opens on the visible page, and scrolls once more when the first fields arrive. */
 function useFirstFieldReveal(placements, visiblePageId) {
-  const [request, setRequest] = useState({ pageId: visiblePageId, hasFields: false });
-  if (!request.hasFields && placements.length > 0) {
-    setRequest({ pageId: choosePageToShow(placements, visiblePageId), hasFields: true });
+  const [request, setRequest] = useState({ pageId: visiblePageId });
+  if (!request.rect && placements.length > 0) {
+    setRequest(createFirstFieldRequest(placements, visiblePageId));
   }
   return request;
 }

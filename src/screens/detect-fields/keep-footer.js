@@ -12,7 +12,7 @@ import { selectIsProOwned } from '../../state/entitlement-slice';
 import { MAX_BAR_FONT_SCALE } from '../../theme/tokens';
 import { useEnsureEditable } from '../sign-together/use-ensure-editable';
 import { ViewportFooter } from '../sign-together/viewport-footer';
-import { choosePageToShow } from './choose-page-to-show';
+import { createFirstFieldRequest } from './first-field-request';
 
 /** Counts placements and adds them to the draft, which needs Pro. */
 export function KeepFooter({ placements, isSearching, visiblePageId }) {
@@ -33,7 +33,7 @@ export function KeepFooter({ placements, isSearching, visiblePageId }) {
       navigation.isFocused()
     ) {
       dispatch(editDraft(draft => addPlacements(draft, placements)));
-      dispatch(revealRequested({ pageId: choosePageToShow(placements, visiblePageId) }));
+      dispatch(revealRequested(createFirstFieldRequest(placements, visiblePageId)));
       navigation.goBack();
       showToast(t('detection.kept', { count }));
     }
