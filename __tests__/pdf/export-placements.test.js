@@ -229,6 +229,15 @@ describe('signed state', () => {
       expect((await openBytes(template)).isSigned).toBe(false);
     });
 
+    it('drops a TIN that a flat export drew in several fields', async () => {
+      const form = buildFormPdf({ widgets: ['a', 'b', 'c'].map(name => `/FT /Tx /T (${name})`) });
+      const fieldValues = { a: '12', b: '3456789', c: '12 Elm St' };
+
+      const template = await exportTemplate(await exportBytes(form, { fieldValues }));
+
+      expect((await readFirstPage(template)).text).toBe('12 Elm St');
+    });
+
     it('keeps the other text of an earlier export', async () => {
       const earlierExport = await exportBytes(buildPdf(), { placements: [buildText('Unit 4')] });
 

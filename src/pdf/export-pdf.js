@@ -102,7 +102,7 @@ async function writeExport({ fileSystem, assetReader }, options) {
  * options: `{ draft, pdfsBySourceId, imageDirectory, mode, outputPath, signal, onProgress }`, where
  * mode is 'flat' or 'editable'. `removesSignatures: true` is for templates: it empties signed
  * signature fields, and drops metadata, attachments and the signatures, initials, dates and TINs
- * that an earlier export placed.
+ * that an earlier export drew.
  */
 export function exportPdf(services, options) {
   return writeExport(services, options).catch(rethrowWithCode);

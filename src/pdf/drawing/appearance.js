@@ -52,11 +52,8 @@ export function getFormToUserMatrix(box, page) {
   );
 }
 
-/**
- * Adds an appearance that draws content in form space, clipped at margin points outside the box.
- * entries go into the form's dictionary.
- */
-export function addAppearance(revision, { page, box, margin = 0, content, resources, entries }) {
+/** Adds an appearance that draws content in form space, clipped at margin points outside the box. */
+export function addAppearance(revision, { page, box, margin = 0, content, resources }) {
   const matrix = getFormToUserMatrix(box, page);
   const bounds = {
     x: -margin,
@@ -70,7 +67,6 @@ export function addAppearance(revision, { page, box, margin = 0, content, resour
     BBox: toCorners(bounds),
     Matrix: [...matrix.slice(0, 4).map(roundNumber), 0, 0],
     Resources: resources ?? {},
-    ...entries,
   });
   return { ref: revision.addObject(stream), stream, rect: transformRect(matrix, bounds) };
 }

@@ -4,7 +4,7 @@ import { drawAppearances } from '../pages/draw-appearances';
 import { addPageTree, describePageEntries } from '../pages/output-page-tree';
 import { describePage } from '../pages/page-tree';
 import { buildPageLayers } from './page-layers';
-import { erasePersonalXObjects } from './placement-appearance';
+import { erasePersonalXObjects } from './personal-marker';
 
 function createBlankPage({ width, height }) {
   const mediaBox = { x: 0, y: 0, width, height };

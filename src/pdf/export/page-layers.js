@@ -6,11 +6,8 @@ import { completeAppearance, storeValue } from '../forms/store-value';
 import { getOriginalAppearance, getValueAppearance } from '../forms/widget-appearance';
 import { getNodes } from '../objects/pdf-values';
 import { intersectRects } from '../objects/rectangles';
-import {
-  addPlacementAnnotation,
-  getPlacementAppearance,
-  isPersonalAnnotation,
-} from './placement-appearance';
+import { isPersonalAnnotation, isPersonalText, markAsPersonal } from './personal-marker';
+import { addPlacementAnnotation, getPlacementAppearance } from './placement-appearance';
 
 const MIN_SIGNED_OVERLAP_RATIO = 0.5;
 
@@ -48,10 +45,15 @@ function getFlatAppearance(source, annotation) {
   if (!annotation.isVisible) {
     return undefined;
   }
-  const value = getNewValue(source, annotation.field);
-  return value === undefined
-    ? getOriginalAppearance(source, annotation)
-    : getValueAppearance(source, annotation, value);
+  const { field } = annotation;
+  const value = getNewValue(source, field);
+  const appearance =
+    value === undefined
+      ? getOriginalAppearance(source, annotation)
+      : getValueAppearance(source, annotation, value);
+  const isPersonal =
+    field.isSigned || (field.type === 'text' && isPersonalText(value ?? field.value));
+  return appearance && isPersonal ? markAsPersonal(source.revision, appearance) : appearance;
 }
 
 function keepWidget(source, annotation) {
