@@ -1,7 +1,7 @@
 import { SIGNATURE_LINE_Y } from '../dev/samples/agreement';
 import { hasInkInRect } from '../test-utils/ink-pixels';
 import { exportDocument, openFile } from './support/documents';
-import { drawAndSubmit, drawOnPad } from './support/signatures';
+import { drawAndPlaceSignature, drawAndSubmit, drawOnPad } from './support/signatures';
 import { expect, test } from './support/test';
 
 const ABOVE_SIGNATURE_LINE = { x: 110, y: SIGNATURE_LINE_Y - 26, width: 240, height: 24 };
@@ -18,6 +18,18 @@ test('acceptance 5: Apply to all signature lines signs all three', async ({ phon
   for (const pageIndex of [0, 1, 2]) {
     expect(await hasInkInRect(bytes, pageIndex, ABOVE_SIGNATURE_LINE)).toBe(true);
   }
+});
+
+test('a saved signature takes two taps from a tag to a signed and dated line', async ({
+  phone,
+}) => {
+  await openFile(phone, 'agreement');
+  await drawAndPlaceSignature(phone);
+
+  await phone.tapControl('Sign here');
+  await phone.tapControl('Signature 1');
+
+  await expect(phone.getText('Signed and dated')).toBeVisible();
 });
 
 test('a drawing survives turning the phone and the wide pad', async ({ phone, page }) => {

@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { readSettings } from '../../src/storage/settings-repository';
 import { readSignatures, writeSignature } from '../../src/storage/signature-repository';
 import { drawStroke } from '../../test-utils/ink-gesture';
 import { pressControl, renderApp } from '../../test-utils/render-app';
 import { renderAppWithDocument } from '../../test-utils/render-document';
+import { resolveSampleFile } from '../../test-utils/sample-files';
 import { SIGNATURE } from '../../test-utils/signing';
 import { createTestDevice } from '../../test-utils/test-device';
 
@@ -70,6 +71,18 @@ describe('the pad', () => {
     await pressControl('Cancel');
 
     expect(screen.getByText('Discard this drawing?')).toBeOnTheScreen();
+  });
+
+  it('asks before an incoming file replaces a drawing', async () => {
+    const { services } = await openPad();
+    await drawStroke();
+    const { name, bytes } = await resolveSampleFile('agreement');
+
+    await act(() =>
+      services.incomingFileQueue.receiveFile(name, Buffer.from(bytes).toString('base64')),
+    );
+
+    expect(await screen.findByText('Discard this drawing?')).toBeOnTheScreen();
   });
 
   it('does not offer a font that lacks a letter of the name', async () => {

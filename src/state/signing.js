@@ -1,10 +1,13 @@
 import { getRegionDateFormat, getToday } from '../model/date-formats';
 import { signAtPoint, signLines } from '../model/signing';
-import { getBoxBounds } from '../page-layout/box-geometry';
+import { getBoxBounds, resizeBox } from '../page-layout/box-geometry';
 import { editDraft, selectDraft } from './draft-slice';
 import { placementSelected, revealRequested, selectViewportCenter } from './editor-slice';
 import { selectOpenDocument } from './open-document-slice';
 import { selectUnsignedSignatureLines } from './signature-lines';
+
+// The page below a new signature is revealed too, so that the toast does not cover the signature.
+const TOAST_CLEARANCE_POINTS = 120;
 
 /** Returns today's dateContext, as model/signing-dates.js defines it. */
 export function createDateContext({ localeProvider }, language) {
@@ -38,6 +41,11 @@ function selectPointInView(state) {
   return selectViewportCenter(state) ?? { pageId: id, x: width / 2, y: height / 2 };
 }
 
+function getRectToReveal(placement) {
+  const { width, height } = placement;
+  return getBoxBounds(resizeBox(placement, { width, height: height + TOAST_CLEARANCE_POINTS }));
+}
+
 /**
  * Signs target as one undo step, then selects and reveals the signature. Returns
  * `{ placements, isDated }`, or null if the draft may not change.
@@ -62,7 +70,7 @@ export function placeSignature({ signature, target, language }) {
     const placement =
       placements[lines.findIndex(line => line.id === target.lineId)] ?? placements[0];
     dispatch(placementSelected(placement.id));
-    dispatch(revealRequested({ pageId: placement.pageId, rect: getBoxBounds(placement) }));
+    dispatch(revealRequested({ pageId: placement.pageId, rect: getRectToReveal(placement) }));
     services.haptics.triggerFeedback('success');
     return { placements, isDated };
   };

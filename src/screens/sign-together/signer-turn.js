@@ -15,6 +15,7 @@ import { declineTurn } from '../../state/signing-session';
 import { createThemedStyles } from '../../theme/theme-context';
 import { RADIUS, SHADOWS, SPACING } from '../../theme/tokens';
 import { SignatureComposer } from '../signature-pad/signature-composer';
+import { useDrawing } from '../signature-pad/use-drawing';
 import { GuestHeader } from './guest-header';
 import { SessionViewport } from './session-viewport';
 import { TurnFooter } from './turn-footer';
@@ -59,11 +60,13 @@ export function SignerTurn({ draft, signer }) {
 
 function GuestPad({ kind, name, onSubmit, onCancel }) {
   const { t } = useTranslation();
+  const drawing = useDrawing();
   return (
     <FadeInView style={StyleSheet.absoluteFill}>
       <SignatureComposer
         title={t(`together.turn.padTitle.${kind}`)}
         kind={kind}
+        drawing={drawing}
         initialName={name}
         initialInk={DEFAULT_INK}
         submitLabel={t('together.turn.place')}

@@ -13,7 +13,6 @@ import { DrawingPad } from './drawing-pad';
 import { InkControls } from './ink-controls';
 import { InkStylePicker } from './ink-style-picker';
 import { FontPicker, TypedNameField, TypedNamePreview } from './typed-name';
-import { useDrawing } from './use-drawing';
 import { useTypedName } from './use-typed-name';
 import { WidePad } from './wide-pad';
 
@@ -25,11 +24,12 @@ const INK_WIDTH_FACTORS = { signature: 1, initials: 1.5 };
 /**
  * A full screen on which a signature is drawn or typed. It stores nothing and opens no other
  * screen, so a guest can use it. leading goes above the pad and children below the ink controls.
- * onSubmit receives the signature and its ink.
+ * drawing is the result of useDrawing. onSubmit receives the signature and its ink.
  */
 export function SignatureComposer({
   title,
   kind,
+  drawing,
   initialName,
   initialInk,
   hasInkStyles = false,
@@ -45,7 +45,6 @@ export function SignatureComposer({
   const [isWide, setIsWide] = useState(false);
   const isDrawn = source === 'drawn';
   const padInk = { ...ink, width: ink.width * INK_WIDTH_FACTORS[kind] };
-  const drawing = useDrawing();
   const typedName = useTypedName({ kind, initialName, isEnabled: !isDrawn });
 
   function submitSignature() {
@@ -118,20 +117,23 @@ function SourceTabs({ source, onChange }) {
   );
 }
 
+export function describeDiscardQuestion(t) {
+  return {
+    title: t('signatures.discard.title'),
+    message: t('signatures.discard.message'),
+    cancelLabel: t('signatures.discard.keep'),
+    confirmLabel: t('common.discard'),
+    isDestructive: true,
+  };
+}
+
 /** Asks before a drawing is lost. Android Back does the same. */
 function CancelButton({ hasDrawing, onCancel }) {
   const { t } = useTranslation();
   const { askConfirmation } = useDialogs();
 
   async function requestCancel() {
-    const question = {
-      title: t('signatures.discard.title'),
-      message: t('signatures.discard.message'),
-      cancelLabel: t('signatures.discard.keep'),
-      confirmLabel: t('common.discard'),
-      isDestructive: true,
-    };
-    if (!hasDrawing || (await askConfirmation(question))) {
+    if (!hasDrawing || (await askConfirmation(describeDiscardQuestion(t)))) {
       onCancel();
     }
   }

@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useDialogs } from '../../components/dialog-provider';
 import { SegmentedControl } from '../../components/segmented-control';
 import { useToast } from '../../components/toast-provider';
+import { useDiscardConfirmation } from '../../components/use-discard-confirmation';
 import { useSwipeBackDisabled } from '../../components/use-swipe-back-disabled';
 import { describeError } from '../../i18n/describe-error';
 import { SIGNATURE_KINDS } from '../../model/signatures';
@@ -13,7 +14,8 @@ import { selectMyDetails } from '../../state/my-details-slice';
 import { writeSignature } from '../../storage/signature-repository';
 import { SigningOptions } from '../signing/signing-options';
 import { usePlaceSignature } from '../signing/use-place-signature';
-import { SignatureComposer } from './signature-composer';
+import { describeDiscardQuestion, SignatureComposer } from './signature-composer';
+import { useDrawing } from './use-drawing';
 import { useInkStyleGate } from './use-ink-style-gate';
 
 /** Params: kind, and a signing target if the open document is to be signed as well. */
@@ -28,13 +30,21 @@ export function SignaturePadScreen({ navigation, route }) {
   const initialInk = useSelector(selectInk);
   const [kind, setKind] = useState(route.params.kind);
   const [target, setTarget] = useState(route.params.target);
+  const drawing = useDrawing();
+  // The composer asks on Cancel. This asks when a file from another app replaces the screen.
+  const allowLeaving = useDiscardConfirmation(!drawing.isEmpty, describeDiscardQuestion(t));
   useSwipeBackDisabled();
+
+  function closePad() {
+    allowLeaving();
+    navigation.goBack();
+  }
 
   async function submitSignature(signature, ink) {
     if (!checkInkStyleGate(signature.inkStyleId) || !(await saveSignature(signature, ink))) {
       return;
     }
-    navigation.goBack();
+    closePad();
     if (placesInDocument) {
       placeSignature(signature, target);
     } else {
@@ -46,6 +56,7 @@ export function SignaturePadScreen({ navigation, route }) {
     <SignatureComposer
       title={t(`signatures.new.${kind}`)}
       kind={kind}
+      drawing={drawing}
       initialName={name}
       initialInk={initialInk}
       hasInkStyles
@@ -60,7 +71,7 @@ export function SignaturePadScreen({ navigation, route }) {
         />
       }
       onSubmit={submitSignature}
-      onCancel={() => navigation.goBack()}
+      onCancel={closePad}
     >
       {placesInDocument && <SigningOptions kind={kind} target={target} onChange={setTarget} />}
     </SignatureComposer>
