@@ -214,6 +214,20 @@ describe('a page', () => {
     expect(content).not.toMatch(new RegExp(`Exif|${EXIF_LOCATION}`));
   });
 
+  it('leaves no Skia image in memory', async () => {
+    const spies = [
+      jest.spyOn(global.CanvasKit, 'MakeImageFromEncoded'),
+      jest.spyOn(global.CanvasKit.Surface.prototype, 'makeImageSnapshot'),
+    ];
+
+    const photo = { ...(await importFile(drawPhoto(STRIP))), filter: 'clean' };
+    await writePagePreview(fileSystem, photo, LETTER);
+    await writePageJpeg(fileSystem, photo, LETTER);
+
+    const images = spies.flatMap(spy => spy.mock.results.map(result => result.value));
+    expect(new Set(images.map(image => image.isDeleted()))).toEqual(new Set([true]));
+  });
+
   it('is under 500 KB when it is full of small print', async () => {
     const file = drawPhoto({ width: 1700, height: 2200 }, context => {
       range(100, 2100, 24).forEach(y =>

@@ -18,7 +18,8 @@ const PAGE_DPI = 200;
 const PREVIEW_DPI = 96;
 const THUMBNAIL_LENGTH_PIXELS = 280;
 const MAX_PAGE_BYTES = 490_000;
-const JPEG_QUALITIES = [80, 60, 45, 30, 20];
+// At some other qualities, such as 45 and 20, quantization turns white paper slightly gray.
+const JPEG_QUALITIES = [80, 60, 40, 25];
 const MAX_STRETCH = 0.06;
 
 /** Returns the sizes, in points, of the photo's page and of its picture on that page. */

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { PageThumbnail } from '../../canvas/page-preview';
 import { ActionBar, ActionBarItem } from '../../components/action-bar';
-import { Header, HeaderIconButton } from '../../components/header';
+import { Header } from '../../components/header';
 import { Screen } from '../../components/screen';
+import { UndoRedoButtons } from '../../components/undo-redo-buttons';
 import { findPaperName } from '../../model/paper-sizes';
 import { getDisplaySize } from '../../page-layout/page-geometry';
-import { redoEdit, selectCanRedo, selectCanUndo, undoEdit } from '../../state/draft-slice';
 import { selectPages, selectPlacements } from '../../state/editor-selectors';
 import { revealRequested, selectViewportCenter } from '../../state/editor-slice';
 import { PageList } from './page-list';
@@ -33,27 +33,6 @@ function describePaper(t, page) {
   });
 }
 
-function HistoryButtons() {
-  const { t } = useTranslation();
-  const dispatch = useDispatch();
-  return (
-    <>
-      <HeaderIconButton
-        icon="undo"
-        label={t('common.undo')}
-        isDisabled={!useSelector(selectCanUndo)}
-        onPress={() => dispatch(undoEdit())}
-      />
-      <HeaderIconButton
-        icon="redo"
-        label={t('common.redo')}
-        isDisabled={!useSelector(selectCanRedo)}
-        onPress={() => dispatch(redoEdit())}
-      />
-    </>
-  );
-}
-
 export function PagesScreen({ navigation }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
@@ -74,7 +53,7 @@ export function PagesScreen({ navigation }) {
 
   return (
     <Screen testID="pages-screen">
-      <Header title={t('pages.title')} right={<HistoryButtons />} />
+      <Header title={t('pages.title')} right={<UndoRedoButtons />} />
       <ActionBar>
         <ActionBarItem
           icon="file-plus-outline"

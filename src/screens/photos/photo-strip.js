@@ -8,8 +8,8 @@ import { createThemedStyles } from '../../theme/theme-context';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { PhotoImage } from './photo-image';
 
-const TILE_SIZE = { width: 56, height: 68 };
-const IMAGE_BOUNDS = { width: 46, height: 58 };
+const TILE_SIZE = { width: 52, height: 62 };
+const IMAGE_BOUNDS = { width: 42, height: 52 };
 const TILE_PITCH = TILE_SIZE.width + SPACING.xs;
 
 const getTileLayout = (_, index) => ({ index, length: TILE_PITCH, offset: index * TILE_PITCH });

@@ -43,11 +43,11 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   previewArea: { flex: 1 },
   preview: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
-  sidePanel: { width: 340, gap: SPACING.sm },
+  sidePanel: { width: 360, gap: SPACING.sm },
   bottomPanel: {
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
-    maxHeight: '58%',
+    maxHeight: '60%',
     alignSelf: 'center',
     gap: SPACING.sm,
   },
