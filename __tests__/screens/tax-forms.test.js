@@ -1,5 +1,6 @@
-import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { saveMyDetails } from '../../src/state/my-details-slice';
+import { readWizardProgress } from '../../src/storage/wizard-repository';
 import { buildDetails } from '../../test-utils/builders';
 import { launchStore } from '../../test-utils/launch-store';
 import { pressControl, renderApp } from '../../test-utils/render-app';
@@ -18,12 +19,13 @@ async function enterText(label, text) {
 }
 
 async function openW9Wizard(device) {
-  await renderApp(device);
+  const app = await renderApp(device);
   const [libraryButton] = await screen.findAllByRole('button', { name: 'Tax forms' });
   fireEvent.press(libraryButton);
   await enterText('Search by name or purpose', 'w9');
   await screen.findByTestId('page-image');
   await pressControl(/Answer step by step/);
+  return app;
 }
 
 async function pressNext(count = 1) {
@@ -45,7 +47,7 @@ const [NAME_STEP, TIN_STEP, REVIEW_STEP] = [2, 4, 7];
 
 describe('the wizard', () => {
   // The automatic cleanup yields to timers first, so an autosave could render outside act().
-  afterEach(cleanup);
+  afterEach(() => screen.unmount());
 
   it('blocks Next on an invalid SSN', async () => {
     await openWizardAt(TIN_STEP);
@@ -85,6 +87,18 @@ describe('the wizard', () => {
     expect(screen.getByText('City: Dallas')).toBeOnTheScreen();
   });
 
+  it('deletes the stored answers once the form is filled', async () => {
+    const device = await openWizardAt(REVIEW_STEP);
+    await act(async () => screen.unmount());
+    const { services } = await openW9Wizard(device);
+
+    await pressControl('Fill the form');
+    await screen.findByRole('button', { name: 'Done', disabled: false });
+    screen.unmount();
+
+    expect(await readWizardProgress(services, { formId: 'w-9' })).toBeNull();
+  });
+
   it('saves new answers to My details when asked to', async () => {
     const device = await openWizardAt(NAME_STEP, { businessName: '' });
     await enterText('Business name', 'Pecan Press');
@@ -99,7 +113,7 @@ describe('the wizard', () => {
 });
 
 describe('an imported W-9', () => {
-  afterEach(cleanup);
+  afterEach(() => screen.unmount());
 
   async function openImportedW9(device) {
     await renderAppWithDocument(await buildSampleFormFile('w-9'), device);

@@ -60,20 +60,21 @@ test('Wizard', async ({ phone, t, captureScreen }) => {
 test('One-tap fill', async ({ phone, t, captureScreen }) => {
   const fillButton = phone.page.getByTestId('one-tap-fill');
   await saveMyDetails(phone, { t });
-  await startTaxForm(phone, { formId: 'w-9', action: 'fillOnPage', t });
-  await fillButton.tap({ trial: true });
-  await captureScreen('one-tap-offer');
-
-  await fillButton.tap();
-  await captureScreen('one-tap-complete');
-
-  await phone.tapControl(t('common.back'));
   await startTaxForm(phone, { formId: '8821', action: 'fillOnPage', t });
   await fillButton.tap();
   await captureScreen('one-tap-filer');
 
   await phone.page.getByRole('button', { name: /sole proprietor|dueño único/ }).tap();
   await captureScreen('one-tap-report');
+
+  await phone.tapControl(t('common.close'));
+  await phone.tapControl(t('common.back'));
+  await startTaxForm(phone, { formId: 'w-9', action: 'fillOnPage', t });
+  await fillButton.tap({ trial: true });
+  await captureScreen('one-tap-offer');
+
+  await fillButton.tap();
+  await captureScreen('one-tap-complete');
 });
 
 test('Signature rule', async ({ phone, t, captureScreen }) => {

@@ -21,7 +21,8 @@ export function useWizardCompletion({ form, wizard, removeProgress }) {
       await dispatch(saveMyDetails(detailChanges));
     }
     const documentId = await dispatch(completeWizard({ form, formSource, questions }));
-    await removeProgress();
+    // The form is written, so reporting a failure here would lead to a second copy of it.
+    await Promise.allSettled([removeProgress()]);
     return documentId;
   }
 
