@@ -42,6 +42,15 @@ it('renders a page again after a failure', async () => {
   expect(readFileSync(await renderPage(), 'latin1')).toContain('JFIF');
 });
 
+it('renders a page again after the OS has emptied the cache', async () => {
+  const { services, renderPage } = await openFirstPage('agreement');
+  await renderPage();
+
+  await services.fileSystem.removePath(services.fileSystem.cacheDirectory);
+
+  expect(readFileSync(await renderPage(), 'latin1')).toContain('JFIF');
+});
+
 it('leaves field values out of a thumbnail', async () => {
   async function readThumbnail(values) {
     const { services, documentId, page } = await openFirstPage({

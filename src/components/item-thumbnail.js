@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { fitSize } from '../page-layout/fit-size';
 import { getDisplaySize } from '../page-layout/page-geometry';
 import { useServices } from '../services/services-context';
 import { renderThumbnail } from '../storage/thumbnails';
@@ -18,15 +19,15 @@ export function ItemThumbnail({ collection, summary, width = 46, height = 58 }) 
     renderThumbnail(services, { collection, id: summary.id, page, signal }),
   );
 
-  const displaySize = getDisplaySize(page);
-  const scale = Math.min(width / displaySize.width, height / displaySize.height);
+  const displaySize = fitSize(getDisplaySize(page), { width, height });
+  const pageSize = getDisplaySize({ ...displaySize, rotation: page.rotation });
   return (
     <View aria-hidden style={[styles.box, { width, height }]}>
       <PaperImage
         uri={uri}
         hasFailed={hasFailed || page === UNKNOWN_PAGE}
-        width={page.width * scale}
-        height={page.height * scale}
+        width={pageSize.width}
+        height={pageSize.height}
         style={[styles.page, { transform: [{ rotate: `${page.rotation}deg` }] }]}
       />
     </View>

@@ -2,19 +2,35 @@ import mapValues from 'lodash/mapValues';
 import { planTemplate } from '../model/template-draft';
 import { exportPdf } from '../pdf/export-pdf';
 import { AppError } from '../services/app-error';
+import { assertNotCancelled } from '../services/cancellation';
 import { getItemPaths, getSourcePath, TEMPLATES } from '../storage/document-paths';
 import { createItem, readItem, removeItem } from '../storage/item-repository';
 import { writeSummary } from '../storage/item-summaries';
 import { openDraftPdfs } from '../storage/source-pdfs';
 import { selectDraft } from './draft-slice';
+import { selectWidgetsByPageId } from './editor-selectors';
 import { copyToNewDocument } from './import-document';
 import { selectMyDetails } from './my-details-slice';
 import { closeDocument, openDocument } from './open-document';
 import { selectOpenDocument } from './open-document-slice';
-import { analyzeAllPages } from './page-analysis';
+import { analyzePage } from './page-analysis';
 import { selectNearbyLabels } from './page-analysis-slice';
 import { selectFieldHints } from './tax-form-selectors';
 import { selectTemplate, templateRemoved, templateStored } from './templates-slice';
+
+function readFieldLabels({ signal, onProgress }) {
+  return async (dispatch, getState) => {
+    const { pages } = selectDraft(getState());
+    const widgetsByPageId = selectWidgetsByPageId(getState());
+    for (const [index, page] of pages.entries()) {
+      if (widgetsByPageId[page.id]?.length > 0) {
+        assertNotCancelled(signal);
+        onProgress?.({ current: index + 1, total: pages.length });
+        await dispatch(analyzePage(page.id));
+      }
+    }
+  };
+}
 
 function selectTemplatePlan(state) {
   const hintsBySourceId = selectFieldHints(state, 'en');
@@ -53,7 +69,7 @@ export function createTemplate({ documentId, title, ...taskOptions }) {
         const { errorCode } = selectOpenDocument(getState());
         throw new AppError(errorCode, `cannot open documentId '${documentId}'`);
       }
-      await dispatch(analyzeAllPages(taskOptions));
+      await dispatch(readFieldLabels(taskOptions));
       const plan = selectTemplatePlan(getState());
       const summary = await writeTemplate(services, { documentId, title, plan, ...taskOptions });
       dispatch(templateStored(summary));

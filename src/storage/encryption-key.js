@@ -30,7 +30,7 @@ async function loadKey(services) {
     await services.fileSystem.makeDirectory(getCollectionDirectory(services, DOCUMENTS));
     return fromBase64(encodedKey);
   } catch (error) {
-    clearCachedEncryptionKey(services);
+    keyPromisesByServices.delete(services);
     throw error;
   }
 }
@@ -41,8 +41,4 @@ export function getEncryptionKey(services) {
     keyPromisesByServices.set(services, loadKey(services));
   }
   return keyPromisesByServices.get(services);
-}
-
-export function clearCachedEncryptionKey(services) {
-  keyPromisesByServices.delete(services);
 }

@@ -72,16 +72,20 @@ function ModeOptions({ selectedMode, onChange }) {
   return (
     <View role="radiogroup" style={styles.modes}>
       {EXPORT_MODES.map(mode => (
-        <OptionCard
-          key={mode}
-          label={t(`export.modes.${mode}.label`)}
-          description={t(`export.modes.${mode}.description`)}
-          isSelected={mode === selectedMode}
-          onPress={() => onChange(mode)}
-        />
+        <View key={mode} style={styles.mode}>
+          <OptionCard
+            label={t(`export.modes.${mode}.label`)}
+            description={t(`export.modes.${mode}.description`)}
+            isSelected={mode === selectedMode}
+            onPress={() => onChange(mode)}
+          />
+        </View>
       ))}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ modes: { gap: SPACING.sm } });
+const styles = StyleSheet.create({
+  modes: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  mode: { flexGrow: 1, flexBasis: 280 },
+});
