@@ -21,6 +21,7 @@ test('Editor: fields', async ({ phone, page, t, captureScreen }) => {
   await tapPagePoint(phone, VENDOR_FORM_RECTS.fullName);
   await phone.tapControl('Ana Rivera');
   await phone.tapControl(t('editor.nextField'));
+  await page.getByTestId('sharp-crop').first().waitFor();
   await getPageTextInput(phone).fill('Rivera 工作室');
   await captureScreen('editor-unsupported-characters');
   await getPageTextInput(phone).fill('Rivera Stu');

@@ -3,7 +3,7 @@ import uniq from 'lodash/uniq';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { useDialogs } from '../components/dialog-provider';
-import { PAGE_FONT_NAME } from '../fonts/font-files';
+import { PAGE_FONT_NAME, readFontBytes } from '../fonts/font-files';
 import { useServices } from '../services/services-context';
 import { selectDocumentId } from '../state/editor-selectors';
 import { getImageDirectory } from '../storage/document-paths';
@@ -15,8 +15,8 @@ const fontsByAssetReader = new WeakMap();
 
 export async function loadPageFont(assetReader) {
   if (!fontsByAssetReader.has(assetReader)) {
-    const base64 = await assetReader.readAssetBase64(`fonts/${PAGE_FONT_NAME}.ttf`);
-    const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(Skia.Data.fromBase64(base64));
+    const bytes = await readFontBytes(assetReader, PAGE_FONT_NAME);
+    const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(Skia.Data.fromBytes(bytes));
     const font = Skia.Font(typeface, REFERENCE_FONT_SIZE);
     // Small text is unevenly spaced when its glyphs snap to pixels.
     font.setSubpixel(true);

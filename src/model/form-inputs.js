@@ -54,7 +54,9 @@ function listFieldInputs({ pages, widgetsByPageId, hints, nearbyLabels }) {
   return Object.entries(entriesById).map(([id, fieldEntries]) => {
     const [{ field, page }] = fieldEntries;
     const hint = hints[page.sourceId]?.[field.name] ?? {};
-    const nearbyLabel = nearbyLabels[page.sourceId]?.[field.name];
+    // The print beside a radio button names that option, not its group.
+    const nearbyLabel =
+      field.type === 'radio' ? undefined : nearbyLabels[page.sourceId]?.[field.name];
     return {
       id,
       sourceId: page.sourceId,

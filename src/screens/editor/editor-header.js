@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HeaderBackButton, HeaderBar, HeaderText } from '../../components/header';
 import { Icon } from '../../components/icon';
 import { Touchable } from '../../components/touchable';
@@ -7,9 +8,14 @@ import { UndoRedoButtons } from '../../components/undo-redo-buttons';
 import { createThemedStyles } from '../../theme/theme-context';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '../../theme/tokens';
 
-export function EditorHeader({ title, onOpenMenu, onDone }) {
+/** While isCollapsed, only the strip behind the status bar remains. */
+export function EditorHeader({ title, isCollapsed, onOpenMenu, onDone }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  if (isCollapsed) {
+    return <View style={[styles.statusBar, { height: top }]} />;
+  }
 
   return (
     <HeaderBar>
@@ -38,6 +44,7 @@ export function EditorHeader({ title, onOpenMenu, onDone }) {
 }
 
 const useStyles = createThemedStyles(colors => ({
+  statusBar: { backgroundColor: colors.header },
   titleButton: { flex: 1, height: MIN_TOUCH_TARGET, flexDirection: 'row', alignItems: 'center' },
   title: { flexShrink: 1 },
   doneButton: { height: MIN_TOUCH_TARGET, justifyContent: 'center', paddingRight: SPACING.sm },

@@ -122,13 +122,12 @@ export function EditorWorkspace({ documentId, title, action }) {
 
   return (
     <>
-      {!(focus && isShortWindow) && (
-        <EditorHeader
-          title={title}
-          onOpenMenu={() => showSheet('menu')}
-          onDone={() => showSheet('export')}
-        />
-      )}
+      <EditorHeader
+        title={title}
+        isCollapsed={Boolean(focus) && isShortWindow}
+        onOpenMenu={() => showSheet('menu')}
+        onDone={() => showSheet('export')}
+      />
       {!focus && <EditorToolbar onSign={signLine} />}
       <EditorNotices isTyping={Boolean(focus)} />
       <EditorCanvas focus={focus} onSign={signLine} />
