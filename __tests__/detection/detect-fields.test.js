@@ -90,6 +90,16 @@ describe('prose', () => {
     expect(labels).toEqual([]);
   });
 
+  it('has no field on the rule above a footnote', async () => {
+    const labels = await detectLabels(({ drawText, drawRule }) => {
+      drawRule({ x: 54, y: 700, width: 144 });
+      drawText('1', { y: 710, size: 6 });
+      drawText('An estimate', { x: 60, y: 714 });
+    });
+
+    expect(labels).toEqual([]);
+  });
+
   it('has no field after a colon that introduces a list', async () => {
     const labels = await detectLabels(({ drawText }) =>
       drawText('Please bring:\nGloves and a hat', { y: 100 }),

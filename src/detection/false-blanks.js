@@ -8,6 +8,8 @@ import { findNeighborPhrases } from './neighbor-phrases';
 const LETTERS_PATTERN = /^\W?(?:[A-Z][A-Za-z]|[a-z]{2})/;
 const MAX_EDGE_WIDTH_PIXELS = 8;
 const MAX_SECTION_HEIGHT_EM = 12;
+const MAX_FOOTNOTE_GAP_EM = 3;
+const MAX_SUPERSCRIPT_RATIO = 0.8;
 const MIN_FORM_BLANK_COUNT = 3;
 const MAX_FORM_WORDS_PER_BLANK = 80;
 
@@ -25,6 +27,16 @@ function isLetterOfWord(blank, words) {
         LETTERS_PATTERN.test(word.text),
     )
   );
+}
+
+/** A footnote starts with a number that is smaller than its text. */
+function isAboveFootnote({ span, left, bottom }, words) {
+  const isFootnoteNumber = (word, index) =>
+    Math.abs(word.x - left) < word.fontSize &&
+    inRange(word.y - bottom, MAX_FOOTNOTE_GAP_EM * word.fontSize) &&
+    word.fontSize < MAX_SUPERSCRIPT_RATIO * words[index + 1]?.fontSize &&
+    /^\d+$/.test(word.text);
+  return span?.kind === 'line' && words.some(isFootnoteNumber);
 }
 
 /** Over other fields, "Signature" is the heading of a section instead. */
@@ -47,7 +59,9 @@ const isBesidePrint = ({ span }) =>
  */
 export function removeFalseBlanks(allBlanks, { words, phrases }) {
   const blanks = allBlanks.filter(blank =>
-    blank.needsLabel ? hasSigningCaption(blank, allBlanks, phrases) : !isLetterOfWord(blank, words),
+    blank.needsLabel
+      ? hasSigningCaption(blank, allBlanks, phrases)
+      : !isLetterOfWord(blank, words) && !isAboveFootnote(blank, words),
   );
   const fullWidthBlanks = blanks.filter(blank => !isBesidePrint(blank));
   const sureBlanks = fullWidthBlanks.filter(blank => !isUnderPrint(blank));
