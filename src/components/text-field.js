@@ -12,11 +12,16 @@ export const TextInputContext = createContext(TextInput);
 
 /** A text input in the theme's font and colors, with no frame. */
 export function AppTextInput({ style, ...inputProps }) {
+  const { t } = useTranslation();
   const Input = useContext(TextInputContext);
   const styles = useStyles();
   const { colors, colorScheme } = useTheme();
   return (
     <Input
+      // iOS number pads get a toolbar button whose default label is English.
+      inputAccessoryViewButtonLabel={t(
+        inputProps.enterKeyHint === 'next' ? 'common.next' : 'common.done',
+      )}
       keyboardAppearance={colorScheme}
       maxFontSizeMultiplier={2}
       placeholderTextColor={colors.textSecondary}
@@ -75,6 +80,7 @@ export function TextField({
       >
         <AppTextInput
           aria-label={label}
+          accessibilityHint={error || hint || undefined}
           secureTextEntry={isSecret && !isRevealed}
           onFocus={handleFocus}
           onBlur={handleBlur}
