@@ -224,6 +224,20 @@ describe.each(PLATFORMS)('on %s', platform => {
     expect(outcomes).toEqual([expected]);
   });
 
+  it('PdfPageView replaces its native view when its size changes', () => {
+    const { render } = require('@testing-library/react-native/pure');
+    const createPageView = size =>
+      require('react').createElement(phone.services.PdfPageView, { path: '/page.pdf', ...size });
+    const view = render(createPageView({ width: 300, height: 400 }));
+    const getPdfInstance = () =>
+      view.UNSAFE_getByType(require('react-native-pdf').default).instance;
+    const portraitInstance = getPdfInstance();
+
+    view.rerender(createPageView({ width: 600, height: 800 }));
+
+    expect(getPdfInstance()).not.toBe(portraitInstance);
+  });
+
   it('has a document scanner on iOS only', () => {
     expect(phone.services.documentScanner.isAvailable).toBe(platform === 'ios');
   });

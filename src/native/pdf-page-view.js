@@ -24,6 +24,8 @@ export function PdfPageView({ path, width, height, onLoad, onError }) {
   return (
     <View pointerEvents="none">
       <Pdf
+        // On a resize, iOS sets the new scale before it widens the old scale limits.
+        key={`${width}x${height}`}
         {...STATIC_PAGE_PROPS}
         source={{ uri: getFileUri(path) }}
         style={[styles.page, { width, height }]}
