@@ -188,6 +188,13 @@ describe('refusals', () => {
     await expect(openBytes(buildBytes())).rejects.toMatchObject({ code });
   });
 
+  it('refuses a page tree that overlaps the next object in its object stream', async () => {
+    const stream = formatStream('2 0 9 8 << /Kids [100 0 R] >>', '/Type /ObjStm /N 2 /First 8');
+    const bytes = replaceInPdf(buildPdf({ objects: { 10: stream } }), 'startxref', '');
+
+    await expect(openBytes(bytes)).rejects.toMatchObject({ code: 'damaged-pdf' });
+  });
+
   it('refuses a file over 150 MB', async () => {
     const path = storeBytes(plain);
     truncateSync(path, 150 * 2 ** 20 + 1);

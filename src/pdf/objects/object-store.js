@@ -1,7 +1,7 @@
 import { PDFNull, PDFRef } from 'pdf-lib';
 import { assertWithinLimit, rethrowAppError, tryParse } from '../pdf-errors';
 import { parseIndirectObject } from './indirect-object';
-import { indexObjectStream } from './object-stream';
+import { indexObjectStream, parseCompressedObject } from './object-stream';
 
 /**
  * The indirect objects of one file, parsed on first use. As in a viewer, an object that is missing
@@ -79,6 +79,6 @@ export class ObjectStore {
     }
     return entry.streamNumber === undefined
       ? parseIndirectObject(location)
-      : location.parser.parseObjectAt(location.start);
+      : parseCompressedObject(location);
   }
 }

@@ -16,3 +16,12 @@ export function indexObjectStream(stream) {
   }
   return { locations, decodedSize: text.length };
 }
+
+/** The writer copies the text from start to end, so an object that runs past end is an error. */
+export function parseCompressedObject({ parser, start, end }) {
+  const object = parser.parseObjectAt(start);
+  if (end > start && parser.position > end) {
+    throw new SyntaxError(`the object at position ${start} overlaps the next one`);
+  }
+  return object;
+}
