@@ -78,7 +78,10 @@ function SheetModal({
       style={{ marginHorizontal }}
       topInset={insets.top + SPACING.sm}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView
+        alwaysBounceVertical={isContentPanEnabled}
+        keyboardShouldPersistTaps="handled"
+      >
         <View
           aria-hidden={!isOpen}
           onAccessibilityEscape={onClose}

@@ -85,6 +85,8 @@ export function TextField({
           onFocus={handleFocus}
           onBlur={handleBlur}
           {...inputProps}
+          // Android does not mask an input again while it capitalizes.
+          {...(isSecret && { autoCapitalize: 'none' })}
         />
         {Boolean(suffix) && (
           <AppText color="textSecondary" style={styles.suffix}>
