@@ -72,6 +72,29 @@ it('does not start while a signer has no box', async () => {
   expect(screen.getByText('Sam has nowhere to sign')).toBeOnTheScreen();
 });
 
+it("keeps a signer's boxes when another signer is added", async () => {
+  await enterNames();
+  await pressControl('Initials on every page', 'checkbox');
+  await pressControl('Back');
+
+  await pressControl('Add a signer');
+  fireEvent.changeText(screen.getByLabelText('Signer 3'), 'Lee');
+  await pressControl(/Continue/);
+
+  const labels = screen.getAllByRole('radio').map(radio => radio.props.accessibilityLabel);
+  expect(labels).toEqual(['Ana, 1 box', 'Sam, 0 boxes', 'Lee, 0 boxes']);
+});
+
+it('starts from blank names after an unsigned session is removed', async () => {
+  await enterNames();
+  await pressControl('Back');
+
+  await pressControl('Remove all signers and boxes');
+  await openSignTogether();
+
+  expect(screen.getByLabelText('Signer 2')).toHaveDisplayValue('');
+});
+
 it('opens Pro for a second session', async () => {
   const device = createTestDevice();
   writeEntitlement(device.createServices(), { isProOwned: false, useCounts: { signTogether: 1 } });

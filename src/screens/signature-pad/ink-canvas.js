@@ -45,7 +45,6 @@ function createInkGesture({ activeStroke, sharedStrokes, onStrokesChange, size, 
     .withTestId('ink-gesture')
     .minDistance(0)
     .maxPointers(1)
-    .shouldCancelWhenOutside(false)
     .onBegin(addTouch)
     .onUpdate(addTouch)
     .onFinalize(finishStroke);
