@@ -43,6 +43,7 @@ export function SignerPicker({ draft, selectedId, onSelect }) {
       horizontal
       role="radiogroup"
       aria-label={t('together.boxes.signers')}
+      style={styles.scroller}
       contentContainerStyle={styles.row}
     >
       {listSigners(draft).map(renderChip)}
@@ -51,6 +52,8 @@ export function SignerPicker({ draft, selectedId, onSelect }) {
 }
 
 const useStyles = createThemedStyles(colors => ({
+  // A ScrollView grows by default, which in a wrapping footer pushes the next row off the screen.
+  scroller: { flexGrow: 0 },
   row: { flexGrow: 1, alignItems: 'center', gap: SPACING.sm },
   chip: {
     flexGrow: 1,
