@@ -48,7 +48,7 @@ function joinParts(form, parts) {
 }
 
 /** Returns the text that a typed or joined answer puts on the form. */
-export function formatAnswer(form, input) {
+function formatAnswer(form, input) {
   if (input.parts) {
     return joinParts(form, input.parts);
   }
