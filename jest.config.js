@@ -23,6 +23,8 @@ const commonConfig = {
 };
 
 module.exports = {
+  // The default leaves one core idle, which is half of a small CI machine.
+  maxWorkers: '100%',
   testTimeout: 60_000,
   projects: [
     {

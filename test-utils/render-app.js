@@ -9,9 +9,19 @@ function PdfPageView({ width, height }) {
   return <View testID="pdf-page-view" style={{ width, height }} />;
 }
 
+// Image decodes nothing under Jest, so a copy of the PDF stands in for the JPEG of its page.
+function skipImageRendering({ fileSystem, pageRasterizer }) {
+  return {
+    ...pageRasterizer,
+    renderImage: async ({ path, outputPath }) =>
+      fileSystem.writeBase64(outputPath, await fileSystem.readBase64(path)),
+  };
+}
+
 /** Launches the whole app on device. To relaunch, call screen.unmount() and pass the same device. */
 export async function renderApp(device = createTestDevice()) {
   const services = { ...device.createServices(), PdfPageView, SheetTextInput: TextInput };
+  services.pageRasterizer = skipImageRendering(services);
   render(<App services={services} />);
   await act(async () => {});
   return { device, services };
