@@ -112,6 +112,30 @@ describe('printed signature lines', () => {
     expect(await findLines(app)).toMatchObject([{ dateFieldName: 'signedOn' }]);
   });
 
+  it.each([
+    [['Signature', 'Witness signature'], ['Witness signature']],
+    [['Firma', 'Firma del testigo'], ['Firma del testigo']],
+    [['Signature of notary public'], ['Signature of notary public']],
+    [['Signature', 'Signature (official use)'], ['Signature (official use)']],
+    [['Participant signature', 'Parent or guardian signature'], ['Parent or guardian signature']],
+    [['Parent signature', 'Teacher signature'], []],
+    [['Signature', 'Signature of patient or guardian'], []],
+    [['Signature (sign before a notary)'], []],
+  ])('labelled %j leave %j to another party', async (captions, expectedLabels) => {
+    const app = await launchWithPage(({ drawText, drawRule }) => {
+      captions.forEach((caption, index) => {
+        drawRule({ x: 54, y: 300 + index * 80, width: 200 });
+        drawText(caption, { y: 311 + index * 80, size: 8 });
+      });
+    });
+
+    const lines = await findLines(app);
+
+    expect(lines).toMatchObject(
+      captions.map(label => ({ label, isForOtherParty: expectedLabels.includes(label) })),
+    );
+  });
+
   it('do not include a blank in a sentence about signing', async () => {
     const sentence = `I confirm with my signature that I received the keys on ${'_'.repeat(25)}`;
 

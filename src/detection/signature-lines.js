@@ -2,6 +2,7 @@ import minBy from 'lodash/minBy';
 import { areOverlapping, getOverlapWidth, getWidth, toBox, toRect } from './box';
 import { classifyLabel } from './label-text';
 import { isOnSameRow } from './neighbor-phrases';
+import { namesOtherParty } from './other-parties';
 import { groupPhrases } from './phrases';
 
 const MIN_WIDTHS_POINTS = { signature: 70, initials: 12 };
@@ -39,6 +40,7 @@ export function findSignatureLines({ pageId, detectedFields, widgetBoxes }) {
   const findWidget = (box, type) =>
     widgetBoxes.find(widget => widget.type === type && areOverlapping(widget, box));
   const lines = boxes.filter(box => getWidth(box) >= MIN_WIDTHS_POINTS[box.purpose]);
+  const pageLabels = lines.map(line => line.label);
   const freeDateBoxes = new Set(
     boxes.filter(box => box.purpose === 'date' && getWidth(box) >= MIN_DATE_WIDTH_POINTS),
   );
@@ -57,7 +59,7 @@ export function findSignatureLines({ pageId, detectedFields, widgetBoxes }) {
       dateRect: dateBox ? toRect(dateBox) : null,
       dateFieldName: (dateBox && findWidget(dateBox, 'text')?.fieldName) || null,
       label: line.label,
-      isForOtherParty: false,
+      isForOtherParty: namesOtherParty(line.label, pageLabels),
     };
   });
 }
