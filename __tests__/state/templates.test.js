@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { buildVendorForm } from '../../dev/samples/vendor-form';
+import { AppError } from '../../src/services/app-error';
 import { deleteDocument } from '../../src/state/document-actions';
 import { editDraft } from '../../src/state/draft-slice';
 import { selectHasSignedSource, stageExport } from '../../src/state/export-document';
@@ -8,6 +9,7 @@ import { createTemplate, startDocumentFromTemplate } from '../../src/state/templ
 import { launchStore, launchWithDocument } from '../../test-utils/launch-store';
 import { fillFields, readFieldValues, signFirstPage } from '../../test-utils/open-draft';
 import { readPdfPages, renderPdfPage } from '../../test-utils/pdfjs';
+import { buildPrintedPage } from '../../test-utils/printed-pages';
 import { listStoredFiles, readStoredText } from '../../test-utils/stored-data';
 
 const SSN = '529417306';
@@ -50,6 +52,24 @@ it('stores no byte of a TIN that the form came with', async () => {
   const storedText = await readStoredText(app.device);
   expect(storedText).toContain('Ana Rivera');
   expect(storedText).not.toContain(SSN);
+});
+
+it('drops a TIN that only its printed label identifies, on a page that cannot be rendered', async () => {
+  const bytes = await buildPrintedPage(({ page, drawText, drawSignatureLine }) => {
+    drawText('Foreign tax ID:', { y: 100 });
+    const field = page.doc.getForm().createTextField('f1');
+    field.addToPage(page, { x: 130, y: 688, width: 200, height: 16 });
+    drawSignatureLine(300);
+  });
+  const app = await launchWithDocument({ name: 'Form.pdf', bytes });
+  fillFields(app.store, { f1: 'RIVA850101AB1' });
+  jest
+    .spyOn(app.services.pageRasterizer, 'renderGrayPixels')
+    .mockRejectedValue(new AppError('render-error', 'out of memory'));
+
+  const { store } = await reuseAsTemplate(app);
+
+  expect(readFieldValues(store)).toEqual({ f1: '' });
 });
 
 it.each(['flat', 'editable'])('drops the signature of an earlier %s export', async mode => {

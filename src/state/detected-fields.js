@@ -1,6 +1,5 @@
 import { detectFields } from '../detection/detect-fields';
 import { createDetectedPlacements } from '../detection/detected-placements';
-import { listWidgetBoxes } from '../detection/widget-labels';
 import { createTask } from '../pdf/task';
 import { readPageScan, readPageText } from '../storage/page-print';
 import { selectDocumentId, selectPlacements } from './editor-selectors';
@@ -16,12 +15,12 @@ export function previewPageFields(page, { signal } = {}) {
     }
     const task = createTask({ signal });
     const request = { documentId: selectDocumentId(getState()), page };
-    const { words, fields } = await readPageText(services, request, task);
+    const { words, widgetBoxes } = await readPageText(services, request, task);
     const scan = await readPageScan(services, request, task);
     return createDetectedPlacements(await detectFields(scan, words, task), {
       page,
       skewDeg: scan.skewDeg,
-      widgetBoxes: listWidgetBoxes(fields, page.sourcePageIndex),
+      widgetBoxes,
       placements: selectPlacements(getState()),
     });
   };

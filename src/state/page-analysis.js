@@ -2,7 +2,7 @@ import memoize from 'lodash/memoize';
 import { detectFields } from '../detection/detect-fields';
 import { listPrintedRules } from '../detection/page-scan';
 import { findSignatureLines, hasSignatureLabel } from '../detection/signature-lines';
-import { findWidgetLabels, listWidgetBoxes } from '../detection/widget-labels';
+import { findWidgetLabels } from '../detection/widget-labels';
 import { createTask } from '../pdf/task';
 import { AppError } from '../services/app-error';
 import { createTaskQueue } from '../services/task-queue';
@@ -43,8 +43,7 @@ function readPageOnce(pageId, cacheName, readPage) {
 
 async function readAnalysis(services, request) {
   const task = createTask();
-  const { words, fields } = await readPageText(services, request, task);
-  const widgetBoxes = listWidgetBoxes(fields, request.page.sourcePageIndex);
+  const { words, widgetBoxes } = await readPageText(services, request, task);
   const detectedFields = hasSignatureLabel(words)
     ? await detectFields(await readPageScan(services, request, task), words, task)
     : [];

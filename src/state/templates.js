@@ -1,11 +1,13 @@
 import mapValues from 'lodash/mapValues';
+import { findWidgetLabels } from '../detection/widget-labels';
 import { planTemplate } from '../model/template-draft';
 import { exportPdf } from '../pdf/export-pdf';
+import { createTask } from '../pdf/task';
 import { AppError } from '../services/app-error';
-import { assertNotCancelled } from '../services/cancellation';
 import { getItemPaths, getSourcePath, TEMPLATES } from '../storage/document-paths';
 import { createItem, readItem, removeItem } from '../storage/item-repository';
 import { writeSummary } from '../storage/item-summaries';
+import { readPageText } from '../storage/page-print';
 import { openDraftPdfs } from '../storage/source-pdfs';
 import { selectDraft } from './draft-slice';
 import { selectWidgetsByPageId } from './editor-selectors';
@@ -13,28 +15,32 @@ import { copyToNewDocument } from './import-document';
 import { selectMyDetails } from './my-details-slice';
 import { closeDocument, openDocument } from './open-document';
 import { selectOpenDocument } from './open-document-slice';
-import { analyzePage } from './page-analysis';
-import { selectNearbyLabels } from './page-analysis-slice';
 import { selectFieldHints } from './tax-form-selectors';
 import { selectTemplate, templateRemoved, templateStored } from './templates-slice';
 
-function readFieldLabels({ signal, onProgress }) {
-  return async (dispatch, getState) => {
-    const { pages } = selectDraft(getState());
-    const widgetsByPageId = selectWidgetsByPageId(getState());
-    for (const [index, page] of pages.entries()) {
-      if (widgetsByPageId[page.id]?.length > 0) {
-        assertNotCancelled(signal);
-        onProgress?.({ current: index + 1, total: pages.length });
-        await dispatch(analyzePage(page.id));
-      }
+/**
+ * Resolves with `{ [sourceId]: { [fieldName]: label } }`. Unlike analyzePage it renders nothing and
+ * skips no page, because a printed label can be the only sign that a field holds a TIN.
+ */
+async function readFieldLabels(services, state, task) {
+  const { documentId } = selectOpenDocument(state);
+  const { pages } = selectDraft(state);
+  const widgetsByPageId = selectWidgetsByPageId(state);
+  const labelsBySourceId = {};
+  await task.forEach(pages, async (page, index) => {
+    if (widgetsByPageId[page.id]?.length > 0) {
+      task.reportProgress(index + 1, pages.length);
+      const request = { documentId, page: { ...page, rotation: 0 } };
+      const { words, widgetBoxes } = await readPageText(services, request, task);
+      const { fieldLabels } = await findWidgetLabels(widgetBoxes, words, task);
+      labelsBySourceId[page.sourceId] = { ...fieldLabels, ...labelsBySourceId[page.sourceId] };
     }
-  };
+  });
+  return labelsBySourceId;
 }
 
-function selectTemplatePlan(state) {
+function selectTemplatePlan(state, labelsBySourceId) {
   const hintsBySourceId = selectFieldHints(state, 'en');
-  const labelsBySourceId = selectNearbyLabels(state);
   const sourcesById = mapValues(selectOpenDocument(state).sources, ({ fields }, sourceId) => ({
     fields,
     hints: hintsBySourceId[sourceId],
@@ -69,8 +75,9 @@ export function createTemplate({ documentId, title, ...taskOptions }) {
         const { errorCode } = selectOpenDocument(getState());
         throw new AppError(errorCode, `cannot open documentId '${documentId}'`);
       }
-      await dispatch(readFieldLabels(taskOptions));
-      const plan = selectTemplatePlan(getState());
+      const state = getState();
+      const labelsBySourceId = await readFieldLabels(services, state, createTask(taskOptions));
+      const plan = selectTemplatePlan(state, labelsBySourceId);
       const summary = await writeTemplate(services, { documentId, title, plan, ...taskOptions });
       dispatch(templateStored(summary));
       return summary.id;

@@ -1,10 +1,11 @@
 // Reads what is printed on a document's page, in display space, for src/detection/.
 import { getScanRequest, scanPage } from '../detection/page-scan';
+import { listWidgetBoxes } from '../detection/widget-labels';
 import { readPageWords } from '../pdf/text/read-page-words';
 import { getDisplayPdfPath } from './page-renditions';
 import { openSourcePdf } from './source-pdfs';
 
-/** Resolves with the page's `words` and the `fields` of its source. */
+/** Resolves with the page's `words`, and its `widgetBoxes`, which are in page space. */
 export async function readPageText(services, { documentId, page }, task) {
   const pdf = await openSourcePdf(services, { documentId, sourceId: page.sourceId });
   const words = await readPageWords(
@@ -12,7 +13,7 @@ export async function readPageText(services, { documentId, page }, task) {
     { pageIndex: page.sourcePageIndex, rotation: page.rotation },
     task,
   );
-  return { words, fields: pdf.fields };
+  return { words, widgetBoxes: listWidgetBoxes(pdf.fields, page.sourcePageIndex) };
 }
 
 export async function readPageScan(services, { documentId, page }, task) {
