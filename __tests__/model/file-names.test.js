@@ -25,6 +25,7 @@ it.each([
 it.each([
   ['Señora Núñez', 'Señora Núñez.pdf'],
   [' signed.PDF ', 'signed.pdf'],
+  ['signed.pdf. ', 'signed.pdf'],
   ['../../documents/lease', 'documents lease.pdf'],
   ['a:b*c?\n"d"', 'a b c d.pdf'],
   [' .. ', 'Lease.pdf'],

@@ -1,5 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import range from 'lodash/range';
 import { buildAgreement } from '../../dev/samples/agreement';
+import { drawBox } from '../../dev/samples/printed-form';
+import { createSampleDocument } from '../../dev/samples/sample-page';
 import { AppError } from '../../src/services/app-error';
 import { buildPrintedPage } from '../../test-utils/printed-pages';
 import { pressControl } from '../../test-utils/render-app';
@@ -10,6 +13,23 @@ const buildForm = () =>
   buildPrintedPage(({ drawText }) =>
     drawText('Name: ______________\n\nCity: ______________', { y: 100 }),
   );
+
+async function buildCheckBoxPages({ pageCount, boxesPerPage }) {
+  const { pdf, addPage } = await createSampleDocument();
+  for (const sheet of range(pageCount).map(() => addPage())) {
+    for (const index of range(boxesPerPage)) {
+      const [x, y] = [54 + 25 * (index % 20), 54 + 25 * Math.floor(index / 20)];
+      drawBox(sheet, { x, y, width: 10, height: 10 });
+    }
+  }
+  return pdf.save();
+}
+
+function failNextRender({ pageRasterizer }) {
+  jest
+    .spyOn(pageRasterizer, 'renderGrayPixels')
+    .mockRejectedValueOnce(new AppError('render-error', 'out of memory'));
+}
 
 async function openForm({ bytes, ...outcomes } = {}) {
   return renderAppWithDocument(
@@ -116,12 +136,38 @@ it('continues a search that was stopped', async () => {
 
 it('tries again after a page fails to render', async () => {
   const { services } = await openForm();
-  jest
-    .spyOn(services.pageRasterizer, 'renderGrayPixels')
-    .mockRejectedValueOnce(new AppError('render-error', 'out of memory'));
+  failNextRender(services);
   await pressTool('detected');
 
   await pressControl('Try again');
 
   expect(await screen.findByText('2 fields')).toBeOnTheScreen();
+});
+
+describe('when one of two pages fails to render', () => {
+  beforeEach(async () => {
+    const bytes = await buildCheckBoxPages({ pageCount: 2, boxesPerPage: 3 });
+    failNextRender((await openForm({ bytes })).services);
+    await pressTool('detected');
+    await screen.findByText('1 page couldn’t be searched');
+  });
+
+  it('offers the fields of the other page', () => {
+    expect(screen.getByText('3 fields')).toBeOnTheScreen();
+  });
+
+  it('adds the fields of that page on a retry', async () => {
+    await pressControl('Try again');
+
+    expect(await screen.findByText('6 fields')).toBeOnTheScreen();
+  });
+});
+
+it('ends a search at the page that reaches 1,000 fields', async () => {
+  await openForm({ bytes: await buildCheckBoxPages({ pageCount: 3, boxesPerPage: 500 }) });
+
+  await pressTool('detected');
+  await screen.findByText(/^That’s all for one search/);
+
+  expect(screen.getByText('1000 fields')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import noop from 'lodash/noop';
 import * as fileNames from '../../src/model/file-names';
+import { AppError } from '../../src/services/app-error';
 import { selectDocuments } from '../../src/state/documents-slice';
 import { editDraft } from '../../src/state/draft-slice';
 import { openDocument } from '../../src/state/open-document';
@@ -14,7 +15,7 @@ import { pressControl, renderApp } from '../../test-utils/render-app';
 import { renderAppWithDocument } from '../../test-utils/render-document';
 import { resolveSampleFile } from '../../test-utils/sample-files';
 import { addSession } from '../../test-utils/signing';
-import { captureStoredData, restoreDevice } from '../../test-utils/stored-data';
+import { captureStoredData, listStoredFiles, restoreDevice } from '../../test-utils/stored-data';
 import { createTestDevice } from '../../test-utils/test-device';
 
 async function receiveSample({ incomingFileQueue }, sampleKey) {
@@ -32,6 +33,20 @@ async function typeFullName(text) {
   await pressControl('More');
   await pressControl('Fields');
   fireEvent.changeText(await screen.findByLabelText(/^Full name/), text);
+}
+
+async function chooseMenuAction(label) {
+  fireEvent.press(screen.getByTestId('editor-title'));
+  await pressControl(label);
+}
+
+/** Makes each call of service[operationName] wait. Returns the function that lets them run. */
+function pauseOperation(service, operationName) {
+  const operation = service[operationName];
+  let endPause;
+  const pause = new Promise(resolve => (endPause = resolve));
+  service[operationName] = (...args) => pause.then(() => operation(...args));
+  return () => act(async () => endPause());
 }
 
 async function readStoredFullName(device) {
@@ -56,6 +71,43 @@ describe('an incoming file', () => {
     await receiveSample(services, 'signed');
 
     await waitForEditor('Signed offer');
+  });
+
+  it('waits until an open dialog is answered', async () => {
+    const { services } = await renderAppWithDocument('vendorForm');
+    await chooseMenuAction('Rename');
+    await receiveSample(services, 'signed');
+    expect(await services.incomingFileQueue.listFiles()).toHaveLength(1);
+
+    await pressControl('Cancel');
+
+    await waitForEditor('Signed offer');
+  });
+
+  it('asks before it replaces a screen with unsaved work', async () => {
+    const { services } = await renderApp();
+    await pressControl('My details');
+    fireEvent.changeText(screen.getByLabelText('Full name'), 'Ana Rivera');
+
+    await receiveSample(services, 'vendorForm');
+    await pressControl('Keep editing');
+
+    expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Ana Rivera');
+  });
+
+  it('opens although the file before it cannot be read', async () => {
+    const { services } = await renderAppWithDocument('agreement');
+    await chooseMenuAction('Rename');
+    await receiveSample(services, 'signed');
+    await receiveSample(services, 'vendorForm');
+    jest
+      .spyOn(services.fileSystem, 'moveFile')
+      .mockRejectedValueOnce(new AppError('file-not-found', 'the copy failed'));
+
+    await pressControl('Cancel');
+    await pressControl('OK');
+
+    await waitForEditor('Vendor registration');
   });
 
   it('waits until the app is unlocked', async () => {
@@ -137,6 +189,52 @@ describe('the export sheet', () => {
   });
 });
 
+describe('a long export that is cancelled', () => {
+  let device;
+
+  beforeEach(async () => {
+    const app = await renderAppWithDocument('vendorForm');
+    device = app.device;
+    const resumeExport = pauseOperation(app.services.fileSystem, 'moveFile');
+    await pressControl('Done');
+    await pressControl('Share');
+    await pressControl('Cancel');
+    await resumeExport();
+    await screen.findByRole('button', { name: 'Print', disabled: false });
+  });
+
+  it('delivers no file and leaves none', () => {
+    expect([...device.deliveredFiles, ...listStoredFiles(device, 'exports/')]).toEqual([]);
+  });
+
+  it('can be started again', async () => {
+    await pressControl('Share');
+
+    expect(await screen.findByText('PDF shared')).toBeOnTheScreen();
+  });
+});
+
+describe('printing a signed PDF from the menu', () => {
+  it('prints nothing when the warning is cancelled', async () => {
+    const { device } = await renderAppWithDocument('signed');
+    await chooseMenuAction('Print');
+    expect(screen.getByText(/^This PDF is already signed/)).toBeOnTheScreen();
+
+    await pressControl('Cancel');
+
+    expect(device.deliveredFiles).toEqual([]);
+  });
+
+  it('prints after the warning is confirmed', async () => {
+    await renderAppWithDocument('signed');
+    await chooseMenuAction('Print');
+
+    await pressControl('Continue');
+
+    expect(await screen.findByText('Sent to the printer')).toBeOnTheScreen();
+  });
+});
+
 it('saves at once when the app leaves the foreground', async () => {
   const { device } = await renderAppWithDocument('vendorForm');
   await typeFullName('Ana Rivera');
@@ -144,6 +242,23 @@ it('saves at once when the app leaves the foreground', async () => {
   await setAppState('background');
 
   expect(await readStoredFullName(device)).toBe('Ana Rivera');
+});
+
+it('erases all data although the save of a draft is retried meanwhile', async () => {
+  const { device, services } = await renderAppWithDocument('vendorForm');
+  device.outcomes.disk = 'full';
+  await typeFullName('Ana Rivera');
+  for (const label of ['Back', 'Back', 'Settings', 'Erase all my data']) {
+    await pressControl(label);
+  }
+  const resumeErasure = pauseOperation(services.secureStore, 'clearItems');
+  await pressControl('Erase everything');
+
+  device.outcomes.disk = 'normal';
+  await setAppState('background');
+  await resumeErasure();
+
+  expect(screen.getByText('No documents yet')).toBeOnTheScreen();
 });
 
 it('keeps the draft and leads back to Home after a screen fails to render', async () => {

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { AppError } from '../../src/services/app-error';
 import { createTemplate } from '../../src/state/templates';
 import { importFile, launchStore } from '../../test-utils/launch-store';
 import { pressControl, renderApp } from '../../test-utils/render-app';
@@ -22,12 +23,11 @@ async function renderHome(device = restoreDevice(storedData)) {
   return app;
 }
 
-const waitForThumbnails = count =>
-  waitFor(() =>
-    expect(screen.getAllByTestId('page-image', { includeHiddenElements: true })).toHaveLength(
-      count,
-    ),
-  );
+// A failed toHaveLength prints each element's fiber tree, which takes seconds at every poll.
+const countThumbnails = () =>
+  screen.queryAllByTestId('page-image', { includeHiddenElements: true }).length;
+
+const waitForThumbnails = count => waitFor(() => expect(countThumbnails()).toBe(count));
 
 const listTitles = () =>
   screen.queryAllByText(/^(Service|Vendor)/).map(text => text.props.children);
@@ -111,6 +111,19 @@ it('lists a duplicate first', async () => {
 
   await waitForThumbnails(3);
   expect(listTitles()[0]).toBe('Service agreement (2)');
+});
+
+it('lists no erased document after an erasure fails midway', async () => {
+  const { services } = await renderHome();
+  jest
+    .spyOn(services.secureStore, 'clearItems')
+    .mockRejectedValueOnce(new AppError('secure-store-error', 'the keychain is locked'));
+
+  for (const label of ['Settings', 'Erase all my data', 'Erase everything', 'OK']) {
+    await pressControl(label);
+  }
+
+  expect(await screen.findByText('No documents yet')).toBeOnTheScreen();
 });
 
 describe('a template', () => {

@@ -1,10 +1,13 @@
 import { writeFileSync } from 'node:fs';
+import { appendPdfPages } from '../../src/state/append-pdf-pages';
 import {
   deleteDocument,
   duplicateDocument,
+  markDocumentExported,
   renameDocument,
 } from '../../src/state/document-actions';
 import { selectDocument, selectDocuments } from '../../src/state/documents-slice';
+import { selectDraft } from '../../src/state/draft-slice';
 import { importDocument } from '../../src/state/import-document';
 import { addSource, closeDocument, openDocument } from '../../src/state/open-document';
 import { selectOpenDocument } from '../../src/state/open-document-slice';
@@ -89,6 +92,22 @@ it('removes, on closing, a source that no page uses', async () => {
   expect(listStoredFiles(device, sourceId)).toEqual([]);
 });
 
+it('adds no page to a document that opens while a PDF is being added to another', async () => {
+  const app = await launchWithDocument('agreement');
+  const otherId = await importFile(app, 'vendorForm');
+  const { copyFile } = app.services.fileSystem;
+  app.services.fileSystem.copyFile = async (...args) => {
+    await app.store.dispatch(openDocument(otherId));
+    return copyFile(...args);
+  };
+
+  await Promise.allSettled([
+    app.store.dispatch(appendPdfPages({ path: await writeAgreementFile() })),
+  ]);
+
+  expect(selectDraft(app.store.getState()).pages).toHaveLength(1);
+});
+
 it('keeps a new title after a relaunch', async () => {
   const { device, store, documentId } = await launchWithDocument('vendorForm');
 
@@ -119,4 +138,13 @@ it('deletes an open document with unsaved changes on a full disk', async () => {
   expect(selectDocuments(store.getState())).toEqual([]);
   expect(selectOpenDocument(store.getState()).saveErrorCode).toBeNull();
   expect(listStoredFiles(device, documentId)).toEqual([]);
+});
+
+it('does not list a deleted document again when its share sheet finishes late', async () => {
+  const { store, documentId } = await launchWithDocument('vendorForm');
+  await store.dispatch(deleteDocument(documentId));
+
+  await store.dispatch(markDocumentExported(documentId));
+
+  expect(selectDocuments(store.getState())).toEqual([]);
 });

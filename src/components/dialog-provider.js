@@ -9,10 +9,15 @@ import { MessageDialog } from './message-dialog';
 import { PromptDialog } from './prompt-dialog';
 
 const DialogsContext = createContext(null);
+const IsDialogOpenContext = createContext(false);
 
 /** Returns the functions of createDialogActions. */
 export function useDialogs() {
   return useContext(DialogsContext);
+}
+
+export function useIsDialogOpen() {
+  return useContext(IsDialogOpenContext);
 }
 
 function createDialogActions(setDialogs, t) {
@@ -91,7 +96,9 @@ export function DialogProvider({ children }) {
   const dialog = dialogs.at(-1);
   return (
     <DialogsContext value={actions}>
-      <CoveredLayer isCovered={Boolean(dialog)}>{children}</CoveredLayer>
+      <IsDialogOpenContext value={Boolean(dialog)}>
+        <CoveredLayer isCovered={Boolean(dialog)}>{children}</CoveredLayer>
+      </IsDialogOpenContext>
       {dialog && <dialog.Component key={dialog.id} {...dialog.props} />}
     </DialogsContext>
   );

@@ -9,7 +9,7 @@ const MAX_TITLE_LENGTH = 120;
 // File systems allow 255 bytes, and the receiving app may add a suffix.
 const MAX_NAME_BYTE_COUNT = 200;
 
-const PDF_EXTENSION = /(\.pdf\s*)+$/i;
+const PDF_EXTENSION = /(\.pdf[\s.]*)+$/i;
 const PATH_CHARACTERS = /[/\\:*?"<>|]/g;
 const CONTROL_CHARACTERS = /[^ -~\u00a0-\uffff]/g;
 

@@ -13,15 +13,21 @@ export function RootNavigator() {
   return (
     <StartupGate>
       <ScreenStack />
+      <IncomingFileListener />
     </StartupGate>
   );
+}
+
+// A component of its own, so that a dialog's opening does not render the navigator again.
+function IncomingFileListener() {
+  useIncomingFiles();
+  return null;
 }
 
 function ScreenStack() {
   const styles = useStyles();
   const isGuestSigning = useSelector(selectIsGuestSigning);
   const animation = useReducedMotion() ? 'none' : undefined;
-  useIncomingFiles();
   return (
     <Stack.Navigator
       initialRouteName={isGuestSigning ? 'GuestSigning' : 'Home'}

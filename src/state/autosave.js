@@ -68,3 +68,11 @@ export function saveOpenDraft() {
     return enqueueTask(() => dispatch(writeUnsavedDrafts));
   };
 }
+
+/** Resolves once no draft is being written or waits for a retry. */
+export function discardUnsavedDrafts() {
+  return (dispatch, getState, services) => {
+    const { enqueueTask, unsavedDraftsById } = getAutosave(services);
+    return enqueueTask(() => unsavedDraftsById.clear());
+  };
+}

@@ -10,9 +10,13 @@ import { closeDocument, readLatestDraft } from './open-document';
 function updateSummary(documentId, changes) {
   return (dispatch, getState, services) =>
     getAutosave(services).enqueueTask(() => {
-      const summary = { ...selectDocument(getState(), documentId), ...changes };
-      writeSummary(services, DOCUMENTS, summary);
-      dispatch(documentStored(summary));
+      const storedSummary = selectDocument(getState(), documentId);
+      // A share sheet can report its result after the document has been deleted.
+      if (storedSummary) {
+        const summary = { ...storedSummary, ...changes };
+        writeSummary(services, DOCUMENTS, summary);
+        dispatch(documentStored(summary));
+      }
     });
 }
 

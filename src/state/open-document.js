@@ -1,5 +1,6 @@
 import mapValues from 'lodash/mapValues';
 import { createId } from '../model/create-id';
+import { AppError } from '../services/app-error';
 import { copyDirectory, removeTemporaryPath } from '../storage/directories';
 import {
   createStagingPath,
@@ -22,8 +23,6 @@ import {
   sourceAdded,
 } from './open-document-slice';
 
-export { saveOpenDraft };
-
 function describeSource({ pageSizes, fields, hasCalculatedFields, isSigned }) {
   return { pageCount: pageSizes.length, fields, hasCalculatedFields, wasSignedOnImport: isSigned };
 }
@@ -31,6 +30,13 @@ function describeSource({ pageSizes, fields, hasCalculatedFields, isSigned }) {
 function selectStatus(state, documentId) {
   const openDocumentState = selectOpenDocument(state);
   return openDocumentState.documentId === documentId ? openDocumentState.status : 'closed';
+}
+
+// A draft that refers to a file in another document's directory cannot be opened or exported.
+function assertStillOpen(state, documentId) {
+  if (selectStatus(state, documentId) !== 'ready') {
+    throw new AppError('cancelled', `documentId '${documentId}' is no longer open`);
+  }
 }
 
 /** Resolves with a document's newest draft, saved or not. */
@@ -110,7 +116,10 @@ export function closeDocument(expectedId) {
   };
 }
 
-/** Copies the PDF at path into the open document. Throws the codes of openPdf. */
+/**
+ * Copies the PDF at path into the open document. Throws the codes of openPdf, and 'cancelled' if the
+ * document closes meanwhile.
+ */
 export function addSource({ path, signal, onProgress }) {
   return async (dispatch, getState, services) => {
     const { documentId } = selectOpenDocument(getState());
@@ -119,6 +128,7 @@ export function addSource({ path, signal, onProgress }) {
     try {
       await services.fileSystem.copyFile(path, sourcePath);
       const pdf = await openSourcePdf(services, { documentId, sourceId, signal, onProgress });
+      assertStillOpen(getState(), documentId);
       dispatch(sourceAdded({ sourceId, source: describeSource(pdf) }));
       return { sourceId, pageSizes: pdf.pageSizes };
     } catch (error) {
@@ -139,5 +149,6 @@ export function addImage({ imageId, directory }) {
       await copyDirectory(fileSystem, directory, stagedPath);
       await fileSystem.moveFile(stagedPath, imagePath);
     }
+    assertStillOpen(getState(), documentId);
   };
 }

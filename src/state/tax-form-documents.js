@@ -1,10 +1,11 @@
 import { AppError } from '../services/app-error';
 import { runWithBlankForm } from '../storage/tax-form-files';
 import { writeAnswers } from '../tax-forms/write-answers';
+import { saveOpenDraft } from './autosave';
 import { editDraft } from './draft-slice';
 import { consumeFreeUse } from './entitlement-slice';
 import { importDocument } from './import-document';
-import { openDocument, saveOpenDraft } from './open-document';
+import { openDocument } from './open-document';
 import { selectOpenDocument } from './open-document-slice';
 import { selectFormSources } from './tax-form-selectors';
 

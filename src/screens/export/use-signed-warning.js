@@ -1,22 +1,38 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import { useDialogs } from '../../components/dialog-provider';
 import { selectHasSignedSource } from '../../state/export-document';
 
-/** Warns once isRequested if the PDF was already signed. Returns whether the export may proceed. */
-export function useSignedWarning(isRequested, onCancel) {
+/**
+ * Returns confirmExport(), which warns if the open document was already signed, and resolves with
+ * whether the export may proceed.
+ */
+export function useExportConfirmation() {
   const { t } = useTranslation();
+  const store = useStore();
   const { askConfirmation } = useDialogs();
-  const needsWarning = useSelector(state => isRequested && selectHasSignedSource(state));
-  const [isConfirmed, setIsConfirmed] = useState(false);
 
-  const showWarning = useEffectEvent(async () => {
-    const shouldContinue = await askConfirmation({
+  return async function confirmExport() {
+    if (!selectHasSignedSource(store.getState())) {
+      return true;
+    }
+    return askConfirmation({
       title: t('export.signedWarning.title'),
       message: t('export.signedWarning.message'),
       confirmLabel: t('common.continue'),
     });
+  };
+}
+
+/** Warns once isRequested if the PDF was already signed. Returns whether the export may proceed. */
+export function useSignedWarning(isRequested, onCancel) {
+  const confirmExport = useExportConfirmation();
+  const needsWarning = useSelector(state => isRequested && selectHasSignedSource(state));
+  const [isConfirmed, setIsConfirmed] = useState(false);
+
+  const showWarning = useEffectEvent(async () => {
+    const shouldContinue = await confirmExport();
     setIsConfirmed(shouldContinue);
     if (!shouldContinue) {
       onCancel();

@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 import { ItemMenu } from '../../components/item-menu';
 import { selectDocument } from '../../state/documents-slice';
 import { DOCUMENTS } from '../../storage/document-paths';
+import { useExportConfirmation } from '../export/use-signed-warning';
 import { useSaveAsTemplate } from '../templates/use-save-as-template';
 import { useDocumentActions } from './use-document-actions';
 
@@ -19,8 +20,15 @@ export function DocumentMenu({
   const summary = useSelector(state => selectDocument(state, documentId));
   const { requestRename, createDuplicate, requestDeletion } = useDocumentActions();
   const saveAsTemplate = useSaveAsTemplate();
+  const confirmExport = useExportConfirmation();
   if (!summary) {
     return null;
+  }
+
+  async function handlePrint() {
+    if (await confirmExport()) {
+      onPrint();
+    }
   }
 
   async function handleDelete() {
@@ -41,7 +49,7 @@ export function DocumentMenu({
     ],
     [
       { icon: 'export-variant', label: t('home.shareOrSave'), onPress: onExport },
-      { icon: 'printer-outline', label: t('export.print'), onPress: onPrint },
+      { icon: 'printer-outline', label: t('export.print'), onPress: onPrint && handlePrint },
       { icon: 'file-multiple-outline', label: t('home.pages'), onPress: onOpenPages },
     ].filter(action => action.onPress),
     [
