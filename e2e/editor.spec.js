@@ -146,6 +146,15 @@ test('text typed on the page is exported where it was tapped', async ({ phone })
   expect(Math.hypot(x - BLANK_POINT.x, y - 4 - BLANK_POINT.y)).toBeLessThan(2);
 });
 
+test('a tap on a signature line, away from its tag, starts signing', async ({ phone }) => {
+  await openFile(phone, 'vendorForm');
+  await expect(phone.getControl('Sign here')).toBeVisible();
+
+  await tapPagePoint(phone, { x: 340, y: 625 });
+
+  await expect(phone.getText('New signature')).toBeVisible();
+});
+
 test('the caret stays in view when the keyboard takes half of the screen', async ({
   phone,
   page,

@@ -48,7 +48,7 @@ function EditingLayers({ focus, onSign, children }) {
     <>
       <EditorOverlay focus={focus} selectedPlacement={selectedPlacement} dragResult={dragResult} />
       <SignerBoxes />
-      {!hasActiveTool && <SignHereTags onSign={onSign} />}
+      {!hasActiveTool && <SignHereTags focus={focus} onSign={onSign} />}
       {focus && <PageTextInput focus={focus} />}
       {children}
       {selectedPlacement && (
