@@ -25,7 +25,7 @@ module.exports = defineConfig({
     launchOptions: getLaunchOptions(),
   },
   webServer: {
-    command: `npx vite --config dev/vite.config.mjs --port ${port} --strictPort`,
+    command: `npx vite --config dev/vite.config.mjs --port ${port} --strictPort --force`,
     cwd: path.join(__dirname, '..'),
     url: baseURL,
     reuseExistingServer: !process.env.CI,

@@ -17,6 +17,8 @@ export function loadDocument(data) {
     cMapUrl: `${packageUrl}cmaps/`,
     standardFontDataUrl: `${packageUrl}standard_fonts/`,
     wasmUrl: `${packageUrl}wasm/`,
+    // Draws glyphs as outlines. The browser's font hinting distorts small text.
+    disableFontFace: true,
     useSystemFonts: false,
     verbosity: VerbosityLevel.ERRORS,
   }).promise;

@@ -1,20 +1,35 @@
-import { StyleSheet, View } from 'react-native';
+import clamp from 'lodash/clamp';
+import { Children, createContext, useContext } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme/theme-context';
-import { MAX_BAR_FONT_SCALE, MAX_CONTENT_WIDTH, MIN_TOUCH_TARGET, SPACING } from '../theme/tokens';
+import {
+  MAX_BAR_FONT_SCALE,
+  MAX_CONTENT_WIDTH,
+  MIN_TOUCH_TARGET,
+  SPACING,
+  TEXT_VARIANTS,
+} from '../theme/tokens';
 import { AppText } from './app-text';
 import { ProBadge } from './badge';
 import { Icon } from './icon';
 import { Touchable } from './touchable';
 
+// Below this width an item's label gets smaller, so that seven tools fit on a small phone.
+const FULL_LABEL_ITEM_WIDTH = 56;
+const MaxLabelScaleContext = createContext(1);
+
 /** The row of ActionBarItem elements under a header. */
 export function ActionBar({ children, style, ...viewProps }) {
   const styles = useStyles();
   const { left, right } = useSafeAreaInsets();
+  const itemWidth = useWindowDimensions().width / Children.toArray(children).length;
   return (
     <View style={[styles.bar, { paddingLeft: left, paddingRight: right }, style]}>
       <View style={styles.row} {...viewProps}>
-        {children}
+        <MaxLabelScaleContext value={itemWidth / FULL_LABEL_ITEM_WIDTH}>
+          {children}
+        </MaxLabelScaleContext>
       </View>
     </View>
   );
@@ -28,6 +43,7 @@ export function ActionBarItem({
   ...touchableProps
 }) {
   const styles = useStyles();
+  const maxLabelScale = useContext(MaxLabelScaleContext);
   return (
     <Touchable aria-label={label} aria-selected={isActive} style={styles.item} {...touchableProps}>
       <View>
@@ -39,7 +55,8 @@ export function ActionBarItem({
         weight={isActive ? 'bold' : 'medium'}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        maxFontSizeMultiplier={clamp(maxLabelScale, 1, MAX_BAR_FONT_SCALE)}
+        style={{ fontSize: TEXT_VARIANTS.label.fontSize * Math.min(maxLabelScale, 1) }}
       >
         {label}
       </AppText>

@@ -1,6 +1,6 @@
 import uniqueId from 'lodash/uniqueId';
 import { createContext, useCallback, useContext, useEffect, useState } from 'react';
-import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme/theme-context';
 import {
@@ -26,6 +26,7 @@ export function useToast() {
 }
 
 export function ToastProvider({ children }) {
+  const styles = useStyles();
   const [toast, setToast] = useState(null);
 
   const showToast = useCallback((message, action) => {
@@ -44,10 +45,17 @@ export function ToastProvider({ children }) {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  const styles = useStyles();
+  // A toast ends at the next touch, so that it never covers the sheet or screen that follows.
+  function dismissOnTouch() {
+    setToast(null);
+    return false;
+  }
+
   return (
     <ShowToastContext value={showToast}>
-      {children}
+      <View onStartShouldSetResponderCapture={dismissOnTouch} style={styles.content}>
+        {children}
+      </View>
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
         {toast && (
           <Toast
@@ -90,6 +98,7 @@ function Toast({ message, action, onDismiss }) {
 }
 
 const useStyles = createThemedStyles(colors => ({
+  content: { flex: 1 },
   container: {
     ...StyleSheet.absoluteFill,
     alignItems: 'center',
