@@ -56,8 +56,9 @@ function LoadedPdfView({ path, width, height }) {
   const { PdfPageView } = useServices();
   const styles = useStyles();
   const [isLoaded, setIsLoaded] = useState(false);
+  // Without collapsable={false}, becoming visible would reparent the PDF view, which reloads it.
   return (
-    <View style={[StyleSheet.absoluteFill, !isLoaded && styles.hidden]}>
+    <View collapsable={false} style={[StyleSheet.absoluteFill, !isLoaded && styles.hidden]}>
       <PdfPageView
         path={path}
         width={width}

@@ -19,6 +19,8 @@ function CropImage({ camera, frame, crop: { path, rect, scale }, onLoad }) {
       <Image
         source={{ uri: fileSystem.getFileUri(path) }}
         resizeMode="stretch"
+        // Android otherwise halves an image with a side over 2,048 pixels.
+        resizeMethod="none"
         fadeDuration={0}
         onLoad={onLoad}
         style={StyleSheet.absoluteFill}

@@ -76,7 +76,7 @@ export function replacePlacement(placement, undoGroup) {
 export function restylePlacement(placement, undoGroup) {
   return dispatch => {
     dispatch(replacePlacement(placement, undoGroup));
-    if (PLACEMENT_TOOLS.includes(placement.kind)) {
+    if (PLACEMENT_TOOLS.includes(placement.kind) && !placement.signerId) {
       dispatch(rememberToolStyle(placement.kind, getPlacementStyle(placement)));
     }
   };

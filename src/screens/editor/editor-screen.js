@@ -64,7 +64,11 @@ function OpeningIndicator() {
   const { colors } = useTheme();
   return (
     <FadeInView delayMs={SPINNER_DELAY_MS} style={styles.indicator}>
-      <ActivityIndicator aria-label={t('editor.opening')} size="large" color={colors.accent} />
+      <ActivityIndicator
+        accessibilityLabel={t('editor.opening')}
+        size="large"
+        color={colors.accent}
+      />
     </FadeInView>
   );
 }

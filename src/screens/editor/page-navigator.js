@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
@@ -78,6 +79,7 @@ function ThumbnailStrip({ pages }) {
         windowSize={3}
         renderItem={renderPage}
         showsHorizontalScrollIndicator={false}
+        style={styles.list}
       />
     </FadeInView>
   );
@@ -90,7 +92,8 @@ export function PageNavigator({ children }) {
   const pages = useSelector(selectPages);
   const position = { current: useViewport().currentPageIndex + 1, total: pages.length };
   const [isStripOpen, setIsStripOpen] = useState(false);
-  useBackHandler(isStripOpen, () => setIsStripOpen(false));
+  const isScreenFocused = useIsFocused();
+  useBackHandler(isStripOpen && isScreenFocused, () => setIsStripOpen(false));
 
   return (
     <>
@@ -139,6 +142,7 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
     boxShadow: SHADOWS.floating,
   },
+  list: { flexGrow: 0 },
   item: { width: ITEM_WIDTH, alignItems: 'center', gap: 2, paddingVertical: SPACING.sm },
   thumbnailSlot: { height: THUMBNAIL_SIZE.height + SPACING.sm, justifyContent: 'center' },
   thumbnail: { overflow: 'hidden', borderRadius: 4, borderWidth: 1, borderColor: colors.border },

@@ -10,7 +10,7 @@ import { ASCENT, measureText } from '../../fonts/page-font-metrics';
 import { getTextEndRect } from '../../model/text-editing';
 import { getBoxBounds } from '../../page-layout/box-geometry';
 import { useTheme } from '../../theme/theme-context';
-import { getKeyboardProps } from './text-input-options';
+import { getEnterKeyHint, getKeyboardProps } from './text-input-options';
 import { useInputLabel, useInputNavigation } from './use-input-navigation';
 import { useTextEditing, useTextEntry } from './use-text-editing';
 
@@ -97,7 +97,11 @@ function FocusedTextInput({ focus, editing, isCurrent, onFocus }) {
         autoFocus
         allowFontScaling={false}
         disableFullscreenUI
-        enterKeyHint={isMultiline ? 'enter' : hasNext ? 'next' : 'done'}
+        enterKeyHint={getEnterKeyHint({
+          isMultiline,
+          hasNext,
+          inputMode: keyboardProps?.inputMode,
+        })}
         keyboardAppearance={colorScheme}
         multiline={isMultiline}
         secureTextEntry={input?.field.isPassword}

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { INPUT_PROPS } from '../../components/input-props';
 import { findUnsupportedCharacters } from '../../fonts/page-font-metrics';
 import { findDetailKey } from '../../model/input-suggestions';
@@ -28,6 +29,17 @@ export function getKeyboardProps(input) {
     return INPUT_PROPS.email;
   }
   return field.isMultiline ? {} : INPUT_PROPS.text;
+}
+
+export function getEnterKeyHint({ isMultiline, hasNext, inputMode }) {
+  if (isMultiline) {
+    return 'enter';
+  }
+  // An iOS number pad has no such key, so React Native would add a toolbar of its own, in English.
+  if (Platform.OS === 'ios' && ['numeric', 'tel'].includes(inputMode)) {
+    return undefined;
+  }
+  return hasNext ? 'next' : 'done';
 }
 
 /** Returns why text will not appear in full on the page, or null. */

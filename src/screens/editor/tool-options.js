@@ -30,7 +30,7 @@ export function ToolOptions({ tool }) {
           onChange={value => dispatch(rememberToolStyle(tool, { color: value }))}
         />
         <Slider
-          aria-label={t('editor.toolSize')}
+          accessibilityLabel={t('editor.toolSize')}
           minimumValue={MIN_SIZE_POINTS}
           maximumValue={MAX_SIZE_POINTS}
           step={1}

@@ -15,7 +15,11 @@ import { toggleInput, typeInputText } from '../../state/editor-input-edits';
 import { selectInputValue } from '../../state/editor-inputs';
 import { selectWidgetLabels } from '../../state/page-analysis-slice';
 import { OptionRow } from '../editor/option-row';
-import { describeTextProblem, getKeyboardProps } from '../editor/text-input-options';
+import {
+  describeTextProblem,
+  getEnterKeyHint,
+  getKeyboardProps,
+} from '../editor/text-input-options';
 import { useInputLabel } from '../editor/use-input-navigation';
 
 function TextControl({ input, value, label, hint, isFrozen, actions }) {
@@ -39,7 +43,7 @@ function TextControl({ input, value, label, hint, isFrozen, actions }) {
   }
 
   const singleLineProps = {
-    enterKeyHint: 'next',
+    enterKeyHint: getEnterKeyHint({ hasNext: true, inputMode: keyboardProps.inputMode }),
     submitBehavior: 'submit',
     onSubmitEditing: () => actions.focusNextTextInput(input),
   };
