@@ -1,6 +1,7 @@
 const { defineConfig } = require('@playwright/test');
 const baseConfig = require('../playwright.config');
 
+const README_SPEC = 'readme.spec.js';
 const PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
 
 const VARIANTS = {
@@ -17,5 +18,8 @@ module.exports = defineConfig({
   ...baseConfig,
   testDir: __dirname,
   testIgnore: [],
-  projects: Object.entries(VARIANTS).map(([name, use]) => ({ name, use })),
+  projects: [
+    ...Object.entries(VARIANTS).map(([name, use]) => ({ name, use, testIgnore: README_SPEC })),
+    { name: 'readme', use: { deviceScaleFactor: 2 }, testMatch: README_SPEC },
+  ],
 });

@@ -10,6 +10,7 @@ const ANIMATION_WAIT_MS = 700;
 export const test = baseTest.extend({
   insets: [{}, { option: true }],
   fontScale: [1, { option: true }],
+  outputDirectory: [null, { option: true }],
 
   page: async ({ page, insets, fontScale }, provideFixture) => {
     const session = await page.context().newCDPSession(page);
@@ -22,10 +23,12 @@ export const test = baseTest.extend({
 
   t: ({ locale }, provideFixture) => provideFixture(createI18n(locale.split('-')[0]).t),
 
-  captureScreen: ({ page }, provideFixture, { project }) =>
+  captureScreen: ({ page, outputDirectory }, provideFixture, { project }) =>
     provideFixture(async name => {
+      await expect(page.locator('[role=img][aria-busy=true]:visible')).toHaveCount(0);
       await page.waitForTimeout(ANIMATION_WAIT_MS);
-      await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, project.name, `${name}.png`) });
+      const directory = outputDirectory ?? path.join(OUTPUT_DIRECTORY, project.name);
+      await page.screenshot({ path: path.join(directory, `${name}.png`) });
     }),
 });
 
