@@ -151,6 +151,15 @@ describe('placements', () => {
     expect(draft.signatures).toEqual({});
   });
 
+  it('gives a signed box back the frame that it had when it was empty', () => {
+    const emptyBox = { x: 100, y: 580, width: 250, height: 40, rotationDeg: 0 };
+    const signedBox = buildPlacement({ kind: 'signature', signatureId: 'ink', emptyBox });
+
+    const { draft } = getPlan({ placements: [signedBox] });
+
+    expect(draft.placements).toMatchObject([emptyBox]);
+  });
+
   it('keeps text and marks, and drops dates, stamps and a typed TIN', () => {
     const keptPlacements = [
       buildPlacement({ kind: 'text', content: 'Ana' }),

@@ -64,11 +64,11 @@ export function removeFalseBlanks(allBlanks, { words, phrases }) {
       : !isLetterOfWord(blank, words) && !isAboveFootnote(blank, words),
   );
   const fullWidthBlanks = blanks.filter(blank => !isBesidePrint(blank));
-  const sureBlanks = fullWidthBlanks.filter(blank => !isUnderPrint(blank));
+  const unambiguousBlanks = fullWidthBlanks.filter(blank => !isUnderPrint(blank));
   const mayBeForm =
     words.length === 0 ||
-    sureBlanks.length >= MIN_FORM_BLANK_COUNT ||
+    unambiguousBlanks.length >= MIN_FORM_BLANK_COUNT ||
     fullWidthBlanks.length >=
       Math.max(MIN_FORM_BLANK_COUNT, words.length / MAX_FORM_WORDS_PER_BLANK);
-  return mayBeForm ? blanks : sureBlanks;
+  return mayBeForm ? blanks : unambiguousBlanks;
 }

@@ -25,9 +25,9 @@ function isInColumn(phrase, box) {
 }
 
 function findNearest(phrases, box, getGap, maxGap) {
-  const isInReach = phrase =>
+  const isInRange = phrase =>
     getGap(phrase, box) >= -MAX_OVERLAP_EM && getGap(phrase, box) <= maxGap;
-  return minBy(phrases.filter(isInReach), phrase => getGap(phrase, box));
+  return minBy(phrases.filter(isInRange), phrase => getGap(phrase, box));
 }
 
 /** Returns `{ before, after, above, below }`, each a phrase or undefined. */

@@ -31,12 +31,12 @@ function isPrompt(phrase, phrases, rules) {
   if (phrase.text.includes(':')) {
     return PROMPT_PATTERN.test(phrase.text);
   }
-  const isPartner = other =>
+  const isSigningLabelInRow = other =>
     other !== phrase && isOnSameRow(other, phrase) && classifyLabel(other.text);
   return (
     isOnRule(phrase, rules) &&
     classifyLabel(phrase.text) &&
-    (phrase.text === 'X' || phrases.some(isPartner))
+    (phrase.text === 'X' || phrases.some(isSigningLabelInRow))
   );
 }
 
@@ -86,8 +86,9 @@ export function findPromptBlanks({ mask, rules }, { phrases, blanks, labelsByBla
     const gap = findGap(mask, phrase);
     const touchesGap = blank =>
       isOnSameRow(blank, gap) && getOverlapWidth(blank, gap) > -phrase.fontSize;
-    const hasRoom = getWidth(gap) >= MIN_WIDTH_EM * phrase.fontSize && !blanks.some(touchesGap);
-    return hasRoom && (isOnRule(phrase, rules) || !isIntroduction(phrase, gap, { phrases, blanks }))
+    const isGapUsable = getWidth(gap) >= MIN_WIDTH_EM * phrase.fontSize && !blanks.some(touchesGap);
+    return isGapUsable &&
+      (isOnRule(phrase, rules) || !isIntroduction(phrase, gap, { phrases, blanks }))
       ? gap
       : [];
   });

@@ -51,8 +51,9 @@ function getSafePlacements(placements, foreignTin) {
   );
 
   return keptPlacements
-    .map(placement => ({
+    .map(({ emptyBox, ...placement }) => ({
       ...placement,
+      ...emptyBox,
       signerId: null,
       ...(placement.signatureId && { signatureId: null }),
       ...(safeTextsById.has(placement.id) && { content: safeTextsById.get(placement.id) }),

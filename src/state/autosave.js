@@ -14,7 +14,7 @@ const MAX_AUTOSAVE_DELAY_MS = 5000;
 
 /**
  * Returns the autosave state for services. A draft stays in unsavedDraftsById until it is written,
- * even after its document closes. Saving, opening, copying and deleting take turns in enqueueTask.
+ * even after its document closes. Saving, opening, copying and deleting are serialized by enqueueTask.
  */
 export const getAutosave = memoize(() => ({
   unsavedDraftsById: new Map(),

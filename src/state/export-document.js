@@ -81,7 +81,7 @@ export function deliverExport(stagedExport, { channel, fileName }) {
       }
     }
     if (isDelivered) {
-      // The file has left, so a status that cannot be stored must not report a failed export.
+      // The file is delivered, so a status that cannot be stored must not report a failed export.
       await Promise.allSettled([dispatch(markDocumentExported(stagedExport.documentId))]);
     }
     return isDelivered;

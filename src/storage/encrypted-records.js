@@ -1,5 +1,5 @@
 // A record is a directory of numbered generations, of which the highest counts. A generation gets
-// its number only when it is complete, so an interrupted write leaves the previous one in force.
+// its number only when it is complete, so an interrupted write leaves the previous one current.
 import { utf8fromStringLoose, utf8toString } from '@exodus/bytes/utf8.js';
 import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
 import { managedNonce } from '@noble/ciphers/utils.js';

@@ -9,7 +9,7 @@ import { classifySpan } from './span-kinds';
 import { listSpans } from './spans';
 import { isShaded, isTopOfTable } from './surroundings';
 
-// From the surest kind to the least sure, which gives way where two overlap.
+// In descending order of confidence. Where two spans overlap, the later kind is dropped.
 const KINDS = ['comb', 'cell', 'line', 'under-caption', 'beside-label', 'separator'];
 const LINE_HEIGHT_PIXELS = 22;
 const FIELD_GAP_PIXELS = 6;

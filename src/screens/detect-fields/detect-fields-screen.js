@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Header, HeaderCloseButton, HeaderIconButton } from '../../components/header';
 import { Screen } from '../../components/screen';
+import { useSwipeBackDisabled } from '../../components/use-swipe-back-disabled';
 import { useServices } from '../../services/services-context';
 import { selectViewportCenter } from '../../state/editor-slice';
 import { FieldList } from './field-list';
@@ -22,6 +23,7 @@ export function DetectFieldsScreen() {
   const [isListShown, setIsListShown] = useState(false);
   const search = useFieldSearch(visiblePageId);
   const { placements, status } = search;
+  useSwipeBackDisabled();
 
   if (status === 'complete' && placements.length === 0) {
     return (

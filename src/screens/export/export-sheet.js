@@ -25,7 +25,7 @@ const EXPORT_MODES = ['flat', 'editable'];
 export function ExportSheet({ isOpen, onClose, emptyRequiredCount, onShowRequired }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  // A sheet covers every screen, so it steps aside for the preview.
+  // A sheet covers every screen, so it is hidden while the preview has the focus.
   const isFocused = useIsFocused();
   const isActive = useSignedWarning(isOpen, onClose);
   const draft = useSelector(state => (isActive ? selectDraft(state) : null));
