@@ -115,6 +115,13 @@ describe.each(PLATFORMS)('on %s', platform => {
       return phone.services.documentPicker.pickPdf();
     }
 
+    it('returns null while another pick is in progress', async () => {
+      const { pick } = phone.nativeModules.RNDocumentPicker;
+      pick.mockRejectedValue(createNativeError('ASYNC_OP_IN_PROGRESS'));
+
+      expect(await phone.services.documentPicker.pickPdf()).toBeNull();
+    });
+
     it('returns a copy in the cache with the display name', async () => {
       const file = await pickPdf({ status: 'success', localUri: writePickerFile('%PDF-').uri });
 

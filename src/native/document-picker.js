@@ -10,7 +10,10 @@ const PICKABLE_TYPES = {
   android: ['application/pdf', 'application/octet-stream'],
 };
 
-const isCancellation = error => error.code === errorCodes.OPERATION_CANCELED;
+// IN_PROGRESS rejects the second call of a double tap. The first call still delivers its result.
+const CANCELLATION_CODES = [errorCodes.OPERATION_CANCELED, errorCodes.IN_PROGRESS];
+
+const isCancellation = error => CANCELLATION_CODES.includes(error.code);
 
 async function copyPickedFile() {
   const [{ uri, name }] = await pick({ type: PICKABLE_TYPES[Platform.OS] });

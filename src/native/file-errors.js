@@ -16,7 +16,7 @@ export async function getFreeSpace() {
 }
 
 /** iOS reports some writes to a full disk as ENOENT, so the free space is checked as well. */
-export async function isFullDiskError(error) {
+async function isFullDiskError(error) {
   return (
     matchesError(FULL_DISK_PATTERN, error) || (await getFreeSpace()) < FULL_DISK_THRESHOLD_BYTES
   );
