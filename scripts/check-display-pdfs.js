@@ -5,7 +5,7 @@ require('../test-utils/register-babel');
 const { execFileSync } = require('node:child_process');
 const { readdirSync, readFileSync } = require('node:fs');
 const path = require('node:path');
-const { describeWidgetValue } = require('../src/page-layout/field-shapes');
+const { describeWidgetOverlay } = require('../src/page-layout/field-shapes');
 const { findAppearance } = require('../src/pdf/drawing/appearance');
 const { getOnStateName } = require('../src/pdf/forms/read-widget');
 const { withPdfWorkspace } = require('../test-utils/pdf-workspace');
@@ -39,16 +39,12 @@ function countChangedPixels(expected, actual, ignoredRects) {
   ).length;
 }
 
-/** A list box shows its options in the source even when none is chosen. */
 function listEditorWidgets({ fields }, pageIndex) {
   return fields
     .filter(field => !field.isReadOnly)
     .flatMap(field => field.widgets.map(widget => ({ field, widget })))
     .filter(({ widget }) => widget.pageIndex === pageIndex)
-    .filter(
-      ({ field, widget }) =>
-        field.type === 'choice' || describeWidgetValue(field, widget, field.value),
-    );
+    .filter(({ field, widget }) => describeWidgetOverlay(field, widget, field.value).length > 0);
 }
 
 /**

@@ -102,3 +102,12 @@ export function buildPrefilledPdf(text, entries = '') {
     objects: { 20: formatForm(formatText(text)) },
   });
 }
+
+/** Builds one page with an annotation that is not a widget, at WIDGET_RECT. */
+export function buildCommentPdf(entries, { objects, catalog } = {}) {
+  return buildPdf({
+    pages: [{ entries: '/Annots [10 0 R]' }],
+    objects: { 10: formatWidget(entries), ...objects },
+    catalog,
+  });
+}

@@ -1,6 +1,10 @@
 import fc from 'fast-check';
 import { CAP_HEIGHT, measureText } from '../../src/fonts/page-font-metrics';
-import { describeWidgetValue, getWidgetBox } from '../../src/page-layout/field-shapes';
+import {
+  describeWidgetOverlay,
+  describeWidgetValue,
+  getWidgetBox,
+} from '../../src/page-layout/field-shapes';
 import { transformRect } from '../../src/page-layout/matrix';
 import { getBoxToPageMatrix } from '../../src/page-layout/page-geometry';
 
@@ -118,5 +122,25 @@ describe('any text in any box', () => {
       expect(isOverflowing ? [] : runs.filter(isOutside)).toEqual([]);
     });
     fc.assert(property, SAMPLING);
+  });
+});
+
+describe('the overlay of a field that keeps its own appearance', () => {
+  const field = { type: 'text', value: '王', keepsOwnAppearance: true };
+  const widget = {
+    rect: { x: 0, y: 0, width: 100, height: 20 },
+    rotationDeg: 0,
+    backgroundColor: '#eeeeee',
+  };
+
+  it('is empty while the value is unchanged', () => {
+    expect(describeWidgetOverlay(field, widget, '王')).toEqual([]);
+  });
+
+  it('hides the old value under a new one', () => {
+    expect(describeWidgetOverlay(field, widget, 'Wang')).toMatchObject([
+      { type: 'path', color: '#eeeeee' },
+      { type: 'text', runs: [{ text: 'Wang' }] },
+    ]);
   });
 });

@@ -189,6 +189,19 @@ describe('form structure', () => {
     expect(await readFirstPage(output)).toMatchObject(PAGE_SIZE);
   });
 
+  it('separates equally named widgets that are their own parents', async () => {
+    const source = buildFormPdf({
+      widgets: ['/FT /Tx /T (0) /Parent 10 0 R', '/FT /Tx /T (0) /Parent 11 0 R'],
+    });
+
+    const output = await exportEditable(source, { 'Parent11.0': 'Dana' });
+
+    expect((await readFirstPage(output)).widgets).toMatchObject([
+      { fieldName: 'Parent10.0', fieldValue: '' },
+      { fieldName: 'Parent11.0', fieldValue: 'Dana' },
+    ]);
+  });
+
   it('leaves links as the only annotations of a flat export', async () => {
     const source = buildTextFieldPdf('', {
       page: '/Annots [10 0 R 20 0 R 77 0 R]',

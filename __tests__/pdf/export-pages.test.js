@@ -2,11 +2,13 @@ import { createSourcePages } from '../../src/model/draft';
 import { createTextPlacement } from '../../src/model/placements';
 import { buildDraft, SOURCE_ID } from '../../test-utils/builders';
 import {
+  buildCommentPdf,
   buildPdf,
   buildTextFieldPdf,
   FONT_RESOURCES,
   formatForm,
   formatPageRef,
+  formatStream,
   formatText,
   formatWidget,
 } from '../../test-utils/pdf-fixtures';
@@ -83,8 +85,10 @@ describe('a deleted page', () => {
       40: '<< /Type /StructTreeRoot /K [41 0 R 42 0 R] /ParentTree << /Nums [0 [41 0 R]] >> >>',
       41: `<< /S /P /Pg ${deletedRef} /ActualText (SecretTag) /K [0 << /Type /OBJR /Obj 10 0 R >>] >>`,
       42: `<< /S /Figure /Pg ${keptRef} /Alt (Company logo) /K 0 >>`,
+      50: formatStream('<xmp:Thumbnails>SecretThumbnail</xmp:Thumbnails>'),
     },
     catalog: `/AcroForm << /Fields [10 0 R] /CO [10 0 R] >> /Outlines 30 0 R /StructTreeRoot 40 0 R
+      /Metadata 50 0 R /PieceInfo << /Illustrator << /Private (SecretArtwork) >> >>
       /OpenAction [${deletedRef} /Fit] /Names << /Dests << /Names [(SecretName) [${deletedRef} /Fit]] >> >>`,
   });
   const deleteFirstPage = (mode = 'editable') => exportBytes(source, { mode, pageOrder: [1] });
@@ -108,7 +112,7 @@ describe('a deleted page', () => {
     await output.destroy();
   });
 
-  it('takes the links to it along', async () => {
+  it('has its incoming links removed', async () => {
     expect((await readFirstPage(await deleteFirstPage())).annotations).toEqual([]);
   });
 });
@@ -146,6 +150,18 @@ describe('pages from another file', () => {
       { fieldName: 'name', fieldValue: 'Dana' },
       { fieldName: 'form_2.name', fieldValue: 'Łukasz' },
     ]);
+  });
+
+  it('have links that lead to their own pages although the destination names are equal', async () => {
+    const linked = buildCommentPdf('/Subtype /Link /A << /S /GoTo /D (top) >>', {
+      catalog: `/Names << /Dests << /Names [(top) [${formatPageRef(0)} /Fit]] >> >>`,
+    });
+
+    const output = await loadDocument(await mergeFiles(linked, linked));
+
+    const [link] = await (await output.getPage(2)).getAnnotations();
+    expect(await output.getPageIndex(link.dest[0])).toBe(1);
+    await output.destroy();
   });
 
   it('keep a hidden layer hidden', async () => {

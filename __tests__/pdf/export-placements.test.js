@@ -118,6 +118,44 @@ describe('position', () => {
   });
 });
 
+it('scales a placement with a page that has a /UserUnit', async () => {
+  const options = { placements: [buildText('Dana')] };
+  const [unscaled] = (await readFirstPage(await exportBytes(buildPdf(), options))).textItems;
+
+  const output = await exportBytes(buildPdf({ pages: [{ entries: '/UserUnit 2' }] }), options);
+
+  const [item] = (await readFirstPage(output)).textItems;
+  expect(item).toMatchObject({ x: 2 * unscaled.x, y: 2 * unscaled.y });
+});
+
+describe('a non-finite number', () => {
+  it.each([
+    ['x', NaN],
+    ['width', Infinity],
+    ['height', null],
+  ])('fails the export when %s is %s', async (key, value) => {
+    const placements = [buildSignaturePlacement({ [key]: value })];
+
+    await expect(exportBytes(buildPdf(), { placements })).rejects.toThrow(`${key} of placement`);
+  });
+
+  it.each([
+    ['path', { path: 'M0 0 LNaN 9 L9 9 Z' }, 'NaN'],
+    ['scale', { width: 0 }, 'Infinity'],
+  ])("fails the export when it is in a signature's %s", async (_, overrides, expected) => {
+    const pdf = await openBytes(buildPdf());
+    const signature = buildSignature(overrides);
+    const draft = buildSourceDraft(pdf, { placements: [buildSignaturePlacement()] });
+
+    const result = exportDraft({
+      draft: { ...draft, signatures: { [signature.id]: signature } },
+      pdfsBySourceId: { [SOURCE_ID]: pdf },
+    });
+
+    await expect(result).rejects.toThrow(expected);
+  });
+});
+
 describe('an editable export', () => {
   const exportEditable = (source, placement) =>
     exportBytes(source, { mode: 'editable', placements: [placement] });
@@ -153,6 +191,14 @@ describe('an editable export', () => {
     );
 
     expect((await readFirstPage(output)).widgets).toMatchObject([{ fieldName: 'owner' }]);
+  });
+
+  it('flattens an opaque text field that would hide a signature', async () => {
+    const source = buildFormPdf({ widgets: ['/FT /Tx /T (signature) /MK << /BG [1] >>'] });
+
+    const output = await exportEditable(source, buildSignaturePlacement(WIDGET_RECT));
+
+    expect((await readFirstPage(output)).widgets).toEqual([]);
   });
 });
 

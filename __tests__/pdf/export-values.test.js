@@ -5,7 +5,9 @@ import { createPdfWorkspace } from '../../test-utils/pdf-workspace';
 import { renderPdfPage } from '../../test-utils/pdfjs';
 import { createTemporaryDirectory } from '../../test-utils/temporary-directory';
 
-const { exportBytes, exportFlat, exportEditable } = createPdfWorkspace(createTemporaryDirectory());
+const { exportBytes, exportFlat, exportEditable, openBytes } = createPdfWorkspace(
+  createTemporaryDirectory(),
+);
 
 describe('text', () => {
   const NAMES = 'José Núñez Łukasz Nguyễn Иван Ωμέγα';
@@ -94,6 +96,38 @@ describe('text', () => {
     });
 
     expect(output.includes('Confidential')).toBe(false);
+  });
+
+  it("removes the copy of a replaced value that Apple's Preview stores", async () => {
+    const source = buildTextFieldPdf('/V (stale) /AAPL:AKExtras << /V (stale) >>');
+
+    expect((await exportEditable(source, { name: 'Dana' })).includes('stale')).toBe(false);
+  });
+
+  it('clears a value that the field inherits', async () => {
+    const source = buildTextFieldPdf('/Parent 20 0 R', {
+      objects: { 20: '<< /T (a) /V (Dana) >>' },
+    });
+
+    const { fields } = await openBytes(await exportEditable(source, { 'a.name': '' }));
+
+    expect(fields[0].value).toBe('');
+  });
+});
+
+describe('a value outside the page font', () => {
+  it('keeps its own appearance when it is entered again', async () => {
+    const output = await exportFlat(buildPrefilledPdf('Wang', '/V <FEFF738B>'), { name: '王' });
+
+    expect((await readFirstPage(output)).text).toBe('Wang');
+  });
+
+  it('is left for the viewer to draw if it has no appearance', async () => {
+    const output = await exportEditable(buildTextFieldPdf('/V <FEFF738B>'));
+
+    expect((await readFirstPage(output)).widgets).toMatchObject([
+      { fieldValue: '王', hasAppearance: false },
+    ]);
   });
 });
 

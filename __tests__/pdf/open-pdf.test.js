@@ -120,6 +120,25 @@ describe('file structure', () => {
     expect((await readFirstField(await buildBytes())).value).toBe('new');
   });
 
+  it.each([
+    ['a stray parenthesis', '/A 1 )'],
+    ['a space in a name', '/A /Arial Unicode /B 1'],
+    ['a key with no value', '/A'],
+    ['a malformed number', '/A [1 - 2] /B --3'],
+  ])('reads a page whose dictionary has %s', async (_, entries) => {
+    expect((await openBytes(buildPdf({ pages: [{ entries }] }))).pageSizes).toEqual([PAGE_SIZE]);
+  });
+
+  it('ignores a wrong page count', async () => {
+    expect((await openBytes(buildPdf({ pageTree: '/Count 999999' }))).pageSizes).toHaveLength(1);
+  });
+
+  it('reads a cross-reference table with a comment of a million digits', async () => {
+    const bytes = replaceInPdf(buildPdf(), 'trailer', `%${'1'.repeat(1_000_000)}\ntrailer`);
+
+    expect((await openBytes(bytes)).pageSizes).toEqual([PAGE_SIZE]);
+  });
+
   it('sizes a page by its inherited rotation and its crop box', async () => {
     const bytes = buildPdf({
       pageTree: '/Rotate -90',
@@ -163,7 +182,11 @@ describe('refusals', () => {
     ['a file with no pages', 'damaged-pdf', () => buildPdf({ pages: [] })],
     ['a missing page', 'damaged-pdf', () => buildPdf({ pageTree: '/Kids [100 0 R 77 0 R]' })],
     ['a cyclic page tree', 'damaged-pdf', () => buildPdf({ pageTree: '/Kids [2 0 R]' })],
-    ['a cyclic field tree', 'damaged-pdf', () => buildTextFieldPdf('/Parent 10 0 R')],
+    [
+      'a cyclic field tree',
+      'damaged-pdf',
+      () => buildTextFieldPdf('/Parent 20 0 R', { objects: { 20: '<< /Parent 10 0 R >>' } }),
+    ],
     [
       'a cyclic cross-reference chain',
       'damaged-pdf',

@@ -1,4 +1,5 @@
 import {
+  buildCommentPdf,
   buildFormPdf,
   buildPdf,
   buildPrefilledPdf,
@@ -6,7 +7,7 @@ import {
   formatText,
   WIDGET_RECT,
 } from '../../test-utils/pdf-fixtures';
-import { measureInkBounds, readFirstPage } from '../../test-utils/pdf-inspection';
+import { measureEdgeError, measureInkBounds, readFirstPage } from '../../test-utils/pdf-inspection';
 import { createPdfWorkspace } from '../../test-utils/pdf-workspace';
 import { readPdfPages } from '../../test-utils/pdfjs';
 import { createTemporaryDirectory } from '../../test-utils/temporary-directory';
@@ -44,6 +45,9 @@ it('shows a checked box as cleared', async () => {
 
 it.each([
   ['a read-only value', '/FT /Tx /T (a) /Ff 1 /V (Dana)', 'Dana'],
+  ['a list box', '/FT /Ch /T (a) /Opt [(Dana)]', 'Dana'],
+  ['a Chinese value', '/FT /Tx /T (a) /V <FEFF738B>', 'Dana'],
+  ['a Hebrew value', '/FT /Tx /T (a) /V <FEFF05D305DF>', 'Dana'],
   ['a digital signature', '/FT /Sig /T (a) /V << /Type /Sig >>', 'Dana'],
   ['a stamp', '/Subtype /Stamp', 'Dana'],
   ['nothing of a hidden stamp', '/Subtype /Stamp /F 2', ''],
@@ -66,4 +70,37 @@ it('leaves out the XObjects that only other pages draw', async () => {
   expect((await displayPage(source, 1)).toString('latin1').match(/\w+Scan/g)).toEqual([
     'SecondScan',
   ]);
+});
+
+describe('a comment with no appearance', () => {
+  it.each([
+    ['Square', ''],
+    ['Circle', '/IC [0] /BS << /W 0 >>'],
+    ['Line', '/L [50 100 250 120]'],
+    ['Polygon', '/Vertices [50 100 250 100 250 120 50 120]'],
+    ['Ink', '/InkList [[50 100 90 120] [200 120 250 100]]'],
+    ['Highlight', '/QuadPoints [50 120 250 120 50 100 250 100]'],
+  ])('is drawn for the subtype %s', async (subtype, entries) => {
+    const output = await displayPage(buildCommentPdf(`/Subtype /${subtype} /C [0] ${entries}`));
+
+    expect(measureEdgeError(await measureInkBounds(output), WIDGET_RECT)).toBeLessThan(1);
+  });
+
+  it('is drawn through the middle of the text that it strikes out', async () => {
+    const source = buildCommentPdf(
+      '/Subtype /StrikeOut /QuadPoints [50 120 250 120 50 100 250 100]',
+    );
+
+    expect(await measureInkBounds(await displayPage(source))).toEqual({
+      ...WIDGET_RECT,
+      y: 89.5,
+      height: 1,
+    });
+  });
+
+  it('shows its free text', async () => {
+    const output = await displayPage(buildCommentPdf('/Subtype /FreeText /Contents (No pets)'));
+
+    expect((await readFirstPage(output)).text).toBe('No pets');
+  });
 });

@@ -1,17 +1,15 @@
 import { memo } from 'react';
 import { getFieldValue } from '../model/field-values';
 import { isFillable } from '../model/page-widgets';
-import { describeWidgetValue, getWidgetBox } from '../page-layout/field-shapes';
+import { describeWidgetOverlay, getWidgetBox } from '../page-layout/field-shapes';
 import { describePlacement } from '../page-layout/placement-shapes';
 import { Shape } from './shape';
 
-const WidgetValue = memo(({ field, widget, value, resources }) => (
-  <Shape
-    shape={describeWidgetValue(field, widget, value)}
-    box={getWidgetBox(widget)}
-    resources={resources}
-  />
-));
+const WidgetValue = memo(({ field, widget, value, resources }) =>
+  describeWidgetOverlay(field, widget, value).map(shape => (
+    <Shape key={shape.type} shape={shape} box={getWidgetBox(widget)} resources={resources} />
+  )),
+);
 
 const PlacementShape = memo(({ placement, signatures, resources }) => (
   <Shape shape={describePlacement(placement, signatures)} box={placement} resources={resources} />
@@ -23,8 +21,8 @@ const PlacementShape = memo(({ placement, signatures, resources }) => (
  */
 export function PageDrawing({ page, draft, widgets, resources, omitted }) {
   function renderValue({ field, widget }, index) {
-    const value = getFieldValue(draft, page.sourceId, field);
-    if (value === '' || !isFillable(field) || widget === omitted) {
+    const value = widget === omitted ? '' : getFieldValue(draft, page.sourceId, field);
+    if (!isFillable(field) || (value === '' && !field.keepsOwnAppearance)) {
       return null;
     }
     return (

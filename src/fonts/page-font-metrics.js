@@ -1,6 +1,8 @@
 import codePointsByWidth from './page-font-widths.json';
 
 const UNITS_PER_EM = 1000;
+// The font has Hebrew, but text is laid out from left to right, which would reverse it.
+const HEBREW_PATTERN = /[\u0590-\u05ff\ufb1d-\ufb4f]/;
 
 // Fractions of the font size.
 export const ASCENT = 0.905;
@@ -27,6 +29,7 @@ export function measureText(text, fontSize) {
 /** Returns the distinct characters of text that the page font cannot draw. */
 export function findUnsupportedCharacters(text) {
   return [...new Set(text.normalize('NFC'))].filter(
-    character => character !== '\n' && !widthsByCharacter.has(character),
+    character =>
+      character !== '\n' && (!widthsByCharacter.has(character) || HEBREW_PATTERN.test(character)),
   );
 }

@@ -1,9 +1,11 @@
 import maxBy from 'lodash/maxBy';
+import without from 'lodash/without';
 import { listSourceIds } from '../model/draft';
 import { addStampImages } from './drawing/images';
 import { createShapePainter } from './drawing/shape-painter';
 import { buildCatalog } from './export/catalog';
 import { removeDeletedPages } from './export/deleted-pages';
+import { inlineNamedDestinations } from './export/destinations';
 import { exportPages } from './export/export-pages';
 import { writePdfFile } from './file/write-pdf-file';
 import { buildAcroForm } from './forms/acro-form';
@@ -44,6 +46,7 @@ async function createSources({ draft, pdfsBySourceId, mode, removesSignatures },
 
 /** The output takes its bookmarks, tags and metadata from mainSource. */
 async function buildTrailer({ draft, removesSignatures }, { sources, mainSource }) {
+  await mainSource.task.forEach(without(sources, mainSource), inlineNamedDestinations);
   const pageTreeEntry = await exportPages(draft, { sources, mainSource });
   const acroForm = await buildAcroForm(sources);
   const draftPages = draft.pages;

@@ -1,4 +1,6 @@
-import { findAppearance } from './drawing/appearance';
+import { isFillable } from '../model/page-widgets';
+import { applyOptionalContent } from './drawing/appearance';
+import { getCommentAppearance } from './drawing/comment-appearance';
 import { createShapePainter } from './drawing/shape-painter';
 import { writePdfFile } from './file/write-pdf-file';
 import { getEmptyAppearance, getOriginalAppearance } from './forms/widget-appearance';
@@ -8,12 +10,10 @@ import {
   filterDict,
   getDict,
   getEntry,
-  getName,
   getNodes,
 } from './objects/pdf-values';
 import { Revision } from './objects/revision';
 import { getPageResources } from './page-content';
-import { isAnnotationHidden } from './pages/annotation-flags';
 import { drawAppearances } from './pages/draw-appearances';
 import { listContentResources } from './pages/drawn-resources';
 import { addPageTree, describePageEntries } from './pages/output-page-tree';
@@ -21,19 +21,19 @@ import { rethrowWithCode } from './pdf-errors';
 import { createTask } from './task';
 
 function getWidgetAppearance(source, annotation) {
-  const { type, isReadOnly } = annotation.field;
-  const isDrawnByEditor = !isReadOnly && type !== 'signature' && type !== 'button';
+  const { field } = annotation;
+  const isDrawnByEditor = isFillable(field) && field.type !== 'button' && !field.keepsOwnAppearance;
   return isDrawnByEditor
     ? getEmptyAppearance(source, annotation)
     : getOriginalAppearance(source, annotation);
 }
 
-function getDisplayAppearance(source, { dict }) {
+function getDisplayAppearance(source, page, dict) {
   const annotation = source.pdf.widgetAnnotations.get(dict);
   if (annotation) {
     return annotation.isVisible && getWidgetAppearance(source, annotation);
   }
-  return !isAnnotationHidden(dict) && getName(dict, 'Subtype') !== 'Popup' && findAppearance(dict);
+  return getCommentAppearance(source, page, dict);
 }
 
 /** In a scan whose pages share their resources, each page would otherwise carry every image. */
@@ -54,10 +54,10 @@ async function writePage({ fileSystem, assetReader }, { pdf, pageIndex, outputPa
   const source = { pdf, revision, task, painter: createShapePainter(revision) };
   const page = await dropUndrawnXObjects(pdf.pages[pageIndex]);
   const appearances = [];
-  await task.forEach(getNodes(page.dict, 'Annots'), node => {
-    const appearance = getDisplayAppearance(source, node);
+  await task.forEach(getNodes(page.dict, 'Annots'), ({ dict }) => {
+    const appearance = getDisplayAppearance(source, page, dict);
     if (appearance) {
-      appearances.push(appearance);
+      appearances.push(applyOptionalContent(revision, appearance, dict));
     }
   });
   await source.painter.embedFont(assetReader, task);
@@ -80,7 +80,7 @@ async function writePage({ fileSystem, assetReader }, { pdf, pageIndex, outputPa
 
 /**
  * Writes one page as the editor shows it. Annotations are drawn into the page, because the phone's
- * rasterizer skips them. The values of writable fields are left out: the editor draws those.
+ * rasterizer skips them. The values that the editor draws (see field-shapes.js) are left out.
  *
  * options: `{ pdf, pageIndex, outputPath }`.
  */

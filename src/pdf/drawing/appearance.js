@@ -4,6 +4,7 @@ import { PDFRef } from 'pdf-lib';
 import { composeMatrices, invertMatrix, transformRect } from '../../page-layout/matrix';
 import { getBoxToPageMatrix } from '../../page-layout/page-geometry';
 import {
+  copyDict,
   getDict,
   getEntry,
   getNumbers,
@@ -69,4 +70,14 @@ export function addAppearance(revision, { page, box, margin = 0, content, resour
     Resources: resources ?? {},
   });
   return { ref: revision.addObject(stream), stream, rect: transformRect(matrix, bounds) };
+}
+
+/** Returns an appearance that, once drawn into the page, still shows or hides with its annotation's layer. */
+export function applyOptionalContent(revision, appearance, annotationDict) {
+  const OC = getEntry(annotationDict, 'OC');
+  if (!OC) {
+    return appearance;
+  }
+  const stream = appearance.stream.replaceDict(copyDict(appearance.stream.dict, { OC }));
+  return { ...appearance, ref: revision.addObject(stream), stream };
 }

@@ -3,8 +3,11 @@ import { roundNumber } from '../objects/pdf-values';
 
 const COLOR_OPERATORS_BY_COMPONENT_COUNT = { 1: 'g', 3: 'rg', 4: 'k' };
 const OPERATORS_BY_PATH_COMMAND = { M: 'm', L: 'l', Q: 'c', C: 'c', Z: 'h' };
+const OPERAND_COUNTS_BY_PATH_COMMAND = { M: 2, L: 2, Q: 4, C: 6, Z: 0 };
 const PATH_SEGMENT_PATTERN = /[MLQCZ][^MLQCZ]*/g;
 const PATH_NUMBER_PATTERN = /-?(?:\d+\.?\d*|\.\d+)(?:e[-+]?\d+)?/g;
+// The distance from a quarter ellipse's end to its control point, as a fraction of the radius.
+const ELLIPSE_CONTROL_RATIO = 0.5523;
 
 export function formatOperator(operator, numbers) {
   return `${numbers.map(roundNumber).join(' ')} ${operator}`;
@@ -14,6 +17,33 @@ export function formatOperator(operator, numbers) {
 export function formatFillColor(components) {
   const operator = COLOR_OPERATORS_BY_COMPONENT_COUNT[components.length];
   return operator && formatOperator(operator, components);
+}
+
+export function formatStrokeColor(components) {
+  return formatFillColor(components)?.toUpperCase();
+}
+
+export function formatRectangle({ x, y, width, height }) {
+  return formatOperator('re', [x, y, width, height]);
+}
+
+/** Returns the path of the ellipse that fills rect. */
+export function formatEllipse({ x: left, y: bottom, width, height }) {
+  const [x, y] = [left + width / 2, bottom + height / 2];
+  const [right, top] = [left + width, bottom + height];
+  const [dx, dy] = [width, height].map(length => (length / 2) * ELLIPSE_CONTROL_RATIO);
+  return [
+    formatOperator('m', [right, y]),
+    formatOperator('c', [right, y + dy, x + dx, top, x, top]),
+    formatOperator('c', [x - dx, top, left, y + dy, left, y]),
+    formatOperator('c', [left, y - dy, x - dx, bottom, x, bottom]),
+    formatOperator('c', [x + dx, bottom, right, y - dy, right, y]),
+  ].join(' ');
+}
+
+/** Returns the path through points, each of which is `[x, y]`. */
+export function formatPolyline(points) {
+  return points.map((point, index) => formatOperator(index === 0 ? 'm' : 'l', point)).join(' ');
 }
 
 export function formatXObject(name, matrix) {
@@ -38,6 +68,9 @@ export function formatPath(path) {
   function formatSegment(segment) {
     const command = segment[0];
     const numbers = (segment.match(PATH_NUMBER_PATTERN) ?? []).map(Number);
+    if (numbers.length !== OPERAND_COUNTS_BY_PATH_COMMAND[command]) {
+      throw new RangeError(`path segment '${segment}' has ${numbers.length} finite operands`);
+    }
     const operands = command === 'Q' ? elevateQuadratic(currentPoint, numbers) : numbers;
     currentPoint = numbers.slice(-2);
     return formatOperator(OPERATORS_BY_PATH_COMMAND[command], operands);

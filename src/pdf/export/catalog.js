@@ -2,7 +2,7 @@ import { copyDict, getDict, getEntry, getName, getNodes } from '../objects/pdf-v
 import { hasOriginalPageNumbers } from './export-pages';
 
 /** Returns the shared references of a source's optional content groups, and of the hidden ones. */
-function listLayers({ pdf, revision }) {
+function listContentGroups({ pdf, revision }) {
   const properties = getDict(pdf.catalog, 'OCProperties');
   const configuration = getDict(properties, 'D');
   const isListed = (key, { dict }) => getNodes(configuration, key).some(node => node.dict === dict);
@@ -14,16 +14,16 @@ function listLayers({ pdf, revision }) {
   }));
 }
 
-/** A layer that the catalog does not list is visible, so those of added sources are merged in. */
+/** A group that the catalog does not list is visible, so those of added sources are merged in. */
 function mergeOptionalContent(mainSource, sources) {
   const properties = getDict(mainSource.pdf.catalog, 'OCProperties');
-  if (sources.every(source => source === mainSource || listLayers(source).length === 0)) {
+  if (sources.every(source => source === mainSource || listContentGroups(source).length === 0)) {
     return properties;
   }
-  const layers = sources.flatMap(listLayers);
-  const hiddenRefs = layers.filter(layer => layer.isHidden).map(layer => layer.ref);
+  const groups = sources.flatMap(listContentGroups);
+  const hiddenRefs = groups.filter(group => group.isHidden).map(group => group.ref);
   return {
-    OCGs: layers.map(layer => layer.ref),
+    OCGs: groups.map(group => group.ref),
     D: copyDict(getDict(properties, 'D'), { BaseState: undefined, ON: undefined, OFF: hiddenRefs }),
   };
 }

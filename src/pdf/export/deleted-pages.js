@@ -1,6 +1,6 @@
-import { copyDict, getEntries, getName, getNodes } from '../objects/pdf-values';
+import { copyDict, getEntries, getNodes } from '../objects/pdf-values';
 import { listDrawnResources } from '../pages/drawn-resources';
-import { getTargetEntry, removeDanglingDestinations } from './destinations';
+import { getTargetEntry, listLinks, removeDanglingDestinations } from './destinations';
 import { pruneOutline } from './outline';
 import { pruneStructureTree } from './structure-tree';
 
@@ -19,8 +19,7 @@ async function removePageObjects({ revision, task }, { keptPages, deletedPages }
 
 function removeDanglingLinks({ revision, task }, keptPages, isDangling) {
   return task.forEach(keptPages, page => {
-    getNodes(page.dict, 'Annots')
-      .filter(({ dict }) => getName(dict, 'Subtype') === 'Link')
+    listLinks(page)
       .filter(({ dict }) => isDangling(getTargetEntry(dict)))
       .forEach(node => revision.removeObject(revision.getNodeRef(node)));
   });
@@ -49,5 +48,8 @@ export async function removeDeletedPages(source) {
     Outlines: getRootRef('Outlines'),
     StructTreeRoot: getRootRef('StructTreeRoot'),
     Threads: undefined,
+    // XMP metadata can hold page thumbnails, and an authoring program's private data whole pages.
+    Metadata: undefined,
+    PieceInfo: undefined,
   });
 }

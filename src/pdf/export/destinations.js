@@ -8,6 +8,7 @@ import {
   getDict,
   getEntries,
   getEntry,
+  getName,
   getNodes,
   getValue,
 } from '../objects/pdf-values';
@@ -22,6 +23,30 @@ function readNameTree(dict, visitedDicts = new Set(), depth = 1) {
   return chunk(getEntries(dict, 'Names'), 2).concat(getNodes(dict, 'Kids').flatMap(readKid));
 }
 
+const decodeKey = key => (key instanceof PDFName ? decodeName(key) : decodeText(key));
+
+/** Returns the array or the name that entry is, or that it holds if it is an action or a dictionary. */
+function resolveDestination(store, entry) {
+  const object = store.lookup(entry);
+  return object instanceof PDFDict ? getValue(object, 'D') : object;
+}
+
+/** Returns the destinations of the name tree and of the older /Dests dictionary, by name. */
+function readNamedDestinations({ catalog, store }) {
+  const pairs = [
+    ...readNameTree(getDict(getDict(catalog, 'Names'), 'Dests')),
+    ...(getDict(catalog, 'Dests')?.entries() ?? []),
+  ];
+  return new Map(
+    pairs.map(([key, entry]) => [decodeKey(store.lookup(key)), resolveDestination(store, entry)]),
+  );
+}
+
+/** Returns the link annotations of a page, as nodes. */
+export function listLinks(page) {
+  return getNodes(page.dict, 'Annots').filter(({ dict }) => getName(dict, 'Subtype') === 'Link');
+}
+
 /** Returns what a link or a bookmark leads to: a destination or an action. */
 export function getTargetEntry(dict) {
   return getEntry(dict, 'Dest') ?? getEntry(dict, 'A');
@@ -31,25 +56,20 @@ export function getTargetEntry(dict) {
  * A destination is dangling if the revision has removed its page. Returns `catalog`, a copy without
  * such destinations, and `isDangling`, which tests a destination, its name or an action.
  */
-export function removeDanglingDestinations({ pdf: { catalog, store }, revision }) {
-  const danglingNames = new Set();
-  const decodeKey = key => (key instanceof PDFName ? decodeName(key) : decodeText(key));
+export function removeDanglingDestinations({ pdf, revision }) {
+  const { catalog, store } = pdf;
+  const destinationsByName = readNamedDestinations(pdf);
 
   function isDangling(entry) {
-    const object = store.lookup(entry);
-    const destination = object instanceof PDFDict ? getValue(object, 'D') : object;
-    return destination instanceof PDFArray
-      ? revision.isRemoved(destination.get(0))
-      : destination !== undefined && danglingNames.has(decodeKey(destination));
+    const destination = resolveDestination(store, entry);
+    const name = decodeKey(destination);
+    const array = name === undefined ? destination : destinationsByName.get(name);
+    return array instanceof PDFArray && revision.isRemoved(array.get(0));
   }
 
   const names = getDict(catalog, 'Names');
   const pairs = readNameTree(getDict(names, 'Dests'));
   const legacyDestinations = getDict(catalog, 'Dests');
-  [...pairs, ...(legacyDestinations?.entries() ?? [])]
-    .filter(([, destination]) => isDangling(destination))
-    .forEach(([key]) => danglingNames.add(decodeKey(store.lookup(key))));
-
   const keptPairs = pairs.filter(([, destination]) => !isDangling(destination));
   const tree = keptPairs.length > 0 ? revision.addObject({ Names: keptPairs.flat() }) : undefined;
   const openAction = getEntry(catalog, 'OpenAction');
@@ -59,4 +79,20 @@ export function removeDanglingDestinations({ pdf: { catalog, store }, revision }
     OpenAction: isDangling(openAction) ? undefined : openAction,
   };
   return { catalog: copyDict(catalog, changes), isDangling };
+}
+
+/**
+ * Replaces the destination names in an added source's links with their arrays. The output has only
+ * the main source's names, among which "section.1" would lead to a page of the wrong file.
+ */
+export function inlineNamedDestinations({ pdf, revision, task, pageIndexes }) {
+  const destinationsByName = readNamedDestinations(pdf);
+  const links = pageIndexes.flatMap(pageIndex => listLinks(pdf.pages[pageIndex]));
+  return task.forEach(links, link => {
+    const isLocal = (getName(getDict(link.dict, 'A'), 'S') ?? 'GoTo') === 'GoTo';
+    const name = decodeKey(resolveDestination(pdf.store, getTargetEntry(link.dict)));
+    if (isLocal && name !== undefined && !revision.isRemoved(revision.getNodeRef(link))) {
+      revision.updateNode(link, { Dest: destinationsByName.get(name), A: undefined });
+    }
+  });
 }

@@ -1,16 +1,17 @@
 // A section is `{ trailer, entries, freeNumbers }`. An entry is `{ objectNumber, offset }` or, for
 // an object in an object stream, `{ objectNumber, streamNumber }`.
 import chunk from 'lodash/chunk';
-import flatMap from 'lodash/flatMap';
 import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
 import { parseIndirectObject } from '../objects/indirect-object';
 import { ObjectParser } from '../objects/object-parser';
 import { getName, getNumber, getNumbers } from '../objects/pdf-values';
-import { decodeStreamText } from '../objects/stream-decoding';
+import { decodeStreamBytes } from '../objects/stream-decoding';
 import { assertWithinLimit } from '../pdf-errors';
 
 const FIRST_READ_BYTES = 8 * 1024;
+// Without \b, a long run of digits would be searched from each of its positions.
+const TABLE_LINE_PATTERN = /\b\d+ +\d+(?: +[nf])?/g;
 const ENTRY_TYPES = { uncompressed: 1, compressed: 2 };
 
 async function parseTable(text, task) {
@@ -18,7 +19,7 @@ async function parseTable(text, task) {
   const trailer = new ObjectParser(text).parseObjectAt(trailerIndex + 'trailer'.length);
   const section = { trailer, entries: [], freeNumbers: [] };
   let objectNumber = 0;
-  await task.forEach(text.slice(0, trailerIndex).match(/\d+ +\d+(?: +[nf])?/g), line => {
+  await task.forEach(text.slice(0, trailerIndex).match(TABLE_LINE_PATTERN), line => {
     const firstNumber = parseInt(line, 10);
     // Quartz lists unused object numbers as in use, at offset 0.
     if (line.endsWith('n') && firstNumber > 0) {
@@ -39,7 +40,7 @@ function listStreamObjectNumbers(dict) {
     'objectCount',
     sumBy(subsections, ([, count = 0]) => Math.abs(count)),
   );
-  return flatMap(subsections, ([first, count = 0]) => range(first, first + count));
+  return subsections.flatMap(([first, count = 0]) => range(first, first + count));
 }
 
 async function parseStream(text, task) {
@@ -50,7 +51,7 @@ async function parseStream(text, task) {
   });
   const [typeWidth, locationWidth, indexWidth] = getNumbers(stream.dict, 'W').map(Math.abs);
   const objectNumbers = listStreamObjectNumbers(stream.dict);
-  const data = decodeStreamText(stream);
+  const data = decodeStreamBytes(stream);
   const hasAllRows = objectNumbers.length * (typeWidth + locationWidth + indexWidth) <= data.length;
   if (getName(stream.dict, 'Type') !== 'XRef' || !hasAllRows) {
     throw new SyntaxError('the object is not a complete cross-reference stream');
@@ -60,7 +61,7 @@ async function parseStream(text, task) {
   function readField(width) {
     let value = 0;
     for (let index = 0; index < width; index++) {
-      value = value * 256 + data.charCodeAt(position++);
+      value = value * 256 + data[position++];
     }
     return value;
   }

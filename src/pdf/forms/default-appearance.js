@@ -8,10 +8,10 @@ const COMPONENT_COUNTS_BY_OPERATOR = new Map([
 ]);
 
 /** components are gray, RGB or CMYK values from 0 to 1. */
-function convertToHexColor(components) {
+export function convertToHexColor(components) {
   const [r, g = r, b = r] =
     components.length === 4
-      ? components.slice(0, 3).map(ink => (1 - ink) * (1 - components[3]))
+      ? components.slice(0, 3).map(component => (1 - component) * (1 - components[3]))
       : components;
   return colord({ r: r * 255, g: g * 255, b: b * 255 }).toHex();
 }

@@ -1,4 +1,4 @@
-import { getNodes } from '../objects/pdf-values';
+import { getEntry, getNodes } from '../objects/pdf-values';
 
 function groupByParent(widgetNodes) {
   const kidsByParent = new Map();
@@ -41,7 +41,12 @@ export async function rebuildFieldTree(source, widgetNodes) {
   await removeOtherNodes(source, keptDicts);
   await source.task.forEach([...kidsByParent], ([parent, kids]) => {
     if (parent) {
-      revision.updateNode(parent, { Kids: kids.map(kid => revision.getNodeRef(kid)) });
+      const Parent = revision.updateNode(parent, {
+        Kids: kids.map(kid => revision.getNodeRef(kid)),
+      });
+      kids
+        .filter(kid => getEntry(kid.dict, 'Parent') !== Parent)
+        .forEach(kid => revision.updateNode(kid, { Parent }));
     }
   });
   return kidsByParent.get(undefined) ?? [];

@@ -1,5 +1,6 @@
 import { PDFArray, PDFString } from 'pdf-lib';
 import { OFF_STATE } from '../../model/field-values';
+import { canDrawValue } from '../../page-layout/field-shapes';
 import {
   decodeText,
   getDict,
@@ -22,6 +23,7 @@ const FLAG_BITS = {
   password: 14,
   radio: 16,
   pushButton: 17,
+  combo: 18,
   edit: 19,
   multiSelect: 22,
   comb: 25,
@@ -97,7 +99,8 @@ export function readField(annotations) {
   const isChoice = type === 'choice';
   const isMultiSelect = isChoice && hasFlag(flags, FLAG_BITS.multiSelect);
   const maxLength = isText ? getInherited(node, 'MaxLen', getNumber) : undefined;
-  return {
+  const isListBox = isChoice && !hasFlag(flags, FLAG_BITS.combo);
+  const field = {
     name: fieldName,
     type,
     tooltip: getInherited(node, 'TU', getText) ?? '',
@@ -114,4 +117,8 @@ export function readField(annotations) {
     isSigned: type === 'signature' && getInherited(node, 'V', getDict) !== undefined,
     widgets: annotations.filter(({ isVisible }) => isVisible).map(({ widget }) => widget),
   };
+  // A shape has neither the other options of a list box nor characters outside the page font.
+  field.keepsOwnAppearance =
+    isListBox || ((isText || isChoice) && !canDrawValue(field, field.value));
+  return field;
 }

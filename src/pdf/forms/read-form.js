@@ -34,8 +34,8 @@ async function readWidgetAnnotations({ pages, pageTreeDicts, acroForm }, task) {
 function groupByField(annotations) {
   const groupsByName = new Map();
   for (const annotation of annotations) {
-    const namesake = groupsByName.get(annotation.fieldName)?.[0];
-    if (namesake && namesake.fieldType !== annotation.fieldType) {
+    const firstAnnotation = groupsByName.get(annotation.fieldName)?.[0];
+    if (firstAnnotation && firstAnnotation.fieldType !== annotation.fieldType) {
       annotation.fieldName += `#${annotation.fieldType}`;
     }
     if (!groupsByName.has(annotation.fieldName)) {

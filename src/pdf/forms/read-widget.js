@@ -1,9 +1,9 @@
 import { transformRect } from '../../page-layout/matrix';
 import { OFF_STATE } from '../../model/field-values';
-import { decodeName, getDict, getNumber, getText, toName } from '../objects/pdf-values';
+import { decodeName, getDict, getNumber, getNumbers, getText, toName } from '../objects/pdf-values';
 import { getRect, intersectRects } from '../objects/rectangles';
 import { isAnnotationHidden, isAnnotationPrintable } from '../pages/annotation-flags';
-import { parseDefaultAppearance } from './default-appearance';
+import { convertToHexColor, parseDefaultAppearance } from './default-appearance';
 import { getInherited } from './field-nodes';
 
 export const DEFAULT_ON_STATE = 'Yes';
@@ -39,12 +39,14 @@ export function readWidget(node, { fieldType, page, pageIndex, acroForm }) {
   const { fontSize, color } = parseDefaultAppearance(
     node.defaultAppearance ?? getText(acroForm, 'DA') ?? '',
   );
+  const background = getNumbers(characteristics, 'BG');
   const widget = {
     pageIndex,
     rect: transformRect(page.userToPageMatrix, userRect),
     rotationDeg: (page.rotation - counterclockwiseTurns * 90 + 360) % 360,
     fontSize,
     color,
+    backgroundColor: background.length > 0 ? convertToHexColor(background) : null,
     alignment: ALIGNMENTS[getInherited(node, 'Q', getNumber) ?? getNumber(acroForm, 'Q')] ?? 'left',
     onState: null,
   };

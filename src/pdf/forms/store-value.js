@@ -2,6 +2,7 @@
 import castArray from 'lodash/castArray';
 import { PDFHexString } from 'pdf-lib';
 import { OFF_STATE } from '../../model/field-values';
+import { canDrawValue } from '../../page-layout/field-shapes';
 import { findAppearance } from '../drawing/appearance';
 import { copyDict, getEntry, toName } from '../objects/pdf-values';
 import { getPrintableFlags } from '../pages/annotation-flags';
@@ -10,8 +11,15 @@ import { isWidgetChosen } from './read-field';
 import { getOnStateName, isToggleType } from './read-widget';
 import { getOriginalAppearance, getValueAppearance } from './widget-appearance';
 
-// A rich-text value, a default value and selected indexes would all still hold the old value.
-const NO_VALUE = { V: undefined, RV: undefined, DV: undefined, I: undefined };
+// A rich-text value, a default value, selected indexes and the copy of the widget that Apple's
+// Preview stores would all still hold the old value.
+const NO_VALUE = {
+  V: undefined,
+  RV: undefined,
+  DV: undefined,
+  I: undefined,
+  'AAPL:AKExtras': undefined,
+};
 
 const encodeText = text => PDFHexString.fromText(text.normalize('NFC'));
 
@@ -20,9 +28,10 @@ function describeValueEntries({ field, siblings }, value) {
     const chosen = siblings.find(({ widget }) => widget.onState === value);
     return { V: chosen ? getOnStateName(chosen.node.dict) : OFF_STATE };
   }
-  if (value.length === 0) {
+  if (field.type === 'signature') {
     return {};
   }
+  // An empty value is stored too, or the field would inherit its parent's.
   if (!field.isMultiSelect) {
     return { V: encodeText(value) };
   }
@@ -65,13 +74,20 @@ export function storeValue(source, annotation, value) {
   });
 }
 
-/** Gives an untouched widget the appearance that it lacks, since the export has no /NeedAppearances. */
+/**
+ * Gives an untouched widget the appearance that it lacks, since the export has no /NeedAppearances.
+ * A value that the page font cannot draw is left to the viewer, which has more fonts.
+ */
 export function completeAppearance(source, annotation) {
+  const { field } = annotation;
+  if (field.keepsOwnAppearance && !canDrawValue(field, field.value)) {
+    return;
+  }
   const appearance = getOriginalAppearance(source, annotation);
   if (appearance?.ref !== findAppearance(annotation.node.dict)?.ref) {
     source.revision.updateNode(
       annotation.node,
-      isToggleType(annotation.field.type)
+      isToggleType(field.type)
         ? describeToggleEntries(source, annotation, isWidgetChosen(annotation))
         : describeAppearanceEntries(appearance),
     );

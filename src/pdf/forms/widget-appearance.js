@@ -2,9 +2,8 @@
 // otherwise. `source` is `{ pdf, revision, painter }`, and `annotation` comes from read-form.js.
 // Each function returns an appearance, or undefined if there is nothing to draw.
 import { PDFBool } from 'pdf-lib';
-import { findUnsupportedCharacters } from '../../fonts/page-font-metrics';
 import { OFF_STATE } from '../../model/field-values';
-import { describeWidgetValue, getWidgetBox } from '../../page-layout/field-shapes';
+import { canDrawValue, describeWidgetValue, getWidgetBox } from '../../page-layout/field-shapes';
 import { composeMatrices, invertMatrix } from '../../page-layout/matrix';
 import {
   addAppearance,
@@ -103,8 +102,8 @@ function getButtonAppearance(source, annotation) {
  * /NeedAppearances says that a program set values without drawing them. A value that the page font
  * cannot draw keeps its appearance even so.
  */
-function isAppearanceStale({ acroForm }, { value }, appearance) {
-  if (value.length === 0 || findUnsupportedCharacters(String(value)).length > 0) {
+function isAppearanceStale({ acroForm }, field, appearance) {
+  if (field.value.length === 0 || !canDrawValue(field, field.value)) {
     return false;
   }
   return getValue(acroForm, 'NeedAppearances') === PDFBool.True || !showsText(appearance);

@@ -1,32 +1,31 @@
 // Paints a widget's background and border from its /MK and /BS, as a viewer does when it
 // regenerates an appearance.
 import range from 'lodash/range';
-import { formatFillColor, formatOperator } from '../drawing/operators';
-import { getDict, getName, getNumber, getNumbers } from '../objects/pdf-values';
+import { formatBorderStyle, getBorderWidth } from '../drawing/border-style';
+import {
+  formatEllipse,
+  formatFillColor,
+  formatPolyline,
+  formatRectangle,
+  formatStrokeColor,
+} from '../drawing/operators';
+import { getDict, getName, getNumbers } from '../objects/pdf-values';
+import { insetRect } from '../objects/rectangles';
 
-const DEFAULT_DASH_LENGTH = 3;
-// The distance from a quarter circle's end to its control point, as a fraction of the radius.
-const CIRCLE_CONTROL_RATIO = 0.5523;
-
-function formatCircle({ width, height }, inset) {
-  const [x, y] = [width / 2, height / 2];
-  const radius = Math.min(x, y) - inset;
-  const control = radius * CIRCLE_CONTROL_RATIO;
-  return [
-    formatOperator('m', [x + radius, y]),
-    formatOperator('c', [x + radius, y + control, x + control, y + radius, x, y + radius]),
-    formatOperator('c', [x - control, y + radius, x - radius, y + control, x - radius, y]),
-    formatOperator('c', [x - radius, y - control, x - control, y - radius, x, y - radius]),
-    formatOperator('c', [x + control, y - radius, x + radius, y - control, x + radius, y]),
-  ].join(' ');
+function formatCenteredCircle({ x, y, width, height }) {
+  const diameter = Math.min(width, height);
+  return formatEllipse({
+    x: x + (width - diameter) / 2,
+    y: y + (height - diameter) / 2,
+    width: diameter,
+    height: diameter,
+  });
 }
 
-function formatRectangle({ width, height }, inset) {
-  return formatOperator('re', [inset, inset, width - 2 * inset, height - 2 * inset]);
-}
-
-function formatLine(start, end) {
-  return `${formatOperator('m', start)} ${formatOperator('l', end)}`;
+function formatOutline({ field, widget }, { width, height }, inset) {
+  const rect = insetRect({ x: 0, y: 0, width, height }, inset);
+  const isRound = field.type === 'radio' && widget.markStyle === 'circle';
+  return isRound ? formatCenteredCircle(rect) : formatRectangle(rect);
 }
 
 function formatCombDividers({ width, height }, { isComb, maxLength }) {
@@ -34,33 +33,27 @@ function formatCombDividers({ width, height }, { isComb, maxLength }) {
   const cellCount = isComb && maxLength <= width ? maxLength : 1;
   return range(1, cellCount)
     .map(index => (index * width) / cellCount)
-    .map(x => formatLine([x, 0], [x, height]))
+    .map(x => formatPolyline([0, height].map(y => [x, y])))
     .join(' ');
 }
 
-function formatBorder({ node, field }, box, formatOutline) {
-  const color = formatFillColor(getNumbers(getDict(node.dict, 'MK'), 'BC'));
-  const style = getDict(node.dict, 'BS');
-  const lineWidth = color && (getNumber(style, 'W') ?? getNumbers(node.dict, 'Border')[2] ?? 1);
-  if (!lineWidth) {
+function formatBorder(annotation, box) {
+  const { dict } = annotation.node;
+  const color = formatStrokeColor(getNumbers(getDict(dict, 'MK'), 'BC'));
+  const inset = getBorderWidth(dict) / 2;
+  if (!color || inset === 0) {
     return '';
   }
-  const inset = lineWidth / 2;
-  const dashLengths = getNumbers(style, 'D').join(' ') || DEFAULT_DASH_LENGTH;
-  const dash = getName(style, 'S') === 'D' ? `[${dashLengths}] 0 d` : '';
-  const path =
-    getName(style, 'S') === 'U'
-      ? formatLine([0, inset], [box.width, inset])
-      : `${formatOutline(box, inset)} ${formatCombDividers(box, field)}`;
-  return `q ${color.toUpperCase()} ${formatOperator('w', [lineWidth])} ${dash} ${path} S Q\n`;
+  const isUnderline = getName(getDict(dict, 'BS'), 'S') === 'U';
+  const path = isUnderline
+    ? formatPolyline([0, box.width].map(x => [x, inset]))
+    : `${formatOutline(annotation, box, inset)} ${formatCombDividers(box, annotation.field)}`;
+  return `q ${color} ${formatBorderStyle(dict)} ${path} S Q\n`;
 }
 
 /** Returns operators in the form space of box, or '' for a widget with no background or border. */
 export function formatWidgetFrame(annotation, box) {
-  const { node, field, widget } = annotation;
-  const isRound = field.type === 'radio' && widget.markStyle === 'circle';
-  const formatOutline = isRound ? formatCircle : formatRectangle;
-  const color = formatFillColor(getNumbers(getDict(node.dict, 'MK'), 'BG'));
-  const background = color ? `q ${color} ${formatOutline(box, 0)} f Q\n` : '';
-  return background + formatBorder(annotation, box, formatOutline);
+  const color = formatFillColor(getNumbers(getDict(annotation.node.dict, 'MK'), 'BG'));
+  const background = color ? `q ${color} ${formatOutline(annotation, box, 0)} f Q\n` : '';
+  return background + formatBorder(annotation, box);
 }

@@ -15,25 +15,31 @@ import { toName } from './pdf-values';
 
 const SPACE = '[\\0\\t\\n\\f\\r ]';
 const REGULAR = '[^\\0\\t\\n\\f\\r ()<>[\\]/%]';
-const COMMENT = '%[^\\r\\n]*[\\r\\n]';
+const SEPARATOR = `${SPACE}*(?:%[^\\r\\n]*[\\r\\n]${SPACE}*)*`;
 const TOKEN_SOURCES = {
-  name: `/${REGULAR}*`,
+  name: `/${REGULAR}*(?!${REGULAR})`,
   reference: `\\d+${SPACE}+\\d+${SPACE}+R`,
-  numberOrKeyword: `${REGULAR}+`,
+  // An array or dictionary that reaches the end of its object is an error.
+  numberOrKeyword: `(?!endobj|stream)${REGULAR}+`,
+  // Every page repeats these two, and as single tokens they are parsed only once.
+  numberArray: '\\[[-.\\d ]*\\]',
+  emptyDict: `<<${SPACE}*>>`,
   delimiter: '<<|>>|[[\\](]',
   hexString: '<[^<>]*>',
 };
-const TOKEN_PATTERN = new RegExp(
-  `${SPACE}*(?:${COMMENT}${SPACE}*)*(${Object.values(TOKEN_SOURCES).join('|')})`,
+const TOKEN = `${SEPARATOR}(${Object.values(TOKEN_SOURCES).join('|')})`;
+const TOKEN_PATTERN = new RegExp(TOKEN, 'y');
+// A key and the first token of its value, the end of the dictionary, or a stray token.
+const ENTRY_PATTERN = new RegExp(
+  `${SEPARATOR}(?:(${TOKEN_SOURCES.name})${TOKEN}|(>>)|${TOKEN_SOURCES.numberOrKeyword}|[)\\]])`,
   'y',
 );
 const OBJECT_HEADER_PATTERN = /[\s\0]*(\d+)\s+\d+\s*obj/y;
-const STRING_DELIMITER_PATTERN = /(\\[^]|[()])/g;
+const STRING_DELIMITER_PATTERN = /\\[^]|[()]/g;
 
 const OBJECTS_BY_KEYWORD = new Map([
   ['true', PDFBool.True],
   ['false', PDFBool.False],
-  ['null', PDFNull],
 ]);
 
 function parseScalar(token) {
@@ -47,10 +53,10 @@ function parseScalar(token) {
   if (Number.isFinite(number)) {
     return token.endsWith('R') ? PDFRef.of(Math.abs(number)) : PDFNumber.of(number);
   }
-  if (!OBJECTS_BY_KEYWORD.has(token)) {
-    throw new SyntaxError(`unexpected token '${token.slice(0, 20)}'`);
+  if (token === '>>' || token === ']') {
+    throw new SyntaxError(`unexpected token '${token}'`);
   }
-  return OBJECTS_BY_KEYWORD.get(token);
+  return OBJECTS_BY_KEYWORD.get(token) ?? PDFNull;
 }
 
 /** Reads objects at any position in text. It stops before a stream's data. */
@@ -60,18 +66,18 @@ export class ObjectParser {
     this.text = text;
     this.context = context;
     this.position = 0;
-    this.scalarsByToken = new Map();
+    this.objectsByToken = new Map();
   }
 
   /** Parses the `12 0 obj` at position, and returns the object number. */
   parseHeaderAt(position) {
     this.position = position;
-    return Number(this.readMatch(OBJECT_HEADER_PATTERN));
+    return Number(this.readMatch(OBJECT_HEADER_PATTERN)[1]);
   }
 
   parseObjectAt(position) {
     this.position = position;
-    return this.parseObject(this.readMatch(TOKEN_PATTERN), 1);
+    return this.parseObject(this.readMatch(TOKEN_PATTERN)[1], 1);
   }
 
   parseIndirectObjectAt(position) {
@@ -79,7 +85,7 @@ export class ObjectParser {
     return this.parseObjectAt(this.position);
   }
 
-  /** Advances past the next match of pattern, and returns its first group. */
+  /** Advances past the next match of pattern, and returns it. */
   readMatch(pattern) {
     pattern.lastIndex = this.position;
     const match = pattern.exec(this.text);
@@ -87,7 +93,7 @@ export class ObjectParser {
       throw new SyntaxError(`unexpected text or end at position ${this.position}`);
     }
     this.position = pattern.lastIndex;
-    return match[1];
+    return match;
   }
 
   parseObject(token, depth) {
@@ -99,45 +105,55 @@ export class ObjectParser {
       case '(':
         return this.parseString();
       default:
-        return this.scalarsByToken.get(token) ?? this.addScalar(token);
+        return this.objectsByToken.get(token) ?? this.parseToken(token);
     }
   }
 
-  /** pdf-lib's scalars are slow to construct and never change, so equal tokens share one. */
-  addScalar(token) {
-    const scalar = parseScalar(token);
-    this.scalarsByToken.set(token, scalar);
-    return scalar;
+  /** pdf-lib's objects are slow to construct, and ours never change, so equal tokens share one. */
+  parseToken(token) {
+    let object;
+    if (token[0] === '[') {
+      object = PDFArray.withContext(this.context);
+      token.match(/[-.\d]+/g)?.forEach(item => object.push(this.parseObject(item)));
+    } else if (token[1] === '<') {
+      object = PDFDict.withContext(this.context);
+    } else {
+      object = parseScalar(token);
+    }
+    this.objectsByToken.set(token, object);
+    return object;
   }
 
   parseArray(depth) {
     assertNestingDepth('an array', depth);
     const array = PDFArray.withContext(this.context);
     let token;
-    while ((token = this.readMatch(TOKEN_PATTERN)) !== ']') {
+    while ((token = this.readMatch(TOKEN_PATTERN)[1]) !== ']') {
       array.push(this.parseObject(token, depth + 1));
     }
     return array;
   }
 
+  /** As in a viewer, a stray token or a key with no value does not cost the other entries. */
   parseDict(depth) {
     assertNestingDepth('a dictionary', depth);
     const entries = new Map();
-    let key;
-    while ((key = this.readMatch(TOKEN_PATTERN)) !== '>>') {
-      if (key[0] !== '/') {
-        throw new SyntaxError(`a dictionary key before position ${this.position} is not a name`);
+    for (;;) {
+      const { 1: key, 2: token, 3: end } = this.readMatch(ENTRY_PATTERN);
+      if (end || token === '>>') {
+        return PDFDict.fromMapWithContext(entries, this.context);
       }
-      const name = this.scalarsByToken.get(key) ?? this.addScalar(key);
-      entries.set(name, this.parseObject(this.readMatch(TOKEN_PATTERN), depth + 1));
+      if (key) {
+        const name = this.objectsByToken.get(key) ?? this.parseToken(key);
+        entries.set(name, this.parseObject(token, depth + 1));
+      }
     }
-    return PDFDict.fromMapWithContext(entries, this.context);
   }
 
   parseString() {
     const start = this.position;
     for (let depth = 1; depth > 0;) {
-      const delimiter = this.readMatch(STRING_DELIMITER_PATTERN);
+      const delimiter = this.readMatch(STRING_DELIMITER_PATTERN)[0];
       depth += Number(delimiter === '(') - Number(delimiter === ')');
     }
     return PDFString.of(this.text.slice(start, this.position - 1));

@@ -14,6 +14,7 @@ import {
 import { tryParse } from '../pdf-errors';
 
 const NUMBER_SCALE = 1e5;
+const MIN_EXPONENTIAL_NUMBER = 1e21;
 // Printable ASCII without the backslash, which needs no decoding.
 const PLAIN_ASCII_PATTERN = /^[ -[\]-~]*$/;
 const UTF8_BYTE_ORDER_MARK = 'ï»¿';
@@ -26,8 +27,14 @@ export function createObject(literal) {
   return literalContext.obj(literal);
 }
 
-/** Rounds a number for output. The result never prints with an exponent, which PDF lacks. */
+/**
+ * Rounds a number for output. Throws for one that PDF cannot express, since a viewer would skip the
+ * operator and the item would be missing without notice.
+ */
 export function roundNumber(value) {
+  if (!Number.isFinite(value) || Math.abs(value) >= MIN_EXPONENTIAL_NUMBER) {
+    throw new RangeError(`value ${value} cannot be written as a PDF number`);
+  }
   return Math.round(value * NUMBER_SCALE) / NUMBER_SCALE;
 }
 

@@ -59,7 +59,8 @@ function applyFilter(bytes, { filter, parameters }) {
   return reversePngPredictor(concatBytes(...slices), parameters);
 }
 
-function applyFilters(dict, text) {
+/** Returns a MemoryStream's decoded data. Throws for an image filter. */
+export function decodeStreamBytes({ dict, text }) {
   const parameterDicts = getValues(dict, 'DecodeParms').map(value =>
     value instanceof PDFDict ? value : undefined,
   );
@@ -69,9 +70,9 @@ function applyFilters(dict, text) {
   );
 }
 
-/** Returns a MemoryStream's decoded data as Latin-1 text. Throws for an image filter. */
+/** Returns a MemoryStream's decoded data as Latin-1 text. */
 export function decodeStreamText({ dict, text }) {
-  return getEntry(dict, 'Filter') ? convertBytesToText(applyFilters(dict, text)) : text;
+  return getEntry(dict, 'Filter') ? convertBytesToText(decodeStreamBytes({ dict, text })) : text;
 }
 
 /** Returns any stream's decoded data as Latin-1 text. */
@@ -81,5 +82,5 @@ export async function readStreamText(stream) {
 
 /** Returns any stream's decoded data. */
 export async function readStreamBytes(stream) {
-  return applyFilters(stream.dict, await stream.readText());
+  return decodeStreamBytes({ dict: stream.dict, text: await stream.readText() });
 }

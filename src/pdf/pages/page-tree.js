@@ -66,7 +66,6 @@ function isPageNode(dict) {
 export async function readPageTree(catalog, task) {
   const [root] = getNodes(catalog, 'Pages');
   const declaredCount = getNumber(root?.dict, 'Count') ?? 0;
-  assertWithinLimit('pageCount', declaredCount);
   const pages = [];
   const pageTreeDicts = new Set();
 

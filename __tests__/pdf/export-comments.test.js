@@ -1,0 +1,38 @@
+import { createTextPlacement } from '../../src/model/placements';
+import { buildPlacement, SOURCE_ID } from '../../test-utils/builders';
+import { buildCommentPdf, buildPdf, formatForm, WIDGET_RECT } from '../../test-utils/pdf-fixtures';
+import { measureInkBounds, readFirstPage } from '../../test-utils/pdf-inspection';
+import { createPdfWorkspace } from '../../test-utils/pdf-workspace';
+import { createTemporaryDirectory } from '../../test-utils/temporary-directory';
+
+const { exportBytes, exportFlat } = createPdfWorkspace(createTemporaryDirectory());
+
+describe('a white-out box', () => {
+  const source = buildCommentPdf('/Subtype /Square /AP << /N 20 0 R >>', {
+    objects: { 20: formatForm('1 g 0 0 200 20 re f') },
+  });
+
+  it('does not hide a placement on it', async () => {
+    const placements = [buildPlacement({ x: WIDGET_RECT.x, y: WIDGET_RECT.y })];
+
+    expect(await measureInkBounds(await exportBytes(source, { placements }))).not.toBeNull();
+  });
+
+  it('stays an annotation when no placement overlaps it', async () => {
+    const output = await exportBytes(source, { placements: [buildPlacement({ x: 0, y: 0 })] });
+
+    expect((await readFirstPage(output)).annotations).toMatchObject([{ subtype: 'Square' }]);
+  });
+});
+
+it('draws the placements of an earlier editable export into a flat one', async () => {
+  const placements = [
+    createTextPlacement({ pageId: `${SOURCE_ID}-0`, x: 9, y: 9, content: 'Dana' }),
+  ];
+  const editable = await exportBytes(buildPdf(), { mode: 'editable', placements });
+
+  expect(await readFirstPage(await exportFlat(editable))).toMatchObject({
+    text: 'Dana',
+    annotations: [],
+  });
+});
