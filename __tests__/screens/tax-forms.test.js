@@ -3,14 +3,25 @@ import { saveMyDetails } from '../../src/state/my-details-slice';
 import { readWizardProgress } from '../../src/storage/wizard-repository';
 import { buildDetails } from '../../test-utils/builders';
 import { launchStore } from '../../test-utils/launch-store';
+import { withPdfWorkspace } from '../../test-utils/pdf-workspace';
 import { pressControl, renderApp } from '../../test-utils/render-app';
 import { renderAppWithDocument } from '../../test-utils/render-document';
 import { buildSampleFormFile } from '../../test-utils/tax-forms';
+
+const ADDRESS_FIELD_PREFIX = 'topmostSubform[0].Page1[0].Address_ReadOrder[0]';
 
 async function createDeviceWithDetails(overrides) {
   const { device, store } = await launchStore();
   await store.dispatch(saveMyDetails(buildDetails(overrides)));
   return device;
+}
+
+async function buildFilledW9File(fieldValues) {
+  const { name, bytes } = await buildSampleFormFile('w-9');
+  const filledBytes = await withPdfWorkspace(workspace =>
+    workspace.exportEditable(bytes, fieldValues),
+  );
+  return { name, bytes: filledBytes };
 }
 
 async function enterText(label, text) {
@@ -115,8 +126,8 @@ describe('the wizard', () => {
 describe('an imported W-9', () => {
   afterEach(() => screen.unmount());
 
-  async function openImportedW9(device) {
-    await renderAppWithDocument(await buildSampleFormFile('w-9'), device);
+  async function openImportedW9(device, file) {
+    await renderAppWithDocument(file ?? (await buildSampleFormFile('w-9')), device);
     const layout = { x: 0, y: 0, width: 390, height: 400 };
     fireEvent(screen.getByTestId('editor-viewport'), 'layout', { nativeEvent: { layout } });
     await screen.findAllByTestId('pdf-page-view', { includeHiddenElements: true });
@@ -157,6 +168,18 @@ describe('an imported W-9', () => {
     await pressControl('S corporation');
 
     expect(screen.getByText(/^Filled business, tax type, address, EIN\./)).toBeOnTheScreen();
+  });
+
+  it('warns of a conflicting entry although one-tap fill completes the form', async () => {
+    const file = await buildFilledW9File({
+      [`${ADDRESS_FIELD_PREFIX}.f1_07[0]`]: '9 Dock Road',
+      [`${ADDRESS_FIELD_PREFIX}.f1_08[0]`]: 'Boston, MA 02134',
+    });
+    await openImportedW9(await createDeviceWithDetails(), file);
+
+    await pressControl(/Fill from My details/);
+
+    expect(screen.getByText('Check the form before you sign')).toBeOnTheScreen();
   });
 
   it('offers My details when one-tap fill has nothing to use', async () => {

@@ -15,11 +15,13 @@ import {
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 20 };
 
-function listConditionKeys({ when, whenAny = [], requiredWhen, defaultKey, options = [] }) {
-  const conditions = [when, ...whenAny, requiredWhen, ...options.map(option => option.when)];
-  return [...conditions.flatMap(condition => Object.keys(condition ?? {})), defaultKey].filter(
-    Boolean,
-  );
+function listConditionKeys({ when, whenAny, unless, requiredWhen, defaultKey, options = [] }) {
+  const conditions = [when, whenAny, unless, requiredWhen].flat();
+  return [
+    ...conditions.flatMap(condition => Object.keys(condition ?? {})),
+    ...options.flatMap(listConditionKeys),
+    defaultKey,
+  ].filter(Boolean);
 }
 
 describe.each(GUIDED_FORM_IDS)('the map of %s', formId => {

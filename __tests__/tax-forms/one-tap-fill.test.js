@@ -12,6 +12,8 @@ const ABROAD = {
   country: 'Mexico',
 };
 const W_9_ADDRESS = { 'f1_07[0]': '418 Pecan Street', 'f1_08[0]': 'Austin, TX 78701' };
+const W_9_SSN = { 'f1_11[0]': '123', 'f1_12[0]': '45', 'f1_13[0]': '6789' };
+const W_9_EIN = { 'f1_14[0]': '01', 'f1_15[0]': '2345678' };
 
 function planFill(formId, detailOverrides, formValues, filerAnswers) {
   const { draft, formSource } = buildFormDraft(formId, formValues);
@@ -35,9 +37,7 @@ describe('W-9', () => {
       'f1_02[0]': 'Rivera Studio LLC',
       'c1_1[0]': '1',
       ...W_9_ADDRESS,
-      'f1_11[0]': '123',
-      'f1_12[0]': '45',
-      'f1_13[0]': '6789',
+      ...W_9_SSN,
     });
   });
 
@@ -47,8 +47,7 @@ describe('W-9', () => {
       'c1_1[5]': '6',
       'f1_03[0]': 'S',
       ...W_9_ADDRESS,
-      'f1_14[0]': '01',
-      'f1_15[0]': '2345678',
+      ...W_9_EIN,
     });
   });
 
@@ -109,14 +108,72 @@ describe('W-9', () => {
   });
 
   it('does not add an SSN beside an EIN', () => {
-    expect(
-      planFill('w-9', {}, { 'f1_14[0]': '01', 'f1_15[0]': '2345678' }).fieldNames,
-    ).not.toContain('f1_11[0]');
+    expect(planFill('w-9', {}, W_9_EIN).fieldNames).not.toContain('f1_11[0]');
+  });
+
+  it.each([
+    ['the owner’s SSN for an S corporation', 's-corporation', W_9_SSN],
+    ['a disregarded LLC’s own EIN', 'individual', W_9_EIN],
+    ['another company’s EIN', 's-corporation', { ...W_9_EIN, 'f1_14[0]': '98' }],
+  ])('fills nothing beside %s', (_, taxClassification, formValues) => {
+    const { values, obstacles } = planFill('w-9', { ein: EIN, taxClassification }, formValues);
+
+    expect({ values, obstacles }).toEqual({ values: {}, obstacles: ['otherTin'] });
+  });
+
+  it('fills a sole proprietor’s name beside their own EIN', () => {
+    const { values } = planFill('w-9', { businessName: 'Pecan Press', ein: EIN }, W_9_EIN);
+
+    expect(values['f1_01[0]']).toBe('Ana Rivera');
+  });
+
+  it('reports an LLC letter that contradicts the saved classification', () => {
+    const formValues = { 'c1_1[5]': '6', 'f1_03[0]': 'C' };
+
+    expect(planFill('w-9', { taxClassification: 'llc-s' }, formValues).obstacles).toEqual([
+      'conflict',
+    ]);
+  });
+
+  it('takes a name with another middle initial to be someone else’s', () => {
+    const { obstacles } = planFill(
+      'w-9',
+      { name: 'Ana M. Rivera' },
+      { 'f1_01[0]': 'Ana L. Rivera' },
+    );
+
+    expect(obstacles).toEqual(['otherFiler']);
+  });
+
+  it.each([
+    ['a dual citizen', { citizenship: 'México y EE. UU.' }],
+    [
+      'a foreign citizen’s corporation',
+      { citizenship: 'Mexico', taxClassification: 'c-corporation' },
+    ],
+  ])('gives the foreign address of %s', (_, details) => {
+    expect(planFill('w-9', { ...ABROAD, ...details }).values['f1_08[0]']).toBe(
+      'Puebla, PUE 72000, Mexico',
+    );
   });
 
   it('does not complete a partly typed SSN', () => {
     expect(planFill('w-9', {}, { 'f1_11[0]': '123' }).fieldNames).not.toContain('f1_13[0]');
   });
+});
+
+it.each([
+  ['w-9', 'foreignPerson', { ...ABROAD, citizenship: 'Mexico' }],
+  ['w-8ben', 'usCitizen', { ...ABROAD, citizenship: 'USA' }],
+  ['w-7', 'ssnHolder', { ssn: '123-45-6789' }],
+])('fills nothing on %s for the ineligible filer %s', (formId, expectedObstacle, details) => {
+  const { values, obstacles } = planFill(formId, details);
+
+  expect({ values, obstacles }).toEqual({ values: {}, obstacles: [expectedObstacle] });
+});
+
+it('fills a W-7 for an ITIN holder', () => {
+  expect(planFill('w-7', { ssn: '912-70-3456' }).values['f1_09[0]']).toBe('Rivera');
 });
 
 it('puts a foreign address on a W-8BEN', () => {
@@ -136,7 +193,9 @@ it('claims no treaty on a W-8BEN', () => {
 });
 
 it('does not split a name of three words for a W-7', () => {
-  expect(planFill('w-7', { name: 'Ana Rivera López' }).fieldNames).not.toContain('f1_09[0]');
+  expect(planFill('w-7', { name: 'Ana Rivera López', ssn: '' }).fieldNames).not.toContain(
+    'f1_09[0]',
+  );
 });
 
 it('names an LLC as the SS-4 applicant and its owner as the responsible party', () => {

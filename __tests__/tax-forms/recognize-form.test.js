@@ -31,6 +31,10 @@ it('recognizes a copy that the sender has filled in', () => {
   expect(recognizeForm(buildSource('w-9', { 'f1_09[0]': 'Northwind' })).id).toBe('w-9');
 });
 
+it('recognizes a copy without its pages of instructions', () => {
+  expect(recognizeForm({ ...buildSource('w-9'), pageCount: 1 }).id).toBe('w-9');
+});
+
 it('recognizes a copy with an added signature field', () => {
   const { pageCount, fields } = buildSource('w-9');
   const signatureField = { name: 'Signature1', type: 'signature', widgets: [] };

@@ -2,6 +2,7 @@ import { EMPTY_DETAILS } from '../../src/model/my-details';
 import { readAnswers } from '../../src/tax-forms/read-answers';
 import { listWizardQuestions } from '../../src/tax-forms/wizard';
 import { writeAnswers } from '../../src/tax-forms/write-answers';
+import { buildDetails } from '../../test-utils/builders';
 import { answerEveryQuestion, buildFormDraft, getFilledValues } from '../../test-utils/tax-forms';
 
 const W_9_ANSWERS = {
@@ -16,8 +17,8 @@ const W_9_ANSWERS = {
 };
 
 /** Writes answers over what the form holds, as the wizard does. */
-function runWizard({ draft, formSource }, answers) {
-  const sources = { answers, formAnswers: readAnswers(draft, formSource), details: EMPTY_DETAILS };
+function runWizard({ draft, formSource }, answers, details = EMPTY_DETAILS) {
+  const sources = { answers, formAnswers: readAnswers(draft, formSource), details };
   const nextDraft = writeAnswers(draft, formSource, listWizardQuestions(formSource.form, sources));
   return { draft: nextDraft, formSource, values: getFilledValues(nextDraft, formSource) };
 }
@@ -76,6 +77,15 @@ describe('W-9', () => {
     );
   });
 
+  it('keeps the requester’s FATCA entry for an individual, who is not asked line 4', () => {
+    const { values } = runWizard(
+      buildFormDraft('w-9', { 'f1_06[0]': 'Not Applicable' }),
+      W_9_ANSWERS,
+    );
+
+    expect(values['f1_06[0]']).toBe('Not Applicable');
+  });
+
   it('leaves a locked field alone', () => {
     const formDraft = buildFormDraft('w-9', { 'f1_10[0]': 'V-0042' });
     formDraft.formSource.fields.find(field => field.value === 'V-0042').isReadOnly = true;
@@ -101,6 +111,56 @@ describe('W-9', () => {
 
     expect(crossedOut.draft.placements).toHaveLength(3);
     expect(draft.placements).toEqual([]);
+  });
+});
+
+describe('a second wizard run', () => {
+  const ownerDetails = buildDetails({ ein: '01-2345678', taxClassification: 'llc-s' });
+
+  it('replaces a company’s W-9 name and EIN with its owner’s name and SSN', () => {
+    const ownerAnswers = { classification: 'individual' };
+    const firstRun = runWizard(buildFormDraft('w-9'), {}, ownerDetails);
+
+    expect(runWizard(firstRun, ownerAnswers, ownerDetails).values).toEqual(
+      runWizard(buildFormDraft('w-9'), ownerAnswers, ownerDetails).values,
+    );
+  });
+
+  it.each(['8821', '2848'])(
+    'replaces a person’s name and SSN on %s with their company’s',
+    formId => {
+      const businessAnswers = { taxpayerType: 'business' };
+      const firstRun = runWizard(
+        buildFormDraft(formId),
+        { taxpayerType: 'individual' },
+        ownerDetails,
+      );
+
+      expect(runWizard(firstRun, businessAnswers, ownerDetails).values).toEqual(
+        runWizard(buildFormDraft(formId), businessAnswers, ownerDetails).values,
+      );
+    },
+  );
+
+  it('drops a person’s name for a corporation when no details are saved', () => {
+    const firstRun = runWizard(buildFormDraft('w-9'), W_9_ANSWERS);
+
+    expect(
+      runWizard(firstRun, { classification: 'c-corporation' }).values['f1_01[0]'],
+    ).toBeUndefined();
+  });
+
+  it('does not add the saved foreign country to a US address', () => {
+    const details = buildDetails({ country: 'Mexico' });
+    const usAddress = {
+      new_isForeign: false,
+      new_street: '1 Elm St',
+      new_state: 'TX',
+      new_zip: '78701',
+    };
+    const firstRun = runWizard(buildFormDraft('8822'), usAddress, details);
+
+    expect(runWizard(firstRun, {}, details).values).toEqual(firstRun.values);
   });
 });
 

@@ -77,6 +77,14 @@ test('One-tap fill', async ({ phone, t, captureScreen }) => {
   await captureScreen('one-tap-complete');
 });
 
+test('One-tap fill of a form that is for someone else', async ({ phone, t, captureScreen }) => {
+  await saveMyDetails(phone, { t });
+  await startTaxForm(phone, { formId: 'w-7', action: 'fillOnPage', t });
+  await phone.page.getByTestId('one-tap-fill').tap();
+  await expect(phone.getText(t('taxForms.oneTap.obstacles.ssnHolder'))).toBeVisible();
+  await captureScreen('one-tap-ineligible');
+});
+
 test('Signature rule', async ({ phone, t, captureScreen }) => {
   await startTaxForm(phone, { formId: 'w-8ben', action: 'fillOnPage', t });
   await drawAndPlaceSignature(phone);

@@ -3,8 +3,8 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import isEqual from 'lodash/isEqual';
 import { EMPTY_DETAILS } from '../model/my-details';
 import { buildFieldHints } from '../tax-forms/field-hints';
+import { hasAnotherFiler } from '../tax-forms/filer';
 import { listSignatureLines } from '../tax-forms/form-source';
-import { hasAnotherFiler } from '../tax-forms/one-tap-fill';
 import { listMissingInputs, readAnswers } from '../tax-forms/read-answers';
 import { recognizeForm } from '../tax-forms/recognize-form';
 import { selectDraft } from './draft-slice';
@@ -73,12 +73,9 @@ export function selectWizardSources(state, sourceId) {
   if (!formSource) {
     return { details };
   }
-  const draft = selectDraft(state);
-  return {
-    formSource,
-    formAnswers: readAnswers(draft, formSource),
-    details: hasAnotherFiler(draft, formSource, details) ? EMPTY_DETAILS : details,
-  };
+  const formAnswers = readAnswers(selectDraft(state), formSource);
+  const isForAnotherFiler = hasAnotherFiler(formSource.form.fieldMap, { formAnswers, details });
+  return { formSource, formAnswers, details: isForAnotherFiler ? EMPTY_DETAILS : details };
 }
 
 /** Returns the date-fns pattern that the page's form expects, or null. */

@@ -9,7 +9,14 @@ const PERSONAL_DETAIL_KEYS = ['ssn', 'foreignTin', 'birthDate', 'citizenship'];
 
 const hasPerson = details => Boolean(details.name || details.ssn);
 const hasBusiness = details => Boolean(details.businessName || details.ein);
-const isAbroad = details => !isUnitedStates(details.country);
+
+export const isAbroad = details => !isUnitedStates(details.country);
+export const hasSsn = details => getPersonalTinType(details) === 'ssn';
+export const isTaxedAsEntity = details => !['', 'individual'].includes(details.taxClassification);
+
+/** An LLC has its own name and EIN even when it is taxed as its owner. */
+const isLegalEntity = details =>
+  isTaxedAsEntity(details) || LLC_NAME_PATTERN.test(details.businessName);
 
 function getClassification(details) {
   if (details.taxClassification !== '') {
@@ -26,7 +33,7 @@ function getTinType(details, { classification }) {
   if (details.ssn !== '') {
     return 'ssn';
   }
-  return details.ein !== '' && !LLC_NAME_PATTERN.test(details.businessName) ? 'ein' : '';
+  return details.ein !== '' && !isLegalEntity(details) ? 'ein' : '';
 }
 
 /** An owner and their business are separate taxpayers, however the business is taxed. */
@@ -38,14 +45,7 @@ function getTaxpayerType(details) {
 }
 
 function getEinApplicantType(details) {
-  // An LLC applies in its own name even when it is taxed as its owner.
-  const classification = LLC_NAME_PATTERN.test(details.businessName)
-    ? 'llc'
-    : details.taxClassification;
-  if (classification === '') {
-    return '';
-  }
-  return classification === 'individual' ? 'individual' : 'business';
+  return isLegalEntity(details) ? 'business' : details.taxClassification;
 }
 
 function getPersonalTinType({ ssn }) {
@@ -61,6 +61,9 @@ const DERIVERS_BY_KEY = {
   taxpayerType: getTaxpayerType,
   einApplicantType: getEinApplicantType,
   personalTinType: getPersonalTinType,
+  // Only W-7 splits the name, and someone who has an SSN fills it in for another applicant.
+  firstName: details => (hasSsn(details) ? '' : getDetailValue(details, 'firstName')),
+  lastName: details => (hasSsn(details) ? '' : getDetailValue(details, 'lastName')),
   isForeign: isAbroad,
   state: details => (isAbroad(details) ? '' : details.state),
   zip: details => (isAbroad(details) ? '' : details.zip),
@@ -85,11 +88,29 @@ function isAnotherFilersDetail(details, detailKey, answers) {
   return PERSONAL_DETAIL_KEYS.includes(detailKey) && isDifferent(personName, details.name);
 }
 
+/** Returns whether the filer is a person and detailKey belongs to their company instead. */
+function isCompanyDetail(details, detailKey, { classification, applicantType }) {
+  if (detailKey === 'businessName' && classification === 'individual') {
+    // W-9 line 2 takes the name of a disregarded LLC.
+    return isTaxedAsEntity(details);
+  }
+  return (
+    ['businessName', 'ein'].includes(detailKey) &&
+    [classification, applicantType].includes('individual') &&
+    isLegalEntity(details)
+  );
+}
+
 /** Returns the getDefault function of resolveQuestions that answers from details. */
 export function createDetailDefaults(details) {
   return function getDetailAnswer({ detailKey, isForeignOnly }, earlierAnswers) {
     const isWrongCountry = isForeignOnly && !isAbroad(details);
-    if (!detailKey || isWrongCountry || isAnotherFilersDetail(details, detailKey, earlierAnswers)) {
+    if (
+      !detailKey ||
+      isWrongCountry ||
+      isAnotherFilersDetail(details, detailKey, earlierAnswers) ||
+      isCompanyDetail(details, detailKey, earlierAnswers)
+    ) {
       return undefined;
     }
     const deriveAnswer = DERIVERS_BY_KEY[detailKey];

@@ -6,6 +6,7 @@ import { getDetailValue } from '../model/detail-suggestions';
 import { EMPTY_DETAILS, TAX_CLASSIFICATIONS } from '../model/my-details';
 import { getCleanAnswer } from './answer-schemas';
 import { flattenInputs, listInputs } from './questions';
+import { isSameEntry } from './same-entry';
 
 const SINGLE_KEYS = [
   'name',
@@ -17,6 +18,7 @@ const SINGLE_KEYS = [
   'foreignTin',
   'birthDate',
 ];
+const NAME_PART_KEYS = ['firstName', 'middleName', 'lastName'];
 const ADDRESS_KEYS = ['address1', 'address2', 'city', 'state', 'zip', 'country'];
 const ADDRESS_KEYS_BY_DETAIL_KEY = { street: 'address1', province: 'state', postalCode: 'zip' };
 
@@ -48,9 +50,23 @@ function getAddressChanges(form, questions, details) {
   return isSame ? {} : address;
 }
 
+/** W-7's split name is never saved, so another applicant's details would join the saved name. */
+function isAnotherApplicant(inputs, details) {
+  const nameParts = inputs
+    .filter(({ key }) => NAME_PART_KEYS.includes(key))
+    .map(input => input.value);
+  return (
+    nameParts.length > 0 && details.name !== '' && !isSameEntry(nameParts.join(' '), details.name)
+  );
+}
+
 /** Returns the changes to My details that the valid answers of resolved questions would make. */
 export function getDetailChanges(form, questions, details) {
-  const answers = getAnswersByDetailKey(form, listInputs(questions));
+  const inputs = listInputs(questions);
+  if (isAnotherApplicant(inputs, details)) {
+    return {};
+  }
+  const answers = getAnswersByDetailKey(form, inputs);
   const taxClassification = [answers.taxClassification, answers.classification].find(value =>
     TAX_CLASSIFICATIONS.includes(value),
   );

@@ -2,6 +2,7 @@ import isEmpty from 'lodash/isEmpty';
 import { OFF_STATE } from '../model/field-values';
 import { areAnswersValid } from './answer-schemas';
 import { createDetailDefaults } from './detail-answers';
+import { findFilerInput, hasAnotherFiler, hasAnotherTin, isIneligibleFiler } from './filer';
 import { getFormValues, isFieldLocked } from './form-source';
 import {
   flattenInputs,
@@ -19,12 +20,13 @@ const EMPTY_PLAN = { values: {}, detailKeys: [], obstacles: [], filerChoice: nul
 
 const isBlank = value => value === OFF_STATE || value.trim() === '';
 
-/** Answers every question from details, except that the choices already made stand. */
-function proposeQuestions(draft, formSource, { details, filerAnswers }) {
-  const { fieldMap } = formSource.form;
-  const formAnswers = readAnswers(draft, formSource);
+/** A choice that writes text, such as an LLC's letter, is compared with details like typed text. */
+const isKeptChoice = input => !isTypedInput(input) && !input.options?.some(option => option.text);
+
+/** Answers every question from details, except that the choices already made are kept. */
+function proposeQuestions(fieldMap, { formAnswers, details, filerAnswers }) {
   const choices = listInputs(fieldMap.questions)
-    .filter(input => !isTypedInput(input))
+    .filter(isKeptChoice)
     .map(({ key }) => [key, formAnswers[key]]);
   const answers = { ...Object.fromEntries(choices), ...filerAnswers };
   return resolveQuestions(fieldMap, answers, createDetailDefaults(details));
@@ -32,26 +34,13 @@ function proposeQuestions(draft, formSource, { details, filerAnswers }) {
 
 /** The user must say who files if neither the form nor details do, and confirm it if they disagree. */
 function findFilerChoice(questions, details) {
-  const input = listInputs(questions).find(({ determinesFiler }) => determinesFiler);
+  const input = findFilerInput(questions);
   if (!input || input.value === '') {
     return input;
   }
   const detailAnswer = createDetailDefaults(details)(input, {});
   const isContradicted = detailAnswer !== '' && detailAnswer !== input.value;
   return isContradicted ? { ...input, options: [getChosenOption(input)] } : undefined;
-}
-
-/** Returns whether the form already names a filer who is neither the saved person nor their business. */
-export function hasAnotherFiler(draft, formSource, details) {
-  const formAnswers = readAnswers(draft, formSource);
-  const filerName = listInputs(formSource.form.fieldMap.questions)
-    .filter(input => input.identifiesFiler)
-    .map(input => formAnswers[input.key])
-    .join(' ');
-  return (
-    !isBlank(filerName) &&
-    ![details.name, details.businessName].some(name => isSameEntry(name, filerName))
-  );
 }
 
 function listProposals(question, form, currentValues) {
@@ -68,40 +57,14 @@ function listProposals(question, form, currentValues) {
     .filter(({ values }) => !isEmpty(values));
 }
 
-/**
- * Returns what one tap writes to a guided form: `values` by field name, the `detailKeys` that they
- * come from, and the `obstacles` that kept it from writing more:
- * - 'otherFiler': the form names someone else, so nothing is written;
- * - 'conflict': part of a question holds other text, which the rest of it must not be mixed with;
- * - 'ambiguousAddress': the saved address may be the old or the new one.
- * If either the person or their business could be the filer, nothing is written and `filerChoice` is
- * the input to ask. Pass the user's answer to it as filerAnswers, by input key.
- */
-export function planOneTapFill(draft, formSource, { details, filerAnswers }) {
-  const { form } = formSource;
-  const questions = proposeQuestions(draft, formSource, { details, filerAnswers });
-  const filerChoice = !filerAnswers && findFilerChoice(questions, details);
-  if (filerChoice) {
-    return { ...EMPTY_PLAN, filerChoice };
-  }
-
-  const currentValues = getFormValues(draft, formSource);
-  const proposalGroups = questions
-    .filter(question => !question.hasAmbiguousAddress)
-    .map(question => listProposals(question, form, currentValues));
-  const conflicts = proposalGroups.flat().filter(proposal => proposal.isConflicting);
-  if (
-    conflicts.some(({ input }) => input.identifiesFiler) ||
-    hasAnotherFiler(draft, formSource, details)
-  ) {
-    return { ...EMPTY_PLAN, obstacles: ['otherFiler'] };
-  }
-
+function buildPlan(formSource, proposalGroups, currentValues) {
+  const hasConflict = group => group.some(proposal => proposal.isConflicting);
   const isWritable = name => isBlank(currentValues[name]) && !isFieldLocked(formSource, name);
   const proposals = proposalGroups
-    .filter(group => !group.some(proposal => proposal.isConflicting))
+    .filter(group => !hasConflict(group))
     .flat()
     .filter(({ input }) => listFieldNames(input).every(isWritable));
+  const { questions } = formSource.form.fieldMap;
   return {
     ...EMPTY_PLAN,
     values: Object.assign({}, ...proposals.map(proposal => proposal.values)),
@@ -109,8 +72,45 @@ export function planOneTapFill(draft, formSource, { details, filerAnswers }) {
       .filter(input => input.value)
       .map(input => input.detailKey),
     obstacles: [
-      conflicts.length > 0 && 'conflict',
-      form.fieldMap.questions.some(question => question.hasAmbiguousAddress) && 'ambiguousAddress',
+      proposalGroups.some(hasConflict) && 'conflict',
+      questions.some(question => question.hasAmbiguousAddress) && 'ambiguousAddress',
     ].filter(Boolean),
   };
+}
+
+/**
+ * Returns what one tap writes to a guided form: `values` by field name, the `detailKeys` that they
+ * come from, and the `obstacles` that kept it from writing more:
+ * - the map's ineligibleFiler: the form is not for the saved person, so nothing is written;
+ * - 'otherFiler', 'otherTin': the form has another name or TIN, so nothing is written;
+ * - 'conflict': part of a question holds other text, which the rest of it must not be mixed with;
+ * - 'ambiguousAddress': the saved address may be the old or the new one.
+ * If either the person or their business could be the filer, nothing is written and `filerChoice` is
+ * the input to ask. Pass the user's answer to it as filerAnswers, by input key.
+ */
+export function planOneTapFill(draft, formSource, { details, filerAnswers }) {
+  const { fieldMap } = formSource.form;
+  const formAnswers = readAnswers(draft, formSource);
+  const questions = proposeQuestions(fieldMap, { formAnswers, details, filerAnswers });
+  const filerChoice = !filerAnswers && findFilerChoice(questions, details);
+  if (filerChoice) {
+    return { ...EMPTY_PLAN, filerChoice };
+  }
+  const currentValues = getFormValues(draft, formSource);
+  const proposalGroups = questions
+    .filter(question => !question.hasAmbiguousAddress)
+    .map(question => listProposals(question, formSource.form, currentValues));
+  const hasNameConflict = proposalGroups
+    .flat()
+    .some(({ input, isConflicting }) => input.identifiesFiler && isConflicting);
+  if (hasNameConflict || hasAnotherFiler(fieldMap, { formAnswers, details })) {
+    return { ...EMPTY_PLAN, obstacles: ['otherFiler'] };
+  }
+  if (hasAnotherTin(questions, { formAnswers, details })) {
+    return { ...EMPTY_PLAN, obstacles: ['otherTin'] };
+  }
+  if (isIneligibleFiler(fieldMap, details)) {
+    return { ...EMPTY_PLAN, obstacles: [fieldMap.ineligibleFiler] };
+  }
+  return buildPlan(formSource, proposalGroups, currentValues);
 }

@@ -62,7 +62,8 @@ function normalizeAnswer({ type, options }, value) {
 export function resolveQuestions(fieldMap, answers, getDefault = () => undefined) {
   const earlierAnswers = {};
   const isMet = condition => isConditionMet(condition, earlierAnswers);
-  const isApplicable = ({ when, whenAny }) => (whenAny ? whenAny.some(isMet) : isMet(when));
+  const isApplicable = ({ when, whenAny = [when], unless }) =>
+    whenAny.some(isMet) && !(unless && isMet(unless));
 
   function resolveJoin({ parts, ...join }) {
     const isRequired = parts.some(part => part.isRequired);
@@ -84,7 +85,7 @@ export function resolveQuestions(fieldMap, answers, getDefault = () => undefined
       ...input,
       value,
       isDefault: answers[key] === undefined && Boolean(value),
-      isRequired: requiredWhen ? isMet(requiredWhen) : isRequired,
+      isRequired: requiredWhen ? castArray(requiredWhen).some(isMet) : isRequired,
     };
   }
 

@@ -15,6 +15,11 @@ function isSameField(layoutField, field) {
   );
 }
 
+/** Senders often remove the pages of instructions, which follow the last page that has fields. */
+function listPageCounts(form) {
+  return [form.pageCount, form.layout.at(-1).pageIndex + 1];
+}
+
 /**
  * Returns the catalog form that a PDF is a copy of, or null. Names alone are not enough: the IRS
  * numbers fields the same way on every form, and 8821 has the same names in both languages. A
@@ -23,7 +28,7 @@ function isSameField(layoutField, field) {
 export function recognizeForm({ pageCount, fields }) {
   const entryFields = fields.filter(field => field.type !== 'signature');
   const candidates = TAX_FORMS.filter(
-    form => form.pageCount === pageCount && form.layout.length === entryFields.length,
+    form => listPageCounts(form).includes(pageCount) && form.layout.length === entryFields.length,
   );
   const fieldsByName = keyBy(entryFields, 'name');
   const hasLayout = form =>

@@ -1,18 +1,25 @@
+import partition from 'lodash/partition';
 import words from 'lodash/words';
 import xor from 'lodash/xor';
 import { foldText } from '../model/text-normalization';
 
-const isInitial = word => /^[a-z]$/.test(word);
+const haveSameWords = (firstWords, secondWords) => xor(firstWords, secondWords).length === 0;
 
-function listFirstLineWords(text) {
+function parseFirstLine(text) {
   const [firstLine] = text.trim().split(/[\r\n]/);
-  return words(foldText(firstLine)).filter(word => !isInitial(word));
+  const [initials, fullWords] = partition(words(foldText(firstLine)), word => /^[a-z]$/.test(word));
+  return { initials, fullWords };
 }
 
 /**
- * Compares first lines, ignoring order, case, accents and initials: "RIVERA, Ana M." is
- * "Ana Rivera", and "Ana Rivera Jr" and "Ana Rivera LLC" are not.
+ * Compares first lines, ignoring order, case, accents, and initials if one text has none:
+ * "RIVERA, Ana M." is "Ana Rivera", but not "Ana L. Rivera", "Ana Rivera Jr" or "Ana Rivera LLC".
  */
 export function isSameEntry(firstText, secondText) {
-  return xor(listFirstLineWords(firstText), listFirstLineWords(secondText)).length === 0;
+  const [first, second] = [firstText, secondText].map(parseFirstLine);
+  const omitsInitials = first.initials.length === 0 || second.initials.length === 0;
+  return (
+    haveSameWords(first.fullWords, second.fullWords) &&
+    (omitsInitials || haveSameWords(first.initials, second.initials))
+  );
 }

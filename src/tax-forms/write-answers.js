@@ -1,4 +1,5 @@
 // Turns valid answers into field values and placements.
+import differenceBy from 'lodash/differenceBy';
 import pickBy from 'lodash/pickBy';
 import zipObject from 'lodash/zipObject';
 import { formatDate } from '../model/date-formats';
@@ -81,12 +82,25 @@ function getBlankValues(form) {
   return zipObject(fieldNames, fieldNames.map(getBlankValue));
 }
 
-function writeFieldValues(draft, formSource, inputs) {
+/** Returns the values that the PDF arrived with on the lines that are skipped but not ruled out. */
+function getKeptSenderValues({ form, fields }, questions) {
+  const fieldNames = differenceBy(form.fieldMap.questions, questions, 'id')
+    .flatMap(question =>
+      question.inputs.filter(input => input.keepsSenderValue ?? question.keepsSenderValue),
+    )
+    .flatMap(listFieldNames);
+  return Object.fromEntries(
+    fields.filter(({ name }) => fieldNames.includes(name)).map(({ name, value }) => [name, value]),
+  );
+}
+
+function writeFieldValues(draft, formSource, questions) {
   const { sourceId, form } = formSource;
   const currentValues = getFormValues(draft, formSource);
   const values = Object.assign(
     getBlankValues(form),
-    ...inputs.map(input => getInputValues(form, input)),
+    getKeptSenderValues(formSource, questions),
+    ...listInputs(questions).map(input => getInputValues(form, input)),
   );
   const isChange = (value, name) =>
     value !== currentValues[name] && !isFieldLocked(formSource, name);
@@ -115,6 +129,6 @@ function writePlacements(draft, { sourceId }, inputs) {
  * is emptied, and a field that the sender locked is left alone.
  */
 export function writeAnswers(draft, formSource, questions) {
-  const inputs = listInputs(questions);
-  return writePlacements(writeFieldValues(draft, formSource, inputs), formSource, inputs);
+  const filledDraft = writeFieldValues(draft, formSource, questions);
+  return writePlacements(filledDraft, formSource, listInputs(questions));
 }

@@ -19,7 +19,7 @@ export function useOneTapFill(formSource) {
   const checkProGate = useProGate();
   const ensureEditable = useEnsureEditable();
   const showToast = useToast();
-  const { askConfirmation, showError } = useDialogs();
+  const { askConfirmation, showAlert, showError } = useDialogs();
   const hasDetails = useSelector(state => Object.values(selectMyDetails(state)).some(Boolean));
   const [report, setReport] = useState(null);
   const [isReportOpen, setIsReportOpen] = useState(false);
@@ -41,6 +41,12 @@ export function useOneTapFill(formSource) {
     setIsReportOpen(isIncomplete);
     if (isIncomplete) {
       setReport(newReport);
+    } else if (newReport.obstacles.includes('conflict')) {
+      // The sheet is unmounted together with the button once no required field is empty.
+      showAlert({
+        title: t('taxForms.oneTap.conflictTitle'),
+        message: t('taxForms.oneTap.obstacles.conflict'),
+      });
     } else {
       const details = describeDetails(t, newReport.detailKeys);
       showToast(t('taxForms.oneTap.complete', { details }), {

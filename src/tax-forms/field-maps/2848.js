@@ -59,6 +59,7 @@ export const FORM_2848 = {
     {
       id: 'taxpayer',
       line: '1',
+      describesFiler: true,
       labelPrefix: { en: 'Taxpayer', es: 'Contribuyente' },
       ...TAXPAYER_WORDING,
       inputs: [
@@ -83,6 +84,7 @@ export const FORM_2848 = {
     {
       id: 'tin',
       line: '1',
+      describesFiler: true,
       ...TIN_WORDING,
       inputs: [
         {

@@ -73,6 +73,7 @@ export const FORM_8821 = {
     {
       id: 'taxpayer',
       line: '1',
+      describesFiler: true,
       ...TAXPAYER_WORDING,
       inputs: [
         {
@@ -91,6 +92,7 @@ export const FORM_8821 = {
     {
       id: 'tin',
       line: '1',
+      describesFiler: true,
       ...TIN_WORDING,
       inputs: [
         {

@@ -18,7 +18,7 @@ export const ADDRESS_LABELS = {
   zip: { en: 'ZIP code', es: 'Código postal (ZIP)' },
   province: { en: 'State or province', es: 'Estado o provincia' },
   postalCode: { en: 'Postal code', es: 'Código postal' },
-  country: { en: 'Country', es: 'País' },
+  country: { en: 'Country', es: 'País, en inglés' },
   isForeign: { en: 'The address is outside the US', es: 'La dirección está fuera de EE. UU.' },
 };
 

@@ -15,8 +15,19 @@ import {
 
 const PAGE = 'topmostSubform[0].Page1[0]';
 
-// Page 2 of the form asks for lines 6 and 11 to 17 only with these reasons.
+// The table on page 2 of the form says who completes lines 6 and 11 to 17.
 const IS_OPERATING = { reason: ['started', 'hired', 'changed', 'purchased'] };
+const IS_ESTATE = { entityType: 'estate' };
+const OPERATIONS_QUESTION = {
+  whenAny: [
+    IS_OPERATING,
+    { reason: ['', 'trust', 'other'] },
+    { isLlc: 'yes' },
+    { entityType: ['estate', 'trust', 'corporation'] },
+  ],
+  keepsSenderValue: true,
+};
+const HAS_NO_EMPLOYEES = { agriculturalCount: '0', householdCount: '0', otherEmployeeCount: '0' };
 
 const MONTHS = [
   { en: 'December', es: 'Diciembre' },
@@ -206,6 +217,7 @@ export const FORM_SS_4 = {
     {
       id: 'names',
       line: '1–3',
+      describesFiler: true,
       title: { en: 'What is the legal name?', es: '¿Cuál es el nombre legal?' },
       help: {
         en: 'Write it exactly as it is on the formation papers or the Social Security card.',
@@ -309,25 +321,6 @@ export const FORM_SS_4 = {
       }),
     },
     {
-      id: 'county',
-      line: '6',
-      title: { en: 'Which county is the business in?', es: '¿En qué condado está el negocio?' },
-      help: {
-        en: 'Give the county and state of its main location.',
-        es: 'Pon el condado y el estado de su ubicación principal.',
-      },
-      inputs: [
-        {
-          key: 'county',
-          type: 'text',
-          label: { en: 'County and state', es: 'Condado y estado' },
-          example: 'Cook County, IL',
-          requiredWhen: IS_OPERATING,
-          field: `${PAGE}.f1_9[0]`,
-        },
-      ],
-    },
-    {
       id: 'responsibleParty',
       line: '7a–7b',
       labelPrefix: { en: 'Responsible party', es: 'Parte responsable' },
@@ -423,8 +416,8 @@ export const FORM_SS_4 = {
       line: '9a',
       title: { en: 'What type of entity is it?', es: '¿Qué tipo de entidad es?' },
       help: {
-        en: 'An LLC chooses by how it is taxed: Partnership, Corporation, or Something else for a disregarded entity.',
-        es: 'Una LLC elige según cómo tributa: Sociedad colectiva, Corporación, u Otra opción si no se considera separada de su dueño.',
+        en: 'An LLC chooses by how it is taxed: Partnership, Corporation, or Something else if it is taxed as its one owner (a disregarded entity).',
+        es: 'Una LLC elige según cómo tributa: Sociedad colectiva, Corporación, u Otra opción si tributa como su único dueño (disregarded entity).',
       },
       inputs: [
         {
@@ -436,6 +429,7 @@ export const FORM_SS_4 = {
             {
               value: 'soleProprietor',
               label: { en: 'Sole proprietor', es: 'Dueño único' },
+              unless: { isLlc: 'yes' },
               field: `${PAGE}.c1_3[0]`,
               onState: '1',
             },
@@ -447,7 +441,7 @@ export const FORM_SS_4 = {
             },
             {
               value: 'corporation',
-              label: { en: 'Corporation', es: 'Corporación' },
+              label: { en: 'Corporation', es: 'Corporación (sociedad anónima)' },
               field: `${PAGE}.c1_3[4]`,
               onState: '3',
             },
@@ -673,8 +667,29 @@ export const FORM_SS_4 = {
       ],
     },
     {
+      id: 'county',
+      line: '6',
+      ...OPERATIONS_QUESTION,
+      title: { en: 'Which county is the business in?', es: '¿En qué condado está el negocio?' },
+      help: {
+        en: 'Give the county and state of its main location.',
+        es: 'Pon el condado y el estado de su ubicación principal.',
+      },
+      inputs: [
+        {
+          key: 'county',
+          type: 'text',
+          label: { en: 'County and state', es: 'Condado y estado' },
+          example: 'Cook County, IL',
+          requiredWhen: [IS_OPERATING, IS_ESTATE],
+          field: `${PAGE}.f1_9[0]`,
+        },
+      ],
+    },
+    {
       id: 'startDate',
       line: '11',
+      ...OPERATIONS_QUESTION,
       title: { en: 'When did the business start?', es: '¿Cuándo empezó el negocio?' },
       help: {
         en: 'If you bought it, give the date that you acquired it.',
@@ -685,7 +700,7 @@ export const FORM_SS_4 = {
           key: 'startDate',
           type: 'date',
           label: { en: 'Date started or acquired', es: 'Fecha de inicio o adquisición' },
-          requiredWhen: IS_OPERATING,
+          requiredWhen: [IS_OPERATING, IS_ESTATE],
           field: `${PAGE}.f1_31[0]`,
         },
       ],
@@ -693,6 +708,7 @@ export const FORM_SS_4 = {
     {
       id: 'closingMonth',
       line: '12',
+      ...OPERATIONS_QUESTION,
       title: {
         en: 'In which month does its accounting year end?',
         es: '¿En qué mes termina su año contable?',
@@ -706,7 +722,7 @@ export const FORM_SS_4 = {
             en: 'Closing month of the accounting year',
             es: 'Mes de cierre del año contable',
           },
-          requiredWhen: IS_OPERATING,
+          requiredWhen: [IS_OPERATING, IS_ESTATE],
           options: MONTHS.map(label => ({
             value: label.en,
             label,
@@ -719,6 +735,7 @@ export const FORM_SS_4 = {
     {
       id: 'employees',
       line: '13',
+      ...OPERATIONS_QUESTION,
       title: { en: 'How many employees do you expect?', es: '¿Cuántos empleados esperas tener?' },
       help: {
         en: 'Give the highest number for the next 12 months, or 0.',
@@ -745,7 +762,6 @@ export const FORM_SS_4 = {
           key: 'otherEmployeeCount',
           type: 'count',
           label: { en: 'Other employees', es: 'Otros empleados' },
-          initialValue: '0',
           requiredWhen: IS_OPERATING,
           field: `${PAGE}.f1_35[0]`,
         },
@@ -754,6 +770,8 @@ export const FORM_SS_4 = {
     {
       id: 'wages',
       line: '14–15',
+      ...OPERATIONS_QUESTION,
+      whenAny: [...OPERATIONS_QUESTION.whenAny, { reason: 'withholding' }],
       title: { en: 'When are wages first paid?', es: '¿Cuándo se pagan los primeros salarios?' },
       help: {
         en: 'Annuities count too. A withholding agent gives the first date of income paid to a nonresident.',
@@ -786,6 +804,7 @@ export const FORM_SS_4 = {
             es: 'Espero $1,000 o menos al año en impuestos de nómina y quiero presentar el 944 anual en vez del 941 trimestral',
           },
           when: { paysNoWages: false },
+          unless: HAS_NO_EMPLOYEES,
           field: `${PAGE}.c1_5[0]`,
           onState: '1',
         },
@@ -794,6 +813,7 @@ export const FORM_SS_4 = {
     {
       id: 'activity',
       line: '16',
+      ...OPERATIONS_QUESTION,
       title: { en: 'What is the main activity?', es: '¿Cuál es la actividad principal?' },
       help: {
         en: 'Choose the one that describes the business best.',
@@ -886,6 +906,7 @@ export const FORM_SS_4 = {
     {
       id: 'products',
       line: '16–17',
+      ...OPERATIONS_QUESTION,
       title: { en: 'What does the business sell or do?', es: '¿Qué vende o hace el negocio?' },
       help: {
         en: 'Name its main goods, construction work or services.',

@@ -3,6 +3,7 @@ import {
   BIRTH_DATE,
   FOREIGN_TIN,
   FULL_NAME,
+  NO,
   PHONE,
   SIGNATURE_AREA,
   SOMETHING_ELSE,
@@ -39,6 +40,7 @@ function defineAgentField(fieldName, { en, es }) {
 }
 
 export const FORM_W_7 = {
+  ineligibleFiler: 'ssnHolder',
   questions: [
     {
       id: 'applicationType',
@@ -92,8 +94,8 @@ export const FORM_W_7 = {
             {
               value: 'treaty',
               label: {
-                en: 'Nonresident claiming a tax treaty benefit',
-                es: 'No residente que reclama un beneficio de un tratado',
+                en: 'Nonresident alien claiming a tax treaty benefit',
+                es: 'Extranjero no residente que reclama un beneficio de un tratado',
               },
               field: `${PAGE}.c1_2[0]`,
               onState: '1',
@@ -101,8 +103,8 @@ export const FORM_W_7 = {
             {
               value: 'nonresidentReturn',
               label: {
-                en: 'Nonresident filing a US tax return',
-                es: 'No residente que presenta una declaración de EE. UU.',
+                en: 'Nonresident alien filing a US tax return',
+                es: 'Extranjero no residente que presenta una declaración de EE. UU.',
               },
               field: `${PAGE}.c1_3[0]`,
               onState: '1',
@@ -110,8 +112,12 @@ export const FORM_W_7 = {
             {
               value: 'residentReturn',
               label: {
-                en: 'US resident, by days present, filing a US tax return',
-                es: 'Residente de EE. UU., por días de presencia, que presenta una declaración',
+                en: 'Resident alien, by days in the US, filing a US tax return',
+                es: 'Extranjero residente, por sus días en EE. UU., que presenta una declaración',
+              },
+              description: {
+                en: 'Resident for tax purposes, which does not take a green card',
+                es: 'Residente para fines de impuestos, aunque no tenga green card',
               },
               field: `${PAGE}.c1_4[0]`,
               onState: '1',
@@ -119,8 +125,8 @@ export const FORM_W_7 = {
             {
               value: 'dependent',
               label: {
-                en: 'Dependent of a US citizen or resident',
-                es: 'Dependiente de un ciudadano o residente de EE. UU.',
+                en: 'Dependent of a US citizen or resident alien',
+                es: 'Dependiente de un ciudadano o extranjero residente de EE. UU.',
               },
               field: `${PAGE}.c1_5[0]`,
               onState: '1',
@@ -128,8 +134,8 @@ export const FORM_W_7 = {
             {
               value: 'spouse',
               label: {
-                en: 'Spouse of a US citizen or resident',
-                es: 'Cónyuge de un ciudadano o residente de EE. UU.',
+                en: 'Spouse of a US citizen or resident alien',
+                es: 'Cónyuge de un ciudadano o extranjero residente de EE. UU.',
               },
               field: `${PAGE}.c1_6[0]`,
               onState: '1',
@@ -584,25 +590,33 @@ export const FORM_W_7 = {
     {
       id: 'entryDate',
       line: '6d',
-      title: { en: 'When did they enter the US?', es: '¿Cuándo entró a EE. UU.?' },
+      title: { en: 'Have they entered the US?', es: '¿Ha entrado a EE. UU.?' },
       help: {
-        en: 'Give the date of the stay that the ITIN is for.',
-        es: 'Pon la fecha de la estancia para la que se pide el ITIN.',
+        en: 'If so, give the date of the stay that the ITIN is for.',
+        es: 'Si es así, pon la fecha de la estancia para la que se pide el ITIN.',
       },
       inputs: [
         {
-          key: 'hasNeverEntered',
-          type: 'checkbox',
-          label: { en: 'They have never entered the US', es: 'Nunca ha entrado a EE. UU.' },
-          // The field holds eight digits, so the words go just below it.
-          placements: [
+          key: 'hasEntered',
+          type: 'choice',
+          label: { en: 'Entered the US', es: 'Entró a EE. UU.' },
+          isRequired: true,
+          options: [
+            { value: 'yes', label: YES },
             {
-              kind: 'text',
-              pageIndex: 0,
-              x: 462,
-              y: 517,
-              content: '6d: Never entered the United States',
-              fontSize: 7,
+              value: 'no',
+              label: NO,
+              // The field holds eight digits, so the words go just below it.
+              placements: [
+                {
+                  kind: 'text',
+                  pageIndex: 0,
+                  x: 462,
+                  y: 517,
+                  content: '6d: Never entered the United States',
+                  fontSize: 7,
+                },
+              ],
             },
           ],
         },
@@ -610,7 +624,8 @@ export const FORM_W_7 = {
           key: 'entryDate',
           type: 'date',
           label: { en: 'Date of entry into the US', es: 'Fecha de entrada a EE. UU.' },
-          when: { hasNeverEntered: false },
+          isRequired: true,
+          when: { hasEntered: 'yes' },
           dateFormat: COMB_DATE_FORMAT,
           field: `${PAGE}.f1_27[0]`,
         },
@@ -671,6 +686,7 @@ export const FORM_W_7 = {
           key: 'previousIrsn',
           type: 'ssn',
           label: { en: 'IRSN', es: 'IRSN' },
+          requiredWhen: { applicationType: 'new', previousItin: '' },
           segments: [
             `${PAGE}.IRSN[0].f1_31[0]`,
             `${PAGE}.IRSN[0].f1_32[0]`,
@@ -682,14 +698,22 @@ export const FORM_W_7 = {
           type: 'text',
           label: FIRST_NAME,
           isRequired: true,
+          defaultKey: 'firstName',
           field: `${PAGE}.f1_34[0]`,
         },
-        { key: 'previousMiddleName', type: 'text', label: MIDDLE_NAME, field: `${PAGE}.f1_35[0]` },
+        {
+          key: 'previousMiddleName',
+          type: 'text',
+          label: MIDDLE_NAME,
+          defaultKey: 'middleName',
+          field: `${PAGE}.f1_35[0]`,
+        },
         {
           key: 'previousLastName',
           type: 'text',
           label: LAST_NAME,
           isRequired: true,
+          defaultKey: 'lastName',
           field: `${PAGE}.f1_36[0]`,
         },
       ],

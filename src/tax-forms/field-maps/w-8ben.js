@@ -2,6 +2,10 @@ import { ADDRESS_LABELS, defineForeignAddressPieces } from './address-inputs';
 import { BIRTH_DATE, FOREIGN_TIN, FULL_NAME, NO, SIGNER_NAME, YES } from './common-text';
 
 const PAGE = 'topmostSubform[0].Page1[0]';
+const YES_NO_OPTIONS = [
+  { value: 'yes', label: YES },
+  { value: 'no', label: NO },
+];
 
 function defineAddress({ fields, ...address }) {
   const { street, city, province, postalCode, country } = defineForeignAddressPieces(address);
@@ -20,6 +24,7 @@ function defineAddress({ fields, ...address }) {
 }
 
 export const FORM_W_8BEN = {
+  ineligibleFiler: 'usCitizen',
   questions: [
     {
       id: 'eligibility',
@@ -39,13 +44,20 @@ export const FORM_W_8BEN = {
             {
               value: 'foreignIndividual',
               label: {
-                en: 'An individual who is not a US citizen or resident',
-                es: 'Una persona que no es ciudadana ni residente de EE. UU.',
+                en: 'An individual who is not a US citizen or tax resident',
+                es: 'Una persona que no es ciudadana ni residente fiscal de EE. UU.',
               },
             },
             {
               value: 'usPerson',
-              label: { en: 'A US citizen or resident', es: 'Un ciudadano o residente de EE. UU.' },
+              label: {
+                en: 'A US citizen or tax resident',
+                es: 'Un ciudadano o residente fiscal de EE. UU.',
+              },
+              description: {
+                en: 'A green card or enough days in the US can make you a tax resident',
+                es: 'Puedes ser residente fiscal por tener green card o por tus días en EE. UU.',
+              },
               isDisqualifying: true,
               warning: {
                 en: 'US persons use Form W-9, which is in Tax forms.',
@@ -92,7 +104,7 @@ export const FORM_W_8BEN = {
         {
           key: 'citizenship',
           type: 'text',
-          label: { en: 'Country of citizenship', es: 'País de ciudadanía' },
+          label: { en: 'Country of citizenship', es: 'País de ciudadanía, en inglés' },
           isRequired: true,
           detailKey: 'citizenship',
           field: `${PAGE}.f_2[0]`,
@@ -131,10 +143,7 @@ export const FORM_W_8BEN = {
           type: 'choice',
           label: { en: 'Other mailing address', es: 'Otra dirección postal' },
           isRequired: true,
-          options: [
-            { value: 'yes', label: YES },
-            { value: 'no', label: NO },
-          ],
+          options: YES_NO_OPTIONS,
         },
       ],
     },
@@ -227,10 +236,7 @@ export const FORM_W_8BEN = {
           type: 'choice',
           label: { en: 'Treaty benefit', es: 'Beneficio de un tratado' },
           isRequired: true,
-          options: [
-            { value: 'yes', label: YES },
-            { value: 'no', label: NO },
-          ],
+          options: YES_NO_OPTIONS,
         },
         {
           key: 'treatyCountry',

@@ -10,11 +10,12 @@ const IS_ENTITY = {
   classification: ['llc', 'c-corporation', 's-corporation', 'partnership', 'trust', 'other'],
 };
 
-const C_CORPORATION = { en: 'C corporation', es: 'Corporación C' };
-const S_CORPORATION = { en: 'S corporation', es: 'Corporación S' };
+const C_CORPORATION = { en: 'C corporation', es: 'Corporación (sociedad anónima) tipo C' };
+const S_CORPORATION = { en: 'S corporation', es: 'Corporación (sociedad anónima) tipo S' };
 const PARTNERSHIP = { en: 'Partnership', es: 'Sociedad colectiva' };
 
 export const FORM_W_9 = {
+  ineligibleFiler: 'foreignPerson',
   questions: [
     {
       id: 'usPerson',
@@ -176,13 +177,14 @@ export const FORM_W_9 = {
     {
       id: 'names',
       line: '1–2',
+      describesFiler: true,
       title: {
         en: 'What name is on your tax return?',
         es: '¿Qué nombre aparece en tu declaración?',
       },
       help: {
-        en: 'A sole proprietor or a disregarded LLC gives the owner’s name first, then the business name.',
-        es: 'Un dueño único o una LLC no separada de su dueño pone primero el nombre del dueño y luego el del negocio.',
+        en: 'A sole proprietor, or an LLC taxed as its one owner, gives the owner’s name first, then the business name.',
+        es: 'Un dueño único, o una LLC que tributa como su único dueño, pone primero el nombre del dueño y luego el del negocio.',
       },
       inputs: [
         {
@@ -242,8 +244,8 @@ export const FORM_W_9 = {
       when: IS_ENTITY,
       title: { en: 'Do you have exemption codes?', es: '¿Tienes códigos de exención?' },
       help: {
-        en: 'Page 3 of the form lists the codes. Leave these empty if none applies.',
-        es: 'Los códigos están en la página 3 del formulario. Déjalos vacíos si ninguno aplica.',
+        en: 'Pages 3 and 4 of the form list the codes. Leave these empty if none applies.',
+        es: 'Los códigos están en las páginas 3 y 4 del formulario. Déjalos vacíos si ninguno aplica.',
       },
       inputs: [
         {
@@ -256,6 +258,8 @@ export const FORM_W_9 = {
           key: 'fatcaCode',
           type: 'text',
           label: { en: 'FATCA exemption code', es: 'Código de exención de FATCA' },
+          // Page 4 lets the requester enter "Not Applicable" here, for any filer.
+          keepsSenderValue: true,
           field: `${PAGE}.f1_06[0]`,
         },
       ],
@@ -278,10 +282,11 @@ export const FORM_W_9 = {
     {
       id: 'tin',
       section: { en: 'Part I', es: 'Parte I' },
+      describesFiler: true,
       title: { en: 'What is your taxpayer ID?', es: '¿Cuál es tu número de contribuyente?' },
       help: {
-        en: 'It must belong to the name on line 1. A disregarded LLC gives its owner’s number.',
-        es: 'Debe corresponder al nombre de la línea 1. Una LLC no separada de su dueño pone el número del dueño.',
+        en: 'It must belong to the name on line 1. An LLC taxed as its one owner gives the owner’s number, not the LLC’s EIN.',
+        es: 'Debe corresponder al nombre de la línea 1. Una LLC que tributa como su único dueño pone el número del dueño, no el EIN de la LLC.',
       },
       inputs: [
         {
@@ -358,7 +363,7 @@ export const FORM_W_9 = {
           },
           placements: [
             { kind: 'line', pageIndex: 0, x: 35, y: 481.5, width: 521, height: 10 },
-            { kind: 'line', pageIndex: 0, x: 44, y: 491, width: 521, height: 10 },
+            { kind: 'line', pageIndex: 0, x: 44, y: 491, width: 529, height: 10 },
             { kind: 'line', pageIndex: 0, x: 44, y: 500.5, width: 172, height: 10 },
           ],
         },
