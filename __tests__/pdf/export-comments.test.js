@@ -1,7 +1,7 @@
-import { createTextPlacement } from '../../src/model/placements';
-import { buildPlacement, SOURCE_ID } from '../../test-utils/builders';
+import { buildPlacement } from '../../test-utils/builders';
 import { buildCommentPdf, buildPdf, formatForm, WIDGET_RECT } from '../../test-utils/pdf-fixtures';
 import { measureInkBounds, readFirstPage } from '../../test-utils/pdf-inspection';
+import { buildTextPlacement } from '../../test-utils/pdf-placements';
 import { createPdfWorkspace } from '../../test-utils/pdf-workspace';
 import { createTemporaryDirectory } from '../../test-utils/temporary-directory';
 
@@ -26,9 +26,7 @@ describe('a white-out box', () => {
 });
 
 it('draws the placements of an earlier editable export into a flat one', async () => {
-  const placements = [
-    createTextPlacement({ pageId: `${SOURCE_ID}-0`, x: 9, y: 9, content: 'Dana' }),
-  ];
+  const placements = [buildTextPlacement('Dana')];
   const editable = await exportBytes(buildPdf(), { mode: 'editable', placements });
 
   expect(await readFirstPage(await exportFlat(editable))).toMatchObject({

@@ -1,6 +1,7 @@
 // An entry in the document information dictionary marks an export that contains a signature.
 import { PDFString } from 'pdf-lib';
-import { copyDict, getText } from './objects/pdf-values';
+import { copyDict } from './objects/object-builders';
+import { getText } from './objects/pdf-values';
 
 const MARKER_KEY = 'InkfieldSigned';
 

@@ -4,14 +4,8 @@ import { getCommentAppearance } from './drawing/comment-appearance';
 import { createShapePainter } from './drawing/shape-painter';
 import { writePdfFile } from './file/write-pdf-file';
 import { getEmptyAppearance, getOriginalAppearance } from './forms/widget-appearance';
-import {
-  copyDict,
-  createObject,
-  filterDict,
-  getDict,
-  getEntry,
-  getNodes,
-} from './objects/pdf-values';
+import { copyDict, createObject, filterDict } from './objects/object-builders';
+import { getDict, getEntry, getNodes } from './objects/pdf-values';
 import { Revision } from './objects/revision';
 import { getPageResources } from './page-content';
 import { drawAppearances } from './pages/draw-appearances';

@@ -1,7 +1,7 @@
 import { addJpegImage } from './drawing/images';
 import { formatXObject } from './drawing/operators';
 import { writePdfFile } from './file/write-pdf-file';
-import { createObject } from './objects/pdf-values';
+import { createObject } from './objects/object-builders';
 import { toCorners } from './objects/rectangles';
 import { Revision } from './objects/revision';
 import { createStream } from './objects/streams';

@@ -3,15 +3,9 @@
 import { PDFRef } from 'pdf-lib';
 import { composeMatrices, invertMatrix, transformRect } from '../../page-layout/matrix';
 import { getBoxToPageMatrix } from '../../page-layout/page-geometry';
-import {
-  copyDict,
-  getDict,
-  getEntry,
-  getNumbers,
-  getStream,
-  getValue,
-  roundNumber,
-} from '../objects/pdf-values';
+import { copyDict } from '../objects/object-builders';
+import { getDict, getEntry, getNumbers, getStream, getValue } from '../objects/pdf-values';
+import { roundNumber } from '../objects/round-number';
 import { getRect, hasArea, toCorners } from '../objects/rectangles';
 import { createStream } from '../objects/streams';
 

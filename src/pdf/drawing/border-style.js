@@ -1,5 +1,6 @@
 // An annotation's border, from its /BS or the older /Border.
-import { getDict, getName, getNumber, getNumbers, roundNumber } from '../objects/pdf-values';
+import { getDict, getName, getNumber, getNumbers } from '../objects/pdf-values';
+import { roundNumber } from '../objects/round-number';
 import { formatOperator } from './operators';
 
 const DEFAULT_DASH_LENGTH = 3;

@@ -2,7 +2,7 @@
 import { JpegEmbedder } from 'pdf-lib';
 import { openInputFile } from '../file/input-file';
 import { convertTextToBytes } from '../objects/latin1';
-import { createObject } from '../objects/pdf-values';
+import { createObject } from '../objects/object-builders';
 import { FileStream } from '../objects/streams';
 
 const JPEG_HEADER_BYTES = 128 * 1024;

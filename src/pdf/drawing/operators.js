@@ -1,5 +1,5 @@
 // Content stream operators, as text.
-import { roundNumber } from '../objects/pdf-values';
+import { roundNumber } from '../objects/round-number';
 
 const COLOR_OPERATORS_BY_COMPONENT_COUNT = { 1: 'g', 3: 'rg', 4: 'k' };
 const OPERATORS_BY_PATH_COMMAND = { M: 'm', L: 'l', Q: 'c', C: 'c', Z: 'h' };

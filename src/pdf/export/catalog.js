@@ -1,4 +1,5 @@
-import { copyDict, getDict, getEntry, getName, getNodes } from '../objects/pdf-values';
+import { copyDict } from '../objects/object-builders';
+import { getDict, getEntry, getName, getNodes } from '../objects/pdf-values';
 import { hasOriginalPageNumbers } from './export-pages';
 
 /** Returns the shared references of a source's optional content groups, and of the hidden ones. */

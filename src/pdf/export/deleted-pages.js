@@ -1,4 +1,5 @@
-import { copyDict, getEntries, getNodes } from '../objects/pdf-values';
+import { copyDict } from '../objects/object-builders';
+import { getEntries, getNodes } from '../objects/pdf-values';
 import { listDrawnResources } from '../pages/drawn-resources';
 import { getTargetEntry, listLinks, removeDanglingDestinations } from './destinations';
 import { pruneOutline } from './outline';

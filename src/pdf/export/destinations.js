@@ -1,10 +1,9 @@
 import chunk from 'lodash/chunk';
 import { PDFArray, PDFDict, PDFName } from 'pdf-lib';
+import { copyDict, filterDict } from '../objects/object-builders';
 import {
-  copyDict,
   decodeName,
   decodeText,
-  filterDict,
   getDict,
   getEntries,
   getEntry,

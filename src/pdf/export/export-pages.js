@@ -1,5 +1,6 @@
 import groupBy from 'lodash/groupBy';
-import { createObject, getEntry } from '../objects/pdf-values';
+import { createObject } from '../objects/object-builders';
+import { getEntry } from '../objects/pdf-values';
 import { drawAppearances } from '../pages/draw-appearances';
 import { addPageTree, describePageEntries } from '../pages/output-page-tree';
 import { describePage } from '../pages/page-tree';

@@ -1,7 +1,8 @@
 // An export marks the form XObjects that a template, if one is later made from it, must not keep.
 import { PDFStream } from 'pdf-lib';
 import { removeSensitiveText } from '../../model/sensitive-text';
-import { copyDict, getDict, getEntry, getValue } from '../objects/pdf-values';
+import { copyDict } from '../objects/object-builders';
+import { getDict, getEntry, getValue } from '../objects/pdf-values';
 import { createStream } from '../objects/streams';
 import { getPageResources } from '../page-content';
 

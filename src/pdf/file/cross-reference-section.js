@@ -1,6 +1,7 @@
 // A section is `{ trailer, entries, freeNumbers }`. An entry is `{ objectNumber, offset }` or, for
 // an object in an object stream, `{ objectNumber, streamNumber }`.
 import chunk from 'lodash/chunk';
+import flatMap from 'lodash/flatMap';
 import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
 import { parseIndirectObject } from '../objects/indirect-object';
@@ -40,7 +41,7 @@ function listStreamObjectNumbers(dict) {
     'objectCount',
     sumBy(subsections, ([, count = 0]) => Math.abs(count)),
   );
-  return subsections.flatMap(([first, count = 0]) => range(first, first + count));
+  return flatMap(subsections, ([first, count = 0]) => range(first, first + count));
 }
 
 async function parseStream(text, task) {

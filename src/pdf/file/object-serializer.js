@@ -26,9 +26,12 @@ export function serializeObject(object, formatRef) {
 function renumberReferences(text, formatRef) {
   // In a string or a comment, text that looks like a reference is not one. NUL is white space.
   const needsParsing = text.includes('(') || text.includes('%') || text.includes('\0');
-  return needsParsing || text.trim() === ''
-    ? undefined
-    : text.replace(REFERENCE_PATTERN, (_, objectNumber) => formatRef(Number(objectNumber)));
+  if (needsParsing || text.trim() === '') {
+    return undefined;
+  }
+  return text.includes('R')
+    ? text.replace(REFERENCE_PATTERN, (_, objectNumber) => formatRef(Number(objectNumber)))
+    : text;
 }
 
 function copyStreamText(text, formatRef) {

@@ -1,7 +1,8 @@
 import { PDFDict, PDFRef } from 'pdf-lib';
 import { AppError } from '../../services/app-error';
 import { ObjectStore } from '../objects/object-store';
-import { copyDict, getDict, getEntry } from '../objects/pdf-values';
+import { copyDict } from '../objects/object-builders';
+import { getDict, getEntry } from '../objects/pdf-values';
 import { assertWithinLimit, rethrowAppError } from '../pdf-errors';
 import { readCrossReference } from './cross-reference';
 import { addCompressedEntries, scanCrossReference } from './cross-reference-recovery';

@@ -2,7 +2,7 @@
 // disconnected, such as a deleted page or a replaced value, is absent from the output.
 import { PDFStream } from 'pdf-lib';
 import { FileStream } from '../objects/streams';
-import { copyDict } from '../objects/pdf-values';
+import { copyDict } from '../objects/object-builders';
 import { copyObjectText, serializeObject } from './object-serializer';
 import { writeOutputFile } from './output-file';
 

@@ -1,7 +1,8 @@
 // Builds the one /AcroForm of an export from the widgets that each source keeps.
 import { PDFHexString, PDFString } from 'pdf-lib';
 import { HELVETICA } from '../drawing/standard-font';
-import { copyDict, getDict, getNodes, getNumber, getText, getValue } from '../objects/pdf-values';
+import { copyDict } from '../objects/object-builders';
+import { getDict, getNodes, getNumber, getText, getValue } from '../objects/pdf-values';
 import { parseDefaultAppearance } from './default-appearance';
 import { rebuildFieldTree } from './field-tree';
 

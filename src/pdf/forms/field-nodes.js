@@ -2,7 +2,8 @@
 // `{ ref, dict, parent, partialName, name, defaultAppearance }`.
 import memoize from 'lodash/memoize';
 import { PDFString } from 'pdf-lib';
-import { createObject, getEntry, getText, resolveNode } from '../objects/pdf-values';
+import { createObject } from '../objects/object-builders';
+import { getEntry, getText, resolveNode } from '../objects/pdf-values';
 import { assertNestingDepth } from '../pdf-errors';
 
 const getSubstituteParent = memoize(ref => ({

@@ -1,63 +1,12 @@
 // Parses Latin-1 text into pdf-lib's objects. pdf-lib's own parser makes several calls for each
 // byte, which is most of the time to open a file without a JIT, and it has no nesting limit.
-import {
-  PDFArray,
-  PDFBool,
-  PDFDict,
-  PDFHexString,
-  PDFNull,
-  PDFNumber,
-  PDFRef,
-  PDFString,
-} from 'pdf-lib';
-import { assertNestingDepth } from '../pdf-errors';
-import { toName } from './pdf-values';
+import { PDFArray, PDFDict, PDFString } from 'pdf-lib';
+import { assertNestingDepth, tryParse } from '../pdf-errors';
+import { LazyMap } from './lazy-map';
+import { ENTRY_PATTERN, parseScalar, TOKEN_PATTERN } from './tokens';
 
-const SPACE = '[\\0\\t\\n\\f\\r ]';
-const REGULAR = '[^\\0\\t\\n\\f\\r ()<>[\\]/%]';
-const SEPARATOR = `${SPACE}*(?:%[^\\r\\n]*[\\r\\n]${SPACE}*)*`;
-const TOKEN_SOURCES = {
-  name: `/${REGULAR}*(?!${REGULAR})`,
-  reference: `\\d+${SPACE}+\\d+${SPACE}+R`,
-  // An array or dictionary that reaches the end of its object is an error.
-  numberOrKeyword: `(?!endobj|stream)${REGULAR}+`,
-  // Every page repeats these two, and as single tokens they are parsed only once.
-  numberArray: '\\[[-.\\d ]*\\]',
-  emptyDict: `<<${SPACE}*>>`,
-  delimiter: '<<|>>|[[\\](]',
-  hexString: '<[^<>]*>',
-};
-const TOKEN = `${SEPARATOR}(${Object.values(TOKEN_SOURCES).join('|')})`;
-const TOKEN_PATTERN = new RegExp(TOKEN, 'y');
-// A key and the first token of its value, the end of the dictionary, or a stray token.
-const ENTRY_PATTERN = new RegExp(
-  `${SEPARATOR}(?:(${TOKEN_SOURCES.name})${TOKEN}|(>>)|${TOKEN_SOURCES.numberOrKeyword}|[)\\]])`,
-  'y',
-);
 const OBJECT_HEADER_PATTERN = /[\s\0]*(\d+)\s+\d+\s*obj/y;
 const STRING_DELIMITER_PATTERN = /\\[^]|[()]/g;
-
-const OBJECTS_BY_KEYWORD = new Map([
-  ['true', PDFBool.True],
-  ['false', PDFBool.False],
-]);
-
-function parseScalar(token) {
-  if (token[0] === '/') {
-    return toName(token.slice(1));
-  }
-  if (token[0] === '<') {
-    return PDFHexString.of(token.replace(/[^\da-f]/gi, ''));
-  }
-  const number = parseFloat(token);
-  if (Number.isFinite(number)) {
-    return token.endsWith('R') ? PDFRef.of(Math.abs(number)) : PDFNumber.of(number);
-  }
-  if (token === '>>' || token === ']') {
-    throw new SyntaxError(`unexpected token '${token}'`);
-  }
-  return OBJECTS_BY_KEYWORD.get(token) ?? PDFNull;
-}
 
 /** Reads objects at any position in text. It stops before a stream's data. */
 export class ObjectParser {
@@ -111,17 +60,22 @@ export class ObjectParser {
 
   /** pdf-lib's objects are slow to construct, and ours never change, so equal tokens share one. */
   parseToken(token) {
-    let object;
-    if (token[0] === '[') {
-      object = PDFArray.withContext(this.context);
-      token.match(/[-.\d]+/g)?.forEach(item => object.push(this.parseObject(item)));
-    } else if (token[1] === '<') {
-      object = PDFDict.withContext(this.context);
-    } else {
-      object = parseScalar(token);
-    }
+    const object = token[0] === '[' ? this.parseNumberArray(token) : parseScalar(token);
     this.objectsByToken.set(token, object);
     return object;
+  }
+
+  parseNumberArray(token) {
+    const array = PDFArray.withContext(this.context);
+    token.match(/[-.\d]+/g)?.forEach(item => array.push(this.parseObject(item)));
+    return array;
+  }
+
+  /** Parses text on first use. Most nested dictionaries, such as page resources, are never read. */
+  deferDict(text) {
+    const parseEntries = () =>
+      tryParse(() => new ObjectParser(text, this.context).parseObjectAt(0).asMap()) ?? new Map();
+    return PDFDict.fromMapWithContext(new LazyMap(parseEntries), this.context);
   }
 
   parseArray(depth) {
@@ -145,7 +99,11 @@ export class ObjectParser {
       }
       if (key) {
         const name = this.objectsByToken.get(key) ?? this.parseToken(key);
-        entries.set(name, this.parseObject(token, depth + 1));
+        const isSimpleDict = token.length > 2 && token.startsWith('<<');
+        entries.set(
+          name,
+          isSimpleDict ? this.deferDict(token) : this.parseObject(token, depth + 1),
+        );
       }
     }
   }

@@ -1,42 +1,14 @@
 // Typed access to dictionaries. Real files hold any type under any key, so each getter follows an
 // indirect reference and treats a missing dictionary or a value of another type as absent.
 import { utf8toString } from '@exodus/bytes/utf8.js';
-import {
-  PDFArray,
-  PDFContext,
-  PDFDict,
-  PDFHexString,
-  PDFName,
-  PDFNumber,
-  PDFStream,
-  PDFString,
-} from 'pdf-lib';
+import { PDFArray, PDFDict, PDFHexString, PDFName, PDFNumber, PDFStream, PDFString } from 'pdf-lib';
 import { tryParse } from '../pdf-errors';
 
-const NUMBER_SCALE = 1e5;
-const MIN_EXPONENTIAL_NUMBER = 1e21;
 // Printable ASCII without the backslash, which needs no decoding.
 const PLAIN_ASCII_PATTERN = /^[ -[\]-~]*$/;
 const UTF8_BYTE_ORDER_MARK = 'ï»¿';
 
-const literalContext = PDFContext.create();
 const namesByText = new Map();
-
-/** Builds a pdf-lib object from plain data. A string becomes a name; undefined is left out. */
-export function createObject(literal) {
-  return literalContext.obj(literal);
-}
-
-/**
- * Rounds a number for output. Throws for one that PDF cannot express, since a viewer would skip the
- * operator and the item would be missing without notice.
- */
-export function roundNumber(value) {
-  if (!Number.isFinite(value) || Math.abs(value) >= MIN_EXPONENTIAL_NUMBER) {
-    throw new RangeError(`value ${value} cannot be written as a PDF number`);
-  }
-  return Math.round(value * NUMBER_SCALE) / NUMBER_SCALE;
-}
 
 /** Returns the name that is written as `/text`. pdf-lib alone misreads lowercase `#xx` escapes. */
 export function toName(text) {
@@ -141,23 +113,4 @@ export function getNodes(dict, key) {
 export function hasFlag(flags, bitPosition) {
   // eslint-disable-next-line no-bitwise
   return (flags & (1 << (bitPosition - 1))) !== 0;
-}
-
-/** Returns a copy of dict (which may be absent) with changes. An undefined value deletes its key. */
-export function copyDict(dict, changes) {
-  const copy = dict?.clone() ?? createObject({});
-  for (const key of Object.keys(changes)) {
-    if (changes[key] === undefined) {
-      copy.delete(toName(key));
-    } else {
-      copy.set(toName(key), createObject(changes[key]));
-    }
-  }
-  return copy;
-}
-
-/** Returns a copy of dict with the entries that shouldKeep accepts. */
-export function filterDict(dict, shouldKeep) {
-  const entries = dict.entries().filter(([, entry]) => shouldKeep(entry));
-  return PDFDict.fromMapWithContext(new Map(entries), dict.context);
 }

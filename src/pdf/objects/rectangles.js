@@ -1,5 +1,6 @@
 // A rect is `{ x, y, width, height }`. In user space, x and y are its bottom left corner.
-import { getNumbers, getValue, roundNumber } from './pdf-values';
+import { getNumbers, getValue } from './pdf-values';
+import { roundNumber } from './round-number';
 
 // The parser gives equal arrays one object, so a box that every page repeats is read once.
 const rectsByArray = new WeakMap();

@@ -1,6 +1,6 @@
 import { PDFRef } from 'pdf-lib';
 import { ObjectStore } from './object-store';
-import { copyDict, createObject } from './pdf-values';
+import { copyDict, createObject } from './object-builders';
 
 /**
  * The changes that one output file makes to one source file, whose store stays untouched.

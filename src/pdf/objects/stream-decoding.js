@@ -1,62 +1,36 @@
 import { concatBytes } from '@noble/ciphers/utils.js';
-import { Inflate, inflateSync } from 'fflate';
 import { decodePDFRawStream, PDFDict, PDFName, PDFRawStream } from 'pdf-lib';
-import { assertWithinLimit, tryParse } from '../pdf-errors';
+import { inflateBytes } from '../filters/inflate';
+import { reversePngPredictor } from '../filters/png-predictor';
+import { assertWithinLimit } from '../pdf-errors';
 import { convertBytesToText, convertTextToBytes } from './latin1';
-import { createObject, getEntry, getNumber, getValues } from './pdf-values';
-import { reversePngPredictor } from './png-predictor';
+import { createObject } from './object-builders';
+import { getEntry, getNumber, getValues } from './pdf-values';
 
-const ZLIB_HEADER_BYTES = 2;
-// Data is decoded in slices so that the size limit applies before the memory is allocated.
 const SLICE_BYTES = 16 * 1024;
-const USUAL_MAX_COMPRESSION_RATIO = 32;
 
-/** Without an output buffer, fflate allocates 160 KB or more for a stream of any size. */
-function inflateSmallStream(bytes) {
-  const out = new Uint8Array(bytes.length * USUAL_MAX_COMPRESSION_RATIO);
-  const result = tryParse(() => inflateSync(bytes.subarray(ZLIB_HEADER_BYTES), { out }));
-  return result?.length < out.length ? result : undefined;
-}
-
-function inflateSlices(bytes, addSlice) {
-  const smallResult = bytes.length <= SLICE_BYTES && inflateSmallStream(bytes);
-  if (smallResult) {
-    addSlice(smallResult);
-    return;
-  }
-  const inflater = new Inflate(addSlice);
-  for (let start = ZLIB_HEADER_BYTES; start < bytes.length; start += SLICE_BYTES) {
-    inflater.push(bytes.subarray(start, start + SLICE_BYTES));
-  }
-}
-
-function decodeSlices(bytes, { filter, parameters }, addSlice) {
+/** Decodes in slices, so that the size limit applies before the memory is allocated. */
+function decodeWithPdfLib(bytes, { filter, parameters }) {
   const dict = createObject({
     Filter: filter,
     DecodeParms: { EarlyChange: getNumber(parameters, 'EarlyChange') },
   });
   const decoder = decodePDFRawStream(PDFRawStream.of(dict, bytes));
+  const slices = [];
   let slice;
-  do {
-    slice = decoder.getBytes(SLICE_BYTES);
-    addSlice(slice.slice());
-  } while (slice.length > 0);
+  while ((slice = decoder.getBytes(SLICE_BYTES)).length > 0) {
+    slices.push(slice.slice());
+    assertWithinLimit('decodedSize', slices.length * SLICE_BYTES);
+  }
+  return concatBytes(...slices);
 }
 
 function applyFilter(bytes, { filter, parameters }) {
-  const slices = [];
-  let decodedSize = 0;
-  function addSlice(slice) {
-    decodedSize += slice.length;
-    assertWithinLimit('decodedSize', decodedSize);
-    slices.push(slice);
-  }
-  if (filter === PDFName.FlateDecode) {
-    inflateSlices(bytes, addSlice);
-  } else {
-    decodeSlices(bytes, { filter, parameters }, addSlice);
-  }
-  return reversePngPredictor(concatBytes(...slices), parameters);
+  const decodedBytes =
+    filter === PDFName.FlateDecode
+      ? inflateBytes(bytes)
+      : decodeWithPdfLib(bytes, { filter, parameters });
+  return reversePngPredictor(decodedBytes, parameters);
 }
 
 /** Returns a MemoryStream's decoded data. Throws for an image filter. */

@@ -1,5 +1,5 @@
 import { PDFStream } from 'pdf-lib';
-import { createObject } from './pdf-values';
+import { createObject } from './object-builders';
 
 /** A stream whose encoded data is in memory, as Latin-1 text. */
 export class MemoryStream extends PDFStream {

@@ -1,6 +1,7 @@
 import { getFitMatrix } from '../drawing/appearance';
 import { formatXObject } from '../drawing/operators';
-import { copyDict, getDict, getEntries, getEntry, getName } from '../objects/pdf-values';
+import { copyDict } from '../objects/object-builders';
+import { getDict, getEntries, getEntry, getName } from '../objects/pdf-values';
 import { createStream } from '../objects/streams';
 import { getPageResources, readContentText } from '../page-content';
 import { rethrowAppError } from '../pdf-errors';

@@ -1,7 +1,6 @@
-import { getNumber } from './pdf-values';
+import { getNumber } from '../objects/pdf-values';
 
 const FIRST_PNG_PREDICTOR = 10;
-const UP_FILTER_TYPE = 2;
 
 function predictPaeth(left, above, aboveLeft) {
   const estimate = left + above - aboveLeft;
@@ -10,6 +9,7 @@ function predictPaeth(left, above, aboveLeft) {
   );
 }
 
+// Type 2, which nearly every row uses, predicts the byte above and needs no call.
 const PREDICTORS_BY_FILTER_TYPE = {
   0: () => 0,
   1: left => left,
@@ -28,14 +28,16 @@ export function reversePngPredictor(bytes, parameters) {
   // The output starts with a row of zeros, which is what lies above the first row.
   const output = new Uint8Array(rowCount === 0 ? 0 : (rowCount + 1) * rowLength);
   let inputIndex = 0;
-  for (let rowStart = rowLength; rowStart < output.length; rowStart += rowLength) {
-    const filterType = bytes[inputIndex++];
-    for (let index = rowStart; index < rowStart + rowLength; index++) {
+  for (let rowNumber = 1; rowNumber <= rowCount; rowNumber++) {
+    const rowStart = rowNumber * rowLength;
+    const rowEnd = rowStart + rowLength;
+    const predict = PREDICTORS_BY_FILTER_TYPE[bytes[inputIndex++]];
+    for (let index = rowStart; index < rowEnd; index++) {
       let prediction = output[index - rowLength];
-      if (filterType !== UP_FILTER_TYPE) {
+      if (predict) {
         const left = index > rowStart ? output[index - 1] : 0;
         const aboveLeft = index > rowStart ? output[index - rowLength - 1] : 0;
-        prediction = PREDICTORS_BY_FILTER_TYPE[filterType](left, prediction, aboveLeft);
+        prediction = predict(left, prediction, aboveLeft);
       }
       output[index] = bytes[inputIndex++] + prediction;
     }
