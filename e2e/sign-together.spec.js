@@ -5,6 +5,7 @@ import { hasInkInRect } from '../test-utils/ink-pixels';
 import * as renderer from '../test-utils/pdfjs';
 import { exportDocument, openFile } from './support/documents';
 import { tapPagePoint } from './support/editor';
+import { holdAndDrag } from './support/hold-and-drag';
 import {
   assignLineOnPage,
   enterSignerNames,
@@ -61,6 +62,23 @@ test("acceptance 8: the second signer cannot touch the first one's box", async (
   await phone.tapControl('Finish');
 
   await expect(phone.getText('Everyone has signed')).toBeVisible();
+});
+
+test("the owner drags a signer's box", async ({ phone, page }) => {
+  const box = page
+    .getByTestId('session-viewport')
+    .getByRole('img', { name: `Signature for ${ANA}` });
+  const point = { x: 300, y: 300 };
+  await openFile(phone, 'agreement');
+  await enterSignerNames(phone);
+  await page.getByTestId('confirm-signers').tap();
+  await tapPagePoint(phone, point);
+  await tapPagePoint(phone, point);
+  const initialY = (await box.boundingBox()).y;
+
+  await holdAndDrag(phone, page.getByTestId('selection-outline'), { offset: { x: 0, y: 80 } });
+
+  await expect.poll(async () => (await box.boundingBox()).y - initialY).toBeCloseTo(80, -1);
 });
 
 async function signLease(phone, { name, signaturePageNumber }) {

@@ -30,6 +30,7 @@ export function buildSignature(overrides) {
     path: 'M0 37.25 Q30.5 0 60.75 20.5 Q90.25 40 120 0 L120 4.5 Q90.25 44 60.75 24.5 Q30.5 4.5 0 40 Z',
     width: 120,
     height: 40,
+    baselineY: 32,
     color: '#1c3fa0',
     inkStyleId: 'pen',
     createdAt: '2027-01-04T10:00:00.000Z',

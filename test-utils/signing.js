@@ -4,7 +4,7 @@ import { markSigned, setSigners } from '../src/model/signing-session';
 import { buildDraft, buildSignature, SOURCE_ID } from './builders';
 
 export const DATE_CONTEXT = { date: '2027-03-04', dateFormat: 'dd/MM/yyyy', language: 'en' };
-export const SIGNATURE = buildSignature({ baselineY: 32 });
+export const SIGNATURE = buildSignature();
 
 export function buildLine(overrides) {
   return {

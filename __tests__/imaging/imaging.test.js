@@ -1,20 +1,12 @@
-import { unzlibSync } from 'fflate';
 import range from 'lodash/range';
 import { DESKS } from '../../dev/samples/desk-photo';
 import { generateScene } from '../../dev/samples/random-scene';
-import {
-  getCropAspectRatio,
-  getDisplayPath,
-  processImageFile,
-} from '../../src/imaging/photo-files';
+import { getCropAspectRatio, getDisplayPath, getOriginalPath } from '../../src/imaging/photo-files';
 import { writePageJpeg, writePagePreview } from '../../src/imaging/photo-pages';
-import { createRectQuad, moveCorner } from '../../src/imaging/quad';
-import { getImageSize, readRgbaPixels } from '../../src/imaging/skia-images';
-import { writeStampImage } from '../../src/imaging/stamp-image';
-import { createId } from '../../src/model/create-id';
+import { createRectQuad, getBoundingRect, moveCorner } from '../../src/imaging/quad';
 import { getRegionPaperSize } from '../../src/model/paper-sizes';
-import { readFileBytes } from '../../src/services/file-bytes';
-import { importPhotoFile, measureCornerError } from '../../test-utils/import-photo-file';
+import { readFileBytes, writeFileBytes } from '../../src/services/file-bytes';
+import { importPhotoFile, measureCornerError, readImage } from '../../test-utils/import-photo-file';
 import { addExif, drawPhoto, EXIF_LOCATION } from '../../test-utils/photos';
 import { createTestDevice } from '../../test-utils/test-device';
 
@@ -27,21 +19,8 @@ const { fileSystem } = createTestDevice().createServices();
 const importFile = file => importPhotoFile(fileSystem, file);
 const importCropped = file => importPhotoFile(fileSystem, file, { isCropped: true });
 
-/** getColor takes fractions of the width and height, and returns `[red, green, blue]`. */
-function readImage(path) {
-  return processImageFile(fileSystem, path, image => {
-    const { width, height } = getImageSize(image);
-    const rgba = readRgbaPixels(image);
-    function getColor(x, y) {
-      const offset = 4 * (Math.floor(y * height) * width + Math.floor(x * width));
-      return [...rgba.subarray(offset, offset + 3)];
-    }
-    return { width, height, getColor };
-  });
-}
-
 async function readPreview(photo) {
-  return readImage((await writePagePreview(fileSystem, photo, LETTER)).path);
+  return readImage(fileSystem, (await writePagePreview(fileSystem, photo, LETTER)).path);
 }
 
 describe('finding the paper', () => {
@@ -63,6 +42,37 @@ describe('finding the paper', () => {
 
     expect(quad[0].y).toBeGreaterThan(60);
     expect(Math.min(quad[2].y, quad[3].y)).toBeGreaterThan(398);
+  });
+
+  it('ignores the stronger edge of a dark object above the sheet', async () => {
+    const { quad } = await importFile(
+      drawPhoto({ width: 240, height: 320 }, context => {
+        context.fillStyle = '#aaaaaa';
+        context.fillRect(0, 0, 240, 320);
+        context.fillStyle = '#cccccc';
+        context.fillRect(40, 80, 160, 210);
+        context.fillStyle = 'black';
+        context.fillRect(40, 0, 160, 30);
+      }),
+    );
+
+    expect(quad[0].y).toBeCloseTo(80, -1);
+  });
+
+  it('keeps the estimate of a hidden side near the photo', async () => {
+    const { detectedQuad } = await importFile(
+      drawPhoto({ width: 240, height: 320 }, context => {
+        context.fillRect(0, 0, 240, 320);
+        context.fillStyle = 'white';
+        context.moveTo(100, 90);
+        context.lineTo(240, 30);
+        context.lineTo(240, 210);
+        context.lineTo(20, 270);
+        context.fill();
+      }),
+    );
+
+    expect(getBoundingRect(detectedQuad).width).toBeLessThan(1.5 * 240);
   });
 
   it('does not crop at a shadow on a page that fills the frame', async () => {
@@ -114,7 +124,10 @@ describe('reading a photo', () => {
       context.fillRect(0, 0, 16, 16);
     });
 
-    const image = await readImage(getDisplayPath(await importCropped(addExif(file, orientation))));
+    const image = await readImage(
+      fileSystem,
+      getDisplayPath(await importCropped(addExif(file, orientation))),
+    );
 
     expect(image).toMatchObject({ width: 40, height: 80 });
     expect(image.getColor(0.1, 0.1)[0]).toBeLessThan(30);
@@ -194,7 +207,7 @@ describe('a page', () => {
     const page = await writePageJpeg(fileSystem, { ...photo, rotation: 90 }, LETTER);
 
     expect(page).toMatchObject({ width: 792, height: 612 });
-    expect((await readImage(page.jpegPath)).getColor(0.9, 0.5)).toEqual([0, 0, 0]);
+    expect((await readImage(fileSystem, page.jpegPath)).getColor(0.9, 0.5)).toEqual([0, 0, 0]);
   });
 
   it('has 200 dpi and the proportions of the photo on A4', async () => {
@@ -202,7 +215,7 @@ describe('a page', () => {
 
     const page = await writePageJpeg(fileSystem, photo, getRegionPaperSize({ countryCode: 'DE' }));
 
-    expect(await readImage(page.jpegPath)).toMatchObject({ width: 234, height: 2339 });
+    expect(await readImage(fileSystem, page.jpegPath)).toMatchObject({ width: 234, height: 2339 });
   });
 
   it("has none of the photo's location data", async () => {
@@ -220,7 +233,7 @@ describe('a page', () => {
       jest.spyOn(global.CanvasKit.Surface.prototype, 'makeImageSnapshot'),
     ];
 
-    const photo = { ...(await importFile(drawPhoto(STRIP))), filter: 'clean' };
+    const photo = { ...(await importFile(drawPhoto({ width: 4, height: 400 }))), filter: 'clean' };
     await writePagePreview(fileSystem, photo, LETTER);
     await writePageJpeg(fileSystem, photo, LETTER);
 
@@ -234,47 +247,12 @@ describe('a page', () => {
         range(100, 1600, 11).forEach(x => context.strokeRect(x, y, 3 + ((x * y) % 5), 13)),
       );
     });
+    // Importing a small photo of the same shape skips the slow copy for the screen.
+    const photo = await importCropped(drawPhoto({ width: 17, height: 22 }));
+    await writeFileBytes(fileSystem, getOriginalPath(photo), file.bytes);
 
-    const { jpegPath } = await writePageJpeg(fileSystem, await importCropped(file), LETTER);
+    const { jpegPath } = await writePageJpeg(fileSystem, photo, LETTER);
 
     expect(await fileSystem.getFileSize(jpegPath)).toBeLessThan(500_000);
-  });
-});
-
-describe('a stamp', () => {
-  async function writeStamp(removesBackground) {
-    const file = drawPhoto({ width: 100, height: 100 }, context => {
-      context.fillStyle = '#cfc6b4';
-      context.fillRect(0, 0, 100, 100);
-      context.fillStyle = '#a01018';
-      context.fillRect(30, 30, 40, 40);
-    });
-    const directory = `${fileSystem.appDirectory}/${createId()}`;
-    await writeStampImage(
-      fileSystem,
-      { photo: await importCropped(file), removesBackground },
-      directory,
-    );
-    return directory;
-  }
-
-  it('has transparent paper and opaque ink', async () => {
-    const alpha = unzlibSync(
-      await readFileBytes(fileSystem, `${await writeStamp(true)}/alpha.zlib`),
-    );
-
-    expect([alpha[10 * 100 + 10], alpha[50 * 100 + 50]]).toEqual([0, 255]);
-  });
-
-  it('has no dark fringe around its ink', async () => {
-    const image = await readImage(`${await writeStamp(true)}/color.jpg`);
-
-    expect(image.getColor(0.27, 0.5)[0]).toBeGreaterThan(130);
-  });
-
-  it('has no mask when it keeps its background', async () => {
-    const names = await fileSystem.listDirectory(await writeStamp(false));
-
-    expect(names.sort()).toEqual(['color.jpg', 'preview.png']);
   });
 });

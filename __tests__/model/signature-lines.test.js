@@ -73,3 +73,40 @@ it('matches a signature that overflows onto the line above only to its own line'
 
   expect(Object.keys(matchPlacementsToLines(lines, [placement]))).toEqual(['lower']);
 });
+
+it("keeps another party's line theirs when a detected box covers it", () => {
+  const lines = [buildLine({ id: 'detected' }), buildLine({ isForOtherParty: true })];
+
+  expect(mergeLines(lines)).toMatchObject([{ id: 'detected', isForOtherParty: true }]);
+});
+
+it("lets a tax form's map decide whose line it is", () => {
+  const lines = mergeLines([buildLine({ isForOtherParty: true })], [buildLine({ id: 'mapped' })]);
+
+  expect(lines).toMatchObject([{ isForOtherParty: false }]);
+});
+
+describe('on a page that the user has turned upside down', () => {
+  const turnedPages = [{ ...pages[0], rotation: 180 }];
+  const turnedBox = { kind: 'signature', width: 120, rotationDeg: 180 };
+  const lines = listPlacementLines([
+    buildPlacement({ ...turnedBox, id: 'lower', signatureId: null, y: 180 }),
+    buildPlacement({ ...turnedBox, id: 'upper', signatureId: null, y: 200 }),
+  ]);
+
+  it('lists lines in the order in which they display', () => {
+    const mergedLines = mergeSignatureLines({
+      pages: turnedPages,
+      taxLines: [],
+      otherLines: lines,
+    });
+
+    expect(listIds(mergedLines)).toEqual(['upper', 'lower']);
+  });
+
+  it('matches an overflowing signature to its own line', () => {
+    const placement = buildPlacement({ ...turnedBox, signatureId: 'a', y: 176, height: 40 });
+
+    expect(Object.keys(matchPlacementsToLines(lines, [placement]))).toEqual(['lower']);
+  });
+});

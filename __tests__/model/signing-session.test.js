@@ -116,6 +116,14 @@ describe('boxes', () => {
 
     expect(boxes.map(box => box.kind)).toEqual(['signature', 'initials', 'initials']);
   });
+
+  it('are visited from the displayed top of a rotated page', () => {
+    const turnedDraft = addSession(buildDraft({ pages: [{ ...draft.pages[0], rotation: 180 }] }));
+
+    const boxes = listBoxesToSign(addInitialsToEveryPage(turnedDraft, 'ana'), 'ana');
+
+    expect(boxes.map(box => box.kind)).toEqual(['signature', 'initials']);
+  });
 });
 
 describe('a turn', () => {

@@ -66,10 +66,11 @@ describe('a signature on a line', () => {
 
 it('is upright when placed freely on a rotated page', () => {
   const page = { ...buildDraft().pages[0], rotation: 90 };
-  const point = { pageId: page.id, x: 300, y: 400 };
+  const point = { x: 300, y: 400 };
 
   const { placements } = signAtPoint(buildDraft({ pages: [page] }), {
     signature: SIGNATURE,
+    page,
     point,
   });
 

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
+import { AppError } from '../../src/services/app-error';
 import { drawPhoto } from '../../test-utils/photos';
 import { pressControl, renderApp } from '../../test-utils/render-app';
 import { renderAppWithDocument } from '../../test-utils/render-document';
@@ -8,7 +9,7 @@ import { listStoredFiles } from '../../test-utils/stored-data';
 import { createTestDevice } from '../../test-utils/test-device';
 
 // A narrow photo makes a narrow picture, which is quick to render.
-const PHOTO = drawPhoto({ width: 4, height: 100 });
+const PHOTO = drawPhoto({ width: 2, height: 100 });
 const DAMAGED_PHOTO = { name: 'damaged.jpg', bytes: Uint8Array.of(1, 2, 3) };
 
 async function openPhotos(outcomes) {
@@ -73,6 +74,19 @@ describe('Photo to PDF', () => {
     expect(await screen.findByText(/^Photo 2 of the 3 you chose/)).toBeOnTheScreen();
     await pressControl('OK');
     expect(screen.getAllByRole('button', { name: /^Page \d$/ })).toHaveLength(2);
+  });
+
+  it('keeps scanned pages for another try when the disk is full', async () => {
+    const { device, services } = await renderApp(createTestDevice({ scanner: 'available' }));
+    await pressControl('Photos/Scan');
+    jest
+      .spyOn(services.fileSystem, 'copyFile')
+      .mockRejectedValueOnce(new AppError('storage-full', 'injected'));
+    await addPhotos(device, [PHOTO, PHOTO], 'Scan pages');
+
+    await pressControl('Try again');
+
+    expect(await screen.findByRole('button', { name: 'Page 2' })).toBeOnTheScreen();
   });
 
   it('replaces a page with its retake', async () => {

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { PDFDocument, rgb } from 'pdf-lib';
+import { simulateAndroidBack } from '../../test-utils/android-back';
 import { renderPdfPage } from '../../test-utils/pdfjs';
 import { drawPhoto } from '../../test-utils/photos';
 import { pressControl } from '../../test-utils/render-app';
@@ -11,6 +12,8 @@ const STAMP_PHOTO = drawPhoto({ width: 60, height: 60 }, context =>
   context.fillRect(20, 20, 20, 20),
 );
 const PAGE_LEVEL = 153;
+
+afterEach(() => jest.restoreAllMocks());
 
 async function buildGrayPage() {
   const pdf = await PDFDocument.create();
@@ -68,6 +71,16 @@ describe('a free user', () => {
 
     expect(await screen.findByTestId('pro-screen')).toBeOnTheScreen();
     expect(listStoredFiles(device, 'preview.png')).toEqual([]);
+  });
+
+  it('returns from the Pro screen to the preview with Android Back', async () => {
+    const pressBack = simulateAndroidBack();
+    await previewStamp('free');
+    await pressControl(/^Keep with Pro/);
+
+    await pressBack();
+
+    expect(screen.getByText('Remove paper background')).toBeOnTheScreen();
   });
 
   it('exports no trace of the preview', async () => {

@@ -28,11 +28,15 @@ async function renderSignedPage(styleId) {
 /** Returns the area of full black, in square points, that is as dark as the page. */
 const measureInkArea = pixels => sumBy(pixels, gray => 1 - gray / 255);
 
+let penArea;
+
+beforeAll(async () => {
+  penArea = measureInkArea(await renderSignedPage(FREE_INK_STYLE_ID));
+});
+
 it.each(['fountain', 'felt-tip', 'brush'])(
   'exports heavier ink with %s than with the pen',
   async styleId => {
-    const penArea = measureInkArea(await renderSignedPage(FREE_INK_STYLE_ID));
-
     expect(measureInkArea(await renderSignedPage(styleId))).toBeGreaterThan(penArea + 100);
   },
 );

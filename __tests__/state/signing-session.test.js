@@ -1,5 +1,7 @@
 import { listBoxesToSign } from '../../src/model/signer-boxes';
 import { clearSessionSignatures, findNextSigner } from '../../src/model/signing-session';
+import { saveOpenDraft } from '../../src/state/autosave';
+import { duplicateDocument } from '../../src/state/document-actions';
 import { editDraft, selectCanUndo, selectDraft, undoEdit } from '../../src/state/draft-slice';
 import { selectRemainingUses } from '../../src/state/entitlement-slice';
 import { openDocument } from '../../src/state/open-document';
@@ -9,6 +11,7 @@ import {
   finishTurn,
   selectIsFrozen,
   selectIsGuestSigning,
+  selectIsSessionCounted,
   SIGN_TOGETHER_REQUEST,
   signBox,
   startGuestSigning,
@@ -81,24 +84,24 @@ describe('in guest mode', () => {
   });
 
   it('launches normally once the owner has left', async () => {
-    dispatch(endGuestSigning());
+    await dispatch(endGuestSigning());
 
     const { store } = await launchStore(app.device);
 
     expect(selectIsGuestSigning(store.getState())).toBe(false);
   });
 
-  it('removes the marks of an unfinished turn when the owner leaves', () => {
+  it('removes the marks of an unfinished turn when the owner leaves', async () => {
     signNextBox();
 
-    dispatch(endGuestSigning());
+    await dispatch(endGuestSigning());
 
     expect(selectDraft(getState()).signatures).toEqual({});
   });
 
   it('does not let undo bring cleared signatures back', async () => {
     await completeNextTurn();
-    dispatch(endGuestSigning());
+    await dispatch(endGuestSigning());
     dispatch(editDraft(clearSessionSignatures));
 
     dispatch(undoEdit());
@@ -118,5 +121,33 @@ describe('in guest mode', () => {
     await completeNextTurn();
 
     expect(getRemainingUses()).toBe(0);
+  });
+
+  it('keeps the free session when the first signature cannot be saved', async () => {
+    app.device.outcomes.disk = 'full';
+
+    await completeNextTurn();
+
+    expect(getRemainingUses()).toBe(1);
+  });
+
+  it('does not extend the free session to a duplicate of the document', async () => {
+    await completeNextTurn();
+    await dispatch(endGuestSigning());
+
+    await dispatch(openDocument(await dispatch(duplicateDocument(app.documentId))));
+
+    expect(selectIsSessionCounted(getState())).toBe(false);
+  });
+
+  it("relaunches into guest mode while an unfinished turn's marks are still stored", async () => {
+    signNextBox();
+    await dispatch(saveOpenDraft());
+    app.device.outcomes.disk = 'full';
+    await dispatch(endGuestSigning());
+
+    const { store } = await launchStore(app.device);
+
+    expect(selectIsGuestSigning(store.getState())).toBe(true);
   });
 });

@@ -1,11 +1,12 @@
 import { assignLine } from '../../src/model/box-assignment';
 import { editDraft, resetDraft, selectDraft, undoEdit } from '../../src/state/draft-slice';
 import { selectSelectedPlacementId, viewportMoved } from '../../src/state/editor-slice';
+import { sourceAdded } from '../../src/state/open-document-slice';
 import { pageAnalysisSlice } from '../../src/state/page-analysis-slice';
 import { selectUnsignedSignatureLines } from '../../src/state/signature-lines';
 import { createSigningTarget, placeSignature } from '../../src/state/signing';
 import { createStore } from '../../src/state/store';
-import { buildDraft } from '../../test-utils/builders';
+import { buildDraft, SOURCE_ID } from '../../test-utils/builders';
 import { buildLine, SIGNATURE } from '../../test-utils/signing';
 import { createTestDevice } from '../../test-utils/test-device';
 
@@ -61,6 +62,16 @@ describe('Apply to all', () => {
     signTarget({ appliesToAll: true });
 
     expect(listUnsignedIds()).toEqual(['witness', 'initials']);
+  });
+
+  it("skips a witness's signature field", () => {
+    const widgets = [{ pageIndex: 0, rect: { ...LINES[0].rect, y: 100 }, rotationDeg: 0 }];
+    const fields = [{ name: 'attester', type: 'signature', tooltip: 'Witness signature', widgets }];
+    store.dispatch(sourceAdded({ sourceId: SOURCE_ID, source: { fields } }));
+
+    signTarget({ appliesToAll: true });
+
+    expect(listUnsignedIds()).toContain(`${DRAFT.pages[0].id}/attester/0`);
   });
 
   it('skips a deselected line', () => {

@@ -1,8 +1,10 @@
 // Simulates a phone's photo of a sheet of paper on a desk.
 import { getQuadToRectHomography } from '../../src/imaging/perspective';
+import { scaleQuad } from '../../src/imaging/quad';
 import { createRandomGenerator, encodeJpeg } from './sample-canvas';
 
 const GRAIN_LINE_COUNT = 260;
+const CONTACT_SHADOW_FRACTION = 1 / 320;
 const NOISE_LEVELS = 10;
 const INK_REFLECTANCE = 0.12;
 const PAPER_REFLECTANCE = 0.95;
@@ -110,12 +112,24 @@ export function photographPaper({ createCanvas }, paperCanvas, scene) {
   const generateNumber = createRandomGenerator(seed);
   const canvas = createCanvas(size.width, size.height);
   const context = canvas.getContext('2d', { willReadFrequently: true });
-  const contactShadow = quad.map(({ x, y }) => ({ x: x + 3, y: y + 5 }));
+  const offset = CONTACT_SHADOW_FRACTION * size.height;
+  const contactShadow = quad.map(({ x, y }) => ({ x: x + 0.6 * offset, y: y + offset }));
   drawDesk(context, desk, generateNumber);
-  fillPolygon(context, contactShadow, { color: '#999999', blurRadius: 5 });
+  fillPolygon(context, contactShadow, { color: '#999999', blurRadius: offset });
   drawPaper(context, paperCanvas, quad);
   shadows.forEach(({ points, ...style }) => fillPolygon(context, points, style));
   drawLampLight(context);
   addSensorNoise(context, generateNumber);
   return encodeJpeg(canvas, 0.85);
+}
+
+/** Returns the same scene at factor times its resolution. */
+export function scaleScene(scene, factor) {
+  const size = { width: scene.size.width * factor, height: scene.size.height * factor };
+  const shadows = scene.shadows.map(shadow => ({
+    ...shadow,
+    points: scaleQuad(shadow.points, scene.size, size),
+    blurRadius: shadow.blurRadius * factor,
+  }));
+  return { ...scene, size, quad: scaleQuad(scene.quad, scene.size, size), shadows };
 }

@@ -3,7 +3,9 @@ import { DESKS, photographPaper } from './desk-photo';
 import { renderPageCanvases } from './sample-canvas';
 import { buildVendorForm } from './vendor-form';
 
-const PAPER_DPI = 130;
+const STAMP_DPI = 130;
+// The form is rendered at the resolution that it has in a photo of this much desk.
+const FORM_PHOTO_HEIGHT_INCHES = 15;
 const STAMP_PAPER_SIZE = 400;
 const STAMP_COLOR = rgb(0.72, 0.08, 0.14);
 
@@ -54,8 +56,8 @@ async function buildStampImpression() {
   return pdf.save();
 }
 
-async function photographPdf(renderer, pdfBytes, scene) {
-  const [paperCanvas] = await renderPageCanvases(renderer, pdfBytes, PAPER_DPI);
+async function photographPdf(renderer, pdfBytes, { scene, dpi }) {
+  const [paperCanvas] = await renderPageCanvases(renderer, pdfBytes, dpi);
   return photographPaper(renderer, paperCanvas, scene);
 }
 
@@ -64,11 +66,17 @@ export const SAMPLE_PHOTOS = {
   form: {
     fileName: 'Form on a desk.jpg',
     buildBytes: async (renderer, scene = FORM_PHOTO_SCENE) =>
-      photographPdf(renderer, await buildVendorForm(), scene),
+      photographPdf(renderer, await buildVendorForm(), {
+        scene,
+        dpi: scene.size.height / FORM_PHOTO_HEIGHT_INCHES,
+      }),
   },
   stamp: {
     fileName: 'Company stamp.jpg',
     buildBytes: async renderer =>
-      photographPdf(renderer, await buildStampImpression(), STAMP_PHOTO_SCENE),
+      photographPdf(renderer, await buildStampImpression(), {
+        scene: STAMP_PHOTO_SCENE,
+        dpi: STAMP_DPI,
+      }),
   },
 };

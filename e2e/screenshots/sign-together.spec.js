@@ -1,5 +1,6 @@
+import { SIGNATURE_LINE_Y } from '../../dev/samples/agreement';
 import { openFile } from '../support/documents';
-import { tapTool } from '../support/editor';
+import { tapPagePoint, tapTool } from '../support/editor';
 import { test } from '../support/screenshot-test';
 import {
   assignLineOnPage,
@@ -24,6 +25,8 @@ test('Sign together', async ({ phone, page, t, captureScreen }) => {
   await phone.tapControl(t('common.done'));
   await phone.tapControl(t('together.boxes.everyPageLabel'), 'checkbox');
   await captureScreen('together-boxes');
+  await tapPagePoint(phone, { x: 190, y: SIGNATURE_LINE_Y - 8 });
+  await captureScreen('together-box-selected');
 
   await phone.tapControl(t('together.boxes.start'));
   await phone.tapControl(t('together.handOver.start', { name: ANA }));

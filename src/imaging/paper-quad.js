@@ -1,5 +1,6 @@
 // Chooses the four straight edges that best enclose a sheet of paper. Lines: edge-lines.js.
 import clamp from 'lodash/clamp';
+import sum from 'lodash/sum';
 import { findEdgeLines, findEdgePoints } from './edge-lines';
 import {
   estimateHiddenSide,
@@ -12,15 +13,20 @@ import { createRectQuad, isConvexQuad } from './quad';
 
 // The normals of the top, right, bottom and left sides. They point into the paper.
 const SIDE_ANGLES = [Math.PI / 2, Math.PI, -Math.PI / 2, 0];
-const LINES_PER_SIDE = 4;
+const LINES_PER_SIDE = 6;
 
 const MIN_SIDE_FRACTION = 0.2;
 const MAX_OVERHANG_FRACTION = 0.25;
+const MAX_ESTIMATED_OVERHANG_FRACTION = 0.5;
 const MIN_SIDE_WEIGHT = 0.25;
 const SIDE_COST_PER_PIXEL = 0.2;
 const OVERRUN_START_PIXELS = 4;
 const OVERRUN_END_PIXELS = 24;
 const OVERRUN_COST = 4;
+const CORNER_LENGTH_PIXELS = 40;
+const MIN_CORNER_WEIGHT = 22;
+const CORNER_GAP_COST = 8;
+const FRAME_MEASUREMENT = { score: -20, startWeight: 0, endWeight: 0 };
 // Keeps the desk out of the crop where an edge is blurred or slightly curved.
 const INSET_PIXELS = 1;
 
@@ -52,9 +58,7 @@ function createEdgeSide(line, frameSides, maxPosition) {
 }
 
 /** A paper's edge ends at its corners. A shadow's edge or the grain of a desk runs past them. */
-function scoreSide({ angle, visibleRange, sumWeights }, startCorner, endCorner) {
-  const start = clamp(getPosition(angle, startCorner), ...visibleRange);
-  const end = clamp(getPosition(angle, endCorner), ...visibleRange);
+function scoreEdge(sumWeights, start, end) {
   const weight = sumWeights(start, end);
   if (weight <= MIN_SIDE_WEIGHT * (end - start)) {
     return -Infinity;
@@ -65,19 +69,43 @@ function scoreSide({ angle, visibleRange, sumWeights }, startCorner, endCorner) 
   return weight - SIDE_COST_PER_PIXEL * (end - start) - OVERRUN_COST * overrunWeight;
 }
 
-function scoreSides(sides, { width, height }) {
-  const corners = getCorners(sides);
+/** Returns the side's score, and the weights of its edge points next to each of its corners. */
+function measureSide({ angle, isFrame, visibleRange, sumWeights }, startCorner, endCorner) {
+  if (isFrame) {
+    return FRAME_MEASUREMENT;
+  }
+  const start = clamp(getPosition(angle, startCorner), ...visibleRange);
+  const end = clamp(getPosition(angle, endCorner), ...visibleRange);
+  return {
+    score: scoreEdge(sumWeights, start, end),
+    startWeight: sumWeights(start, start + CORNER_LENGTH_PIXELS),
+    endWeight: sumWeights(end - CORNER_LENGTH_PIXELS, end),
+  };
+}
+
+function isPlausibleQuad(corners, { width, height }, maxOverhangFraction) {
   const isNearFrame = ({ x, y }) =>
-    Math.max(Math.abs(x / width - 0.5), Math.abs(y / height - 0.5)) <= 0.5 + MAX_OVERHANG_FRACTION;
-  const minSideLength = MIN_SIDE_FRACTION * Math.min(width, height);
-  if (!corners.every(isNearFrame) || !isConvexQuad(corners, minSideLength)) {
+    Math.max(Math.abs(x / width - 0.5), Math.abs(y / height - 0.5)) <= 0.5 + maxOverhangFraction;
+  return (
+    corners.every(isNearFrame) && isConvexQuad(corners, MIN_SIDE_FRACTION * Math.min(width, height))
+  );
+}
+
+function scoreSides(sides, image) {
+  const corners = getCorners(sides);
+  if (!isPlausibleQuad(corners, image, MAX_OVERHANG_FRACTION)) {
     return -Infinity;
   }
-  return sides.reduce(
-    (score, side, index) =>
-      side.isFrame ? score : score + scoreSide(side, corners[index], corners[(index + 1) % 4]),
-    0,
+  const measurements = sides.map((side, index) =>
+    measureSide(side, corners[index], corners[(index + 1) % 4]),
   );
+  // An edge that neither adjacent side reaches belongs to some other object on the desk.
+  const scores = measurements.map(({ score }, index) => {
+    const cornerWeight =
+      measurements.at(index - 1).endWeight + measurements[(index + 1) % 4].startWeight;
+    return score - CORNER_GAP_COST * Math.max(0, MIN_CORNER_WEIGHT - cornerWeight);
+  });
+  return sum(scores);
 }
 
 /** Returns every choice of four sides in which the photo's frame stands in for at most one. */
@@ -122,11 +150,15 @@ export function findPaperQuad(image) {
   if (!best.sides) {
     return null;
   }
-  return getCorners(
+  const corners = getCorners(
     best.sides.map((side, index) =>
       side.isFrame
         ? estimateHiddenSide(best.sides, index, image)
         : { angle: side.angle, offset: side.offset + INSET_PIXELS },
     ),
   );
+  // Sides that converge sharply put the estimate of a hidden side far outside the photo.
+  return isPlausibleQuad(corners, image, MAX_ESTIMATED_OVERHANG_FRACTION)
+    ? corners
+    : getCorners(best.sides);
 }

@@ -1,7 +1,7 @@
 // A sheet's sides are four lines (edge-lines.js): top, right, bottom and left, with inward normals.
 import maxBy from 'lodash/maxBy';
+import { getDistance } from '../page-layout/distance';
 import { getFocalLength } from './perspective';
-import { getDistance } from './quad';
 
 export const getOffset = (angle, { x, y }) => x * Math.cos(angle) + y * Math.sin(angle);
 

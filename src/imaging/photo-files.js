@@ -42,7 +42,7 @@ export function getCropQuad({ quad, rotation, displaySize }, image) {
 }
 
 /**
- * Moves the picked file at path into parentDirectory and returns it as a photo, cropped to the paper
+ * Copies the picked file at path into parentDirectory and returns it as a photo, cropped to the paper
  * in it unless isCropped. Throws 'photo-unreadable'.
  */
 export async function importPhoto(fileSystem, { path, parentDirectory, isCropped = false }) {
@@ -72,6 +72,6 @@ export async function importPhoto(fileSystem, { path, parentDirectory, isCropped
   };
   await fileSystem.makeDirectory(photo.directory);
   await fileSystem.writeBase64(getDisplayPath(photo), displayBase64);
-  await fileSystem.moveFile(path, getOriginalPath(photo));
+  await fileSystem.copyFile(path, getOriginalPath(photo));
   return photo;
 }

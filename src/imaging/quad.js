@@ -1,5 +1,6 @@
 // A quad is four `{ x, y }` corners in pixels, clockwise from the top left.
 import { clampValue } from '../page-layout/box-geometry';
+import { getDistance } from '../page-layout/distance';
 
 const MIN_TURN_SINE = 0.2;
 const MIN_SIDE_FRACTION = 0.06;
@@ -31,11 +32,6 @@ export function getBoundingRect(points) {
   const ys = points.map(point => point.y);
   const [x, y] = [Math.min(...xs), Math.min(...ys)];
   return { x, y, width: Math.max(...xs) - x, height: Math.max(...ys) - y };
-}
-
-export function getDistance(start, end) {
-  'worklet';
-  return Math.hypot(end.x - start.x, end.y - start.y);
 }
 
 /** Returns whether quad turns clockwise at every corner and has no side under minSideLength. */

@@ -1,11 +1,11 @@
 // A stamp's design is `{ photo, removesBackground }`, where photo is as in photo-files.js.
 import { ImageFormat } from '@shopify/react-native-skia';
 import { zlibSync } from 'fflate';
+import { getDistance } from '../page-layout/distance';
 import { writeFileBytes } from '../services/file-bytes';
 import { correctLighting } from './lighting';
 import { extendColors } from './morphology';
 import { getCropAspectRatio, getCropQuad, getOriginalPath, processImageFile } from './photo-files';
-import { getDistance } from './quad';
 import { OPAQUE_COLOR_SHADER, renderShader, TRANSPARENT_PAPER_SHADER } from './shaders';
 import {
   cropImage,
@@ -99,4 +99,9 @@ export async function writeStampImage(fileSystem, design, directory) {
     await writeFileBytes(fileSystem, `${directory}/alpha.zlib`, zlibSync(alpha, { level: 1 }));
   }
   return size;
+}
+
+/** Resolves with the size in pixels of the stamp that writeStampImage wrote to directory. */
+export function readStampSize(fileSystem, directory) {
+  return processImageFile(fileSystem, `${directory}/color.jpg`, getImageSize);
 }

@@ -1,12 +1,13 @@
 // Turns strokes into filled outlines. The pad runs these worklets on the UI thread for each frame,
 // and a saved signature comes from the same calls, so it is exactly what the pad showed.
+import { getDistance } from '../page-layout/distance';
 import {
   composeMatrices,
   createRotation,
   invertMatrix,
   transformPoint,
 } from '../page-layout/matrix';
-import { getDistance, getHeading, getTurnAngle } from './ink-strokes';
+import { getHeading, getTurnAngle } from './ink-strokes';
 import { INK_STYLES } from './ink-styles';
 
 /** Path coordinates are integers, which keeps path data short. */

@@ -1,5 +1,6 @@
 // A stroke is a list of samples `{ x, y, timeMs, speed }`, in pad units from the pad's center.
 // These functions are worklets, because the pad records strokes on the UI thread.
+import { getDistance } from '../page-layout/distance';
 
 const MIN_SAMPLE_DISTANCE = 3;
 const MAX_MERGED_DISTANCE = 14;
@@ -7,11 +8,6 @@ const MAX_MERGED_TURN_RADIANS = 0.14;
 // Touch events can arrive in bursts, which would read as a very high speed.
 const MIN_SAMPLE_INTERVAL_MS = 4;
 const SPEED_SMOOTHING = 0.3;
-
-export function getDistance(from, to) {
-  'worklet';
-  return Math.hypot(to.x - from.x, to.y - from.y);
-}
 
 export function getHeading(from, to) {
   'worklet';

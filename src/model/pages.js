@@ -2,15 +2,16 @@ import { getDisplaySize } from '../page-layout/page-geometry';
 import { createId } from './create-id';
 import { removePlacements } from './placements';
 
+export const getPage = (draft, pageId) => draft.pages.find(page => page.id === pageId);
+
 /** Returns pages with page at index, and without any other page that has its id. */
-export function placeAtIndex(pages, page, index) {
+export function insertAtIndex(pages, page, index) {
   const otherPages = pages.filter(({ id }) => id !== page.id);
   return [...otherPages.slice(0, index), page, ...otherPages.slice(index)];
 }
 
 export function movePage(draft, { pageId, toIndex }) {
-  const movedPage = draft.pages.find(page => page.id === pageId);
-  return { ...draft, pages: placeAtIndex(draft.pages, movedPage, toIndex) };
+  return { ...draft, pages: insertAtIndex(draft.pages, getPage(draft, pageId), toIndex) };
 }
 
 export function getNextRotation(rotation) {

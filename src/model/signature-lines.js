@@ -1,12 +1,14 @@
 // A signature line is `{ id, pageId, kind, rect, dateRect, dateFieldName, label, isForOtherParty }`.
-// It can also have a box, if it is turned, and the emptyBoxId of the placement that it stands for.
+// It can also have a box, if it is rotated, and the emptyBoxId of the placement that it stands for.
 import groupBy from 'lodash/groupBy';
+import keyBy from 'lodash/keyBy';
 import minBy from 'lodash/minBy';
-import sortBy from 'lodash/sortBy';
 import { getBoxBounds } from '../page-layout/box-geometry';
 import { getWidgetBox } from '../page-layout/field-shapes';
+import { invertMatrix, transformRect } from '../page-layout/matrix';
+import { getBoxToPageMatrix } from '../page-layout/page-geometry';
 import { SIGNATURE_KINDS } from './signatures';
-import { getOverlapFraction, pickBox } from './signing-geometry';
+import { getOverlapFraction, pickBox, sortInReadingOrder } from './signing-geometry';
 
 const MIN_OVERLAP_FRACTION = 0.25;
 
@@ -74,6 +76,7 @@ function mergeOverlappingLines(lines) {
       match.label ??= line.label;
       match.emptyBoxId ??= line.emptyBoxId;
       match.isSigned ||= line.isSigned;
+      match.isForOtherParty ||= line.isForOtherParty;
     } else {
       mergedLines.push({ ...line });
     }
@@ -86,24 +89,34 @@ function mergeOverlappingLines(lines) {
  * map is complete, so a page that has taxLines gets no other line.
  */
 export function mergeSignatureLines({ pages, taxLines, otherLines }) {
-  const taxLineIds = new Set(taxLines.map(line => line.id));
+  const taxLinesById = keyBy(taxLines, 'id');
   const linesByPageId = groupBy([...taxLines, ...otherLines], 'pageId');
-  return pages.flatMap(page => {
-    const lines = mergeOverlappingLines(linesByPageId[page.id] ?? []);
-    const mappedLines = lines.filter(line => taxLineIds.has(line.id));
-    const pageLines = mappedLines.length > 0 ? mappedLines : lines;
-    return sortBy(
-      pageLines.filter(line => !line.isSigned),
-      ['rect.y', 'rect.x'],
-    );
+  const distinctLines = Object.values(linesByPageId).flatMap(pageLines => {
+    const lines = mergeOverlappingLines(pageLines);
+    const mappedLines = lines
+      .filter(line => line.id in taxLinesById)
+      .map(line => ({ ...line, isForOtherParty: taxLinesById[line.id].isForOtherParty }));
+    return mappedLines.length > 0 ? mappedLines : lines;
   });
+  return sortInReadingOrder(
+    distinctLines.filter(line => !line.isSigned),
+    pages,
+    getLineBox,
+  );
+}
+
+/** Returns the distance between the bottom edges of line and of bounds, in the line's own space. */
+function getBottomEdgeDistance(line, bounds) {
+  const lineBox = getLineBox(line);
+  const { y, height } = transformRect(invertMatrix(getBoxToPageMatrix(lineBox)), bounds);
+  return Math.abs(y + height - lineBox.height);
 }
 
 // A signature can overflow onto the line above, so the line nearest its bottom edge counts.
 function findLineUnder(lines, bounds) {
   return minBy(
     lines.filter(({ rect }) => isOverlapping(rect, bounds)),
-    ({ rect }) => Math.abs(rect.y + rect.height - (bounds.y + bounds.height)),
+    line => getBottomEdgeDistance(line, bounds),
   );
 }
 

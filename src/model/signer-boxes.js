@@ -1,10 +1,9 @@
 // Filling and emptying a signer's boxes. A filled box takes the size of its content, and keeps its
 // own frame in emptyBox.
-import sortBy from 'lodash/sortBy';
+import { getPage } from './pages';
 import { addSignature, DEFAULT_FONT_SIZE_POINTS, INK_COLORS, setPlacements } from './placements';
-import { getPage } from './signing';
 import { describeDate } from './signing-dates';
-import { fitSignatureToLine, pickBox } from './signing-geometry';
+import { fitSignatureToLine, pickBox, sortInReadingOrder } from './signing-geometry';
 
 const EMPTY_DATE = { content: '', date: null, fontSize: DEFAULT_FONT_SIZE_POINTS };
 const EMPTY_SIGNATURE = { signatureId: null, color: INK_COLORS.black };
@@ -15,11 +14,8 @@ export const isBoxFilled = box => Boolean(box.kind === 'date' ? box.content : bo
 
 /** Returns a signer's signature and initials boxes in reading order. Dates fill themselves. */
 export function listBoxesToSign(draft, signerId) {
-  const pageIndexesById = new Map(draft.pages.map((page, index) => [page.id, index]));
-  return sortBy(
-    draft.placements.filter(box => box.signerId === signerId && box.kind !== 'date'),
-    [box => pageIndexesById.get(box.pageId), 'y', 'x'],
-  );
+  const boxes = draft.placements.filter(box => box.signerId === signerId && box.kind !== 'date');
+  return sortInReadingOrder(boxes, draft.pages);
 }
 
 function mapSignerBoxes(draft, signerId, updateBox) {

@@ -9,8 +9,8 @@ import { fitTextToLine, getOverlapFraction } from './signing-geometry';
 const MIN_OVERLAP_FRACTION = 0.4;
 
 /**
- * Returns `{ box, dateFormat, field, detectedField }` for each place where line's date, or a part of
- * it, goes. Returns none if any of them has text. fields are those of the page's source.
+ * Returns `{ box, dateFormat, field, detectedField }` for each slot of line's date, or of a part of
+ * it. Returns none if any of them has text. fields are those of the page's source.
  */
 export function listEmptyDateSlots(draft, { line, page, fields }) {
   const findWidget = field =>
@@ -69,7 +69,7 @@ function fillDateSlot(draft, { slot, page, dateContext }) {
   return addPlacements(draft, [createPlacement({ pageId: page.id, kind: 'date', ...properties })]);
 }
 
-/** Writes the date of line. Returns draft itself if line has no empty place that fits one. */
+/** Writes the date of line. Returns draft itself if line has no empty slot that fits one. */
 export function dateLine(draft, { line, page, fields, dateContext }) {
   return listEmptyDateSlots(draft, { line, page, fields }).reduce(
     (datedDraft, slot) => fillDateSlot(datedDraft, { slot, page, dateContext }),

@@ -1,10 +1,18 @@
 // Where a signature and its date go. A box is `{ x, y, width, height, rotationDeg }` in page space,
 // and its bottom edge is the line that is signed.
 import clamp from 'lodash/clamp';
+import groupBy from 'lodash/groupBy';
 import pick from 'lodash/pick';
-import { centerBox, getCenter, keepBoxOnPage, normalizeDegrees } from '../page-layout/box-geometry';
-import { transformPoint } from '../page-layout/matrix';
-import { getBoxToPageMatrix } from '../page-layout/page-geometry';
+import sortBy from 'lodash/sortBy';
+import {
+  centerBox,
+  getBoxBounds,
+  getCenter,
+  keepBoxOnPage,
+  normalizeDegrees,
+} from '../page-layout/box-geometry';
+import { transformPoint, transformRect } from '../page-layout/matrix';
+import { getBoxToPageMatrix, getPageToDisplayMatrix } from '../page-layout/page-geometry';
 import { measurePlacedText } from '../page-layout/placed-text-layout';
 import { DEFAULT_FONT_SIZE_POINTS } from './placements';
 
@@ -31,6 +39,15 @@ export function getOverlapFraction(first, second) {
     Math.max(first[start], second[start]);
   const area = Math.max(0, getOverlap('x', 'width')) * Math.max(0, getOverlap('y', 'height'));
   return area && area / Math.min(first.width * first.height, second.width * second.height);
+}
+
+/** Sorts items, which have a pageId, by page and then from the displayed top left of getBox(item). */
+export function sortInReadingOrder(items, pages, getBox = item => item) {
+  const itemsByPageId = groupBy(items, 'pageId');
+  return pages.flatMap(page => {
+    const getRect = item => transformRect(getPageToDisplayMatrix(page), getBoxBounds(getBox(item)));
+    return sortBy(itemsByPageId[page.id], [item => getRect(item).y, item => getRect(item).x]);
+  });
 }
 
 /** Returns a box of size around center, upright on the page as the user has rotated it. */

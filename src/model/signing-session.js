@@ -74,6 +74,11 @@ function updateSigner(draft, signerId, changes) {
 /** Records that the session has been counted against the free limit, so it can always be finished. */
 export const markCounted = draft => updateSession(draft, { isCounted: true });
 
+/** A copy of a document has a session of its own, which the original's free use does not cover. */
+export function markUncounted(draft) {
+  return draft.signingSession === null ? draft : updateSession(draft, { isCounted: false });
+}
+
 /** Ends a turn. Returns draft itself while one of the signer's boxes is empty. */
 export function markSigned(draft, { signerId, signedAt }) {
   if (!listBoxesToSign(draft, signerId).every(isBoxFilled)) {

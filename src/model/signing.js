@@ -1,3 +1,4 @@
+import { getPage } from './pages';
 import { addPlacements, addSignature, createPlacement, removePlacements } from './placements';
 import { getLineBox } from './signature-lines';
 import { dateLine } from './signing-dates';
@@ -7,8 +8,6 @@ import {
   DEFAULT_BOX_SIZES,
   fitSignatureToLine,
 } from './signing-geometry';
-
-export const getPage = (draft, pageId) => draft.pages.find(page => page.id === pageId);
 
 /** Returns `{ line, page, fields }`. sources maps each source id to `{ fields }`. */
 export function getLineContext(draft, line, sources) {
@@ -43,9 +42,8 @@ export function signLines(draft, { signature, lines, sources, dateContext }) {
   };
 }
 
-/** Centers signature on point (`{ pageId, x, y }`). Returns what signLines returns. */
-export function signAtPoint(draft, { signature, point }) {
-  const page = getPage(draft, point.pageId);
+/** Centers signature on point, in page's space. Returns what signLines returns. */
+export function signAtPoint(draft, { signature, page, point }) {
   const size = computeNaturalSize(signature, DEFAULT_BOX_SIZES[signature.kind]);
   const placements = [
     createSignaturePlacement(signature, page, createBoxAround(page, point, size)),

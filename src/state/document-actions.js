@@ -1,3 +1,4 @@
+import { markUncounted } from '../model/signing-session';
 import { removeTemporaryPath } from '../storage/directories';
 import { DOCUMENTS, getDocumentCacheDirectory, getDocumentPaths } from '../storage/document-paths';
 import { removeItem } from '../storage/item-repository';
@@ -35,7 +36,7 @@ export function duplicateDocument(documentId) {
   return (dispatch, getState, services) =>
     getAutosave(services).enqueueTask(async () => {
       const { title } = selectDocument(getState(), documentId);
-      const draft = await dispatch(readLatestDraft(documentId));
+      const draft = markUncounted(await dispatch(readLatestDraft(documentId)));
       const fromPaths = getDocumentPaths(services, documentId);
       return dispatch(copyToNewDocument({ title, draft, fromPaths }));
     });

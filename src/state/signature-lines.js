@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { namesOtherParty } from '../detection/other-parties';
 import {
   listFieldLines,
   listPlacementLines,
@@ -12,7 +13,11 @@ import { selectTaxSignatureLines } from './tax-form-selectors';
 
 const selectFieldLines = createSelector(
   [selectPages, state => selectOpenDocument(state).sources],
-  listFieldLines,
+  (pages, sources) =>
+    listFieldLines(pages, sources).map(line => ({
+      ...line,
+      isForOtherParty: namesOtherParty(line.label ?? '', []),
+    })),
 );
 
 /** Returns the open document's known signature lines, in reading order. */

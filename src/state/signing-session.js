@@ -95,23 +95,33 @@ export function finishTurn() {
       endTurn((draft, signerId) => markSigned(draft, { signerId, signedAt })),
     );
     const isFirstSignature = !wasCounted && selectIsSessionCounted(getState());
-    // Counting after the save means that a crash cannot cost the free session.
-    await saving;
-    if (isFirstSignature) {
+    // Counting only a saved signature means that a crash cannot cost the free session.
+    if ((await saving) && isFirstSignature) {
       dispatch(consumeFreeUse(SIGN_TOGETHER_REQUEST));
     }
   };
 }
 
+/** Resolves with whether the stored draft is free of an unfinished turn's marks. */
+function discardUnfinishedTurn() {
+  return async (dispatch, getState) => {
+    const draft = selectDraft(getState());
+    if (draft === null || !findNextSigner(draft)) {
+      return true;
+    }
+    dispatch(startTurn());
+    return dispatch(endTurn(resetSigner));
+  };
+}
+
 /** Leaves guest mode. A signer who has not finished has not agreed, so their marks are removed. */
 export function endGuestSigning() {
-  return (dispatch, getState, services) => {
-    if (selectDraft(getState()) && findNextSigner(selectDraft(getState()))) {
-      dispatch(startTurn());
-      dispatch(endTurn(resetSigner));
+  return async (dispatch, getState, services) => {
+    // A full disk must not lock the owner out, so a failed save only keeps the stored guest mode.
+    if (await dispatch(discardUnfinishedTurn())) {
+      removeGuestDocumentId(services);
     }
     dispatch(resetDraft(selectDraft(getState())));
-    removeGuestDocumentId(services);
     dispatch(guestDocumentChanged(null));
   };
 }

@@ -2,7 +2,8 @@ import { getRegionDateFormat, getToday } from '../model/date-formats';
 import { signAtPoint, signLines } from '../model/signing';
 import { getBoxBounds, resizeBox } from '../page-layout/box-geometry';
 import { editDraft, selectDraft } from './draft-slice';
-import { placementSelected, revealRequested, selectViewportCenter } from './editor-slice';
+import { placementSelected, revealRequested } from './editor-slice';
+import { selectInsertionTarget } from './insertion-target';
 import { selectOpenDocument } from './open-document-slice';
 import { selectUnsignedSignatureLines } from './signature-lines';
 
@@ -36,11 +37,6 @@ function selectTargetLines(state, kind, { lineId, appliesToAll, excludedLineIds 
   );
 }
 
-function selectPointInView(state) {
-  const [{ id, width, height }] = selectDraft(state).pages;
-  return selectViewportCenter(state) ?? { pageId: id, x: width / 2, y: height / 2 };
-}
-
 function getRectToReveal(placement) {
   const { width, height } = placement;
   return getBoxBounds(resizeBox(placement, { width, height: height + TOAST_CLEARANCE_POINTS }));
@@ -62,7 +58,7 @@ export function placeSignature({ signature, target, language }) {
             sources: selectOpenDocument(state).sources,
             dateContext: createDateContext(services, language),
           })
-        : signAtPoint(selectDraft(state), { signature, point: selectPointInView(state) });
+        : signAtPoint(selectDraft(state), { signature, ...selectInsertionTarget(state) });
     if (!dispatch(editDraft(() => draft))) {
       return null;
     }

@@ -1,8 +1,10 @@
-// A saved stamp is `{ id, size }` and a directory of the files that writeStampImage writes.
-import { writeStampImage } from '../imaging/stamp-image';
+// A saved stamp is `{ id, size }`, and exists when its directory does. The key-value record is only
+// an index of the order and the sizes. A directory appears and disappears in one move.
+import difference from 'lodash/difference';
+import { readStampSize, writeStampImage } from '../imaging/stamp-image';
 import { createId } from '../model/create-id';
-import { clearDirectory } from './directories';
-import { getCollectionDirectory } from './document-paths';
+import { listEntryNames, removeTemporaryPath } from './directories';
+import { createStagingPath, getCollectionDirectory } from './document-paths';
 import { readRecord, writeRecord } from './key-value-records';
 
 const STAMPS = 'stamps';
@@ -10,37 +12,36 @@ const STAMPS = 'stamps';
 export const getStampDirectory = (services, stampId) =>
   `${getCollectionDirectory(services, STAMPS)}/${stampId}`;
 
-/** Returns the saved stamps, newest first. */
-export function readStamps(services) {
-  return readRecord(services, STAMPS)?.stamps ?? [];
-}
-
-/** Also removes what a failed or interrupted save has left. */
-function removeUnlistedDirectories(services) {
-  const listedPaths = readStamps(services).map(({ id }) => getStampDirectory(services, id));
-  return clearDirectory(services.fileSystem, getCollectionDirectory(services, STAMPS), listedPaths);
+/** Resolves with the saved stamps, newest first. Any that the index has lost come last. */
+export async function readStamps(services) {
+  const { fileSystem } = services;
+  const ids = await listEntryNames(fileSystem, getCollectionDirectory(services, STAMPS));
+  const stamps = (readRecord(services, STAMPS)?.stamps ?? []).filter(({ id }) => ids.includes(id));
+  const indexedIds = stamps.map(stamp => stamp.id);
+  for (const id of difference(ids, indexedIds)) {
+    stamps.push({ id, size: await readStampSize(fileSystem, getStampDirectory(services, id)) });
+  }
+  return stamps;
 }
 
 /** Saves design (imaging/stamp-image.js) and resolves with the stamp. */
 export async function saveStamp(services, design) {
-  const id = createId();
+  const { fileSystem } = services;
+  const stagedPath = createStagingPath(services);
   try {
-    const size = await writeStampImage(
-      services.fileSystem,
-      design,
-      getStampDirectory(services, id),
-    );
-    writeRecord(services, STAMPS, { stamps: [{ id, size }, ...readStamps(services)] });
-    return { id, size };
+    const stamp = { id: createId(), size: await writeStampImage(fileSystem, design, stagedPath) };
+    writeRecord(services, STAMPS, { stamps: [stamp, ...(await readStamps(services))] });
+    await fileSystem.makeDirectory(getCollectionDirectory(services, STAMPS));
+    await fileSystem.moveFile(stagedPath, getStampDirectory(services, stamp.id));
+    return stamp;
   } finally {
-    await removeUnlistedDirectories(services);
+    await removeTemporaryPath(fileSystem, stagedPath);
   }
 }
 
 /** Documents hold their own copies, so this changes none of them. */
 export async function removeStamp(services, stampId) {
-  writeRecord(services, STAMPS, {
-    stamps: readStamps(services).filter(({ id }) => id !== stampId),
-  });
-  await removeUnlistedDirectories(services);
+  const stagedPath = createStagingPath(services);
+  await services.fileSystem.moveFile(getStampDirectory(services, stampId), stagedPath);
+  await removeTemporaryPath(services.fileSystem, stagedPath);
 }

@@ -2,10 +2,10 @@ import { DashPathEffect, Group, RoundedRect } from '@shopify/react-native-skia';
 import { memo, useState } from 'react';
 import { DocumentViewport } from '../../canvas/document-viewport';
 import { DraftOverlay } from '../../canvas/draft-overlay';
+import { findTappedBox } from '../../canvas/find-tapped-box';
 import { toSkiaMatrix } from '../../canvas/shape';
 import { getBoxToPageMatrix } from '../../page-layout/page-geometry';
 import { useTheme } from '../../theme/theme-context';
-import { findTappedBox } from '../sign-together/find-tapped-box';
 import { createFirstFieldRequest } from './first-field-request';
 
 const CORNER_RADIUS_POINTS = 2;

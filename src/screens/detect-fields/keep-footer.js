@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import { ViewportFooter } from '../../canvas/viewport-footer';
 import { AppText } from '../../components/app-text';
 import { Button } from '../../components/button';
 import { useToast } from '../../components/toast-provider';
@@ -11,7 +12,6 @@ import { revealRequested } from '../../state/editor-slice';
 import { selectIsProOwned } from '../../state/entitlement-slice';
 import { MAX_BAR_FONT_SCALE } from '../../theme/tokens';
 import { useEnsureEditable } from '../sign-together/use-ensure-editable';
-import { ViewportFooter } from '../sign-together/viewport-footer';
 import { createFirstFieldRequest } from './first-field-request';
 
 /** Counts placements and adds them to the draft, which needs Pro. */

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/app-text';
 import { Button } from '../../components/button';
 import { ButtonRow } from '../../components/button-row';
+import { StepHeader } from '../../components/step-header';
 import { createRectQuad } from '../../imaging/quad';
 import { CropStage } from './crop-stage';
 import { PreviewLayout } from './preview-layout';
-import { StepHeader } from './step-header';
 
 /** Lets the user move the four corners of photo's quad, and calls onApply(quad). */
 export function CropStep({ photo, hint, onApply, onCancel }) {

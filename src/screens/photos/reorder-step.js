@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button';
 import { ScreenFooter } from '../../components/screen';
+import { StepHeader } from '../../components/step-header';
 import { PageList } from '../pages/page-list';
 import { PhotoImage } from './photo-image';
-import { StepHeader } from './step-header';
 
 export function ReorderStep({ photoList, onClose }) {
   const { t } = useTranslation();

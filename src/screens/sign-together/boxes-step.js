@@ -1,15 +1,16 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSharedValue } from 'react-native-reanimated';
 import { useDispatch, useSelector } from 'react-redux';
 import { PageAnchor } from '../../canvas/page-anchor';
+import { SelectionFrame } from '../../canvas/selection-frame';
+import { ViewportFooter } from '../../canvas/viewport-footer';
 import { ActionBar, ActionBarItem } from '../../components/action-bar';
 import { AppText } from '../../components/app-text';
 import { Button } from '../../components/button';
 import { useDialogs } from '../../components/dialog-provider';
-import { Header, HeaderBackButton } from '../../components/header';
 import { Screen } from '../../components/screen';
-import { useBackHandler } from '../../components/use-back-handler';
+import { StepHeader } from '../../components/step-header';
 import { getLineBox } from '../../model/signature-lines';
 import { listBoxesToSign } from '../../model/signer-boxes';
 import { listSigners } from '../../model/signing-session';
@@ -22,7 +23,6 @@ import { SessionViewport } from './session-viewport';
 import { SignerPicker } from './signer-picker';
 import { useBoxAssignment } from './use-box-assignment';
 import { useStartSession } from './use-start-session';
-import { ViewportFooter } from './viewport-footer';
 
 const ICONS_BY_KIND = {
   signature: 'draw',
@@ -41,10 +41,10 @@ export function BoxesStep({ draft, onBack }) {
   const [revealRequest, setRevealRequest] = useState(null);
   const signer = signers.find(({ id }) => id === signerId);
   const assignment = useBoxAssignment(draft, signerId);
-  useBackHandler(useIsFocused(), onBack);
+  const { selectedBox } = assignment;
 
   function handleTap(tap) {
-    assignment.toggleBoxAt(tap, kind);
+    assignment.selectOrAddBox(tap, kind);
     return true;
   }
 
@@ -55,7 +55,7 @@ export function BoxesStep({ draft, onBack }) {
 
   return (
     <Screen testID="signer-boxes">
-      <Header title={t('together.boxes.title')} left={<HeaderBackButton onPress={onBack} />} />
+      <StepHeader title={t('together.boxes.title')} onBack={onBack} />
       <BoxTools
         kind={kind}
         assignment={assignment}
@@ -78,6 +78,13 @@ export function BoxesStep({ draft, onBack }) {
         onSettle={({ pageId }) => dispatch(findPageRules(pageId))}
       >
         <FreeLines />
+        {selectedBox && (
+          <BoxHandles
+            key={selectedBox.id}
+            box={selectedBox}
+            onRemove={assignment.removeSelectedBox}
+          />
+        )}
       </SessionViewport>
       <ViewportFooter
         status={<SignerPicker draft={draft} selectedId={signerId} onSelect={setSignerId} />}
@@ -136,10 +143,15 @@ function FreeLines() {
   ));
 }
 
+function BoxHandles({ box, onRemove }) {
+  const dragResult = useSharedValue(null);
+  return <SelectionFrame placement={box} dragResult={dragResult} onRemove={onRemove} />;
+}
+
 function StartButton({ draft, onSignerWithoutBox }) {
   const { t } = useTranslation();
   const { showAlert } = useDialogs();
-  const { isStarting, startSession } = useStartSession();
+  const startSession = useStartSession();
 
   function handlePress() {
     const signer = listSigners(draft).find(({ id }) => listBoxesToSign(draft, id).length === 0);
@@ -154,7 +166,7 @@ function StartButton({ draft, onSignerWithoutBox }) {
     });
   }
 
-  return <Button label={t('together.boxes.start')} isBusy={isStarting} onPress={handlePress} />;
+  return <Button label={t('together.boxes.start')} onPress={handlePress} />;
 }
 
 const useStyles = createThemedStyles(colors => ({

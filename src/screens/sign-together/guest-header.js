@@ -14,7 +14,7 @@ export function useLeaveSession() {
   const authenticateOwner = useAuthentication();
   return async function leaveSession() {
     if (await authenticateOwner(t('together.leave.prompt'))) {
-      dispatch(endGuestSigning());
+      await dispatch(endGuestSigning());
     } else {
       showToast(t('together.leave.failed'));
     }

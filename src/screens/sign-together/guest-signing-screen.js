@@ -46,6 +46,14 @@ export function GuestSigningScreen({ navigation }) {
     }
   }, [dispatch, documentId, isGuestSigning, navigation]);
 
+  // After a rendering error the screen restarts at the hand-over, from which the owner can leave.
+  useEffect(
+    () => () => {
+      dispatch(activeSignerChanged(null));
+    },
+    [dispatch],
+  );
+
   return <GuestStep documentId={documentId} />;
 }
 

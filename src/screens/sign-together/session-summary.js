@@ -18,7 +18,7 @@ export function SessionSummary({ draft }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const ensureEditable = useEnsureEditable();
-  const { isStarting, startSession } = useStartSession();
+  const startSession = useStartSession();
   const signers = listSigners(draft);
   const signedCount = signers.length - listMissingSigners(draft).length;
   const isComplete = signedCount === signers.length;
@@ -52,7 +52,7 @@ export function SessionSummary({ draft }) {
         {isComplete ? (
           <Button label={t('common.done')} onPress={() => navigation.goBack()} />
         ) : (
-          <Button label={t('together.summary.resume')} isBusy={isStarting} onPress={startSession} />
+          <Button label={t('together.summary.resume')} onPress={startSession} />
         )}
       </ScreenFooter>
     </Screen>

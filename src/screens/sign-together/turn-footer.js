@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
+import { ViewportFooter } from '../../canvas/viewport-footer';
 import { AppText } from '../../components/app-text';
 import { Button } from '../../components/button';
 import { ButtonRow } from '../../components/button-row';
 import { useDialogs } from '../../components/dialog-provider';
 import { finishTurn, restartTurn } from '../../state/signing-session';
 import { MAX_BAR_FONT_SCALE } from '../../theme/tokens';
-import { ViewportFooter } from './viewport-footer';
 
 function describeTurn(t, { phase, nextBox, boxCount, filledCount }, pages) {
   if (!nextBox) {

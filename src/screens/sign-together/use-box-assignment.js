@@ -1,4 +1,6 @@
+import { useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
+import { findTappedBox } from '../../canvas/find-tapped-box';
 import {
   addBoxAtPoint,
   addInitialsToEveryPage,
@@ -8,6 +10,7 @@ import {
   removeInitials,
 } from '../../model/box-assignment';
 import { getRegionDateFormat } from '../../model/date-formats';
+import { findPlacement } from '../../model/placements';
 import { getLineBox } from '../../model/signature-lines';
 import { useServices } from '../../services/services-context';
 import { editDraft } from '../../state/draft-slice';
@@ -18,7 +21,6 @@ import {
   selectUnsignedSignatureLines,
 } from '../../state/signature-lines';
 import { selectFormDateFormat } from '../../state/tax-form-selectors';
-import { findTappedBox } from './find-tapped-box';
 
 /** Returns the edits with which the owner gives boxes to a signer and takes them away. */
 export function useBoxAssignment(draft, signerId) {
@@ -27,6 +29,8 @@ export function useBoxAssignment(draft, signerId) {
   const { sources } = useSelector(selectOpenDocument);
   const freeLines = useSelector(selectUnsignedSignatureLines);
   const placementsByLineId = useSelector(selectPlacementsByLineId);
+  const [selectedBoxId, setSelectedBoxId] = useState(null);
+  const selectedBox = findPlacement(draft, selectedBoxId);
   const isEveryPageInitialed = hasInitialsOnEveryPage(draft, signerId);
 
   const getDateFormat = pageId =>
@@ -46,13 +50,15 @@ export function useBoxAssignment(draft, signerId) {
     applyDraft(box?.signerId === signerId ? freedDraft : assignLine(freedDraft, assignment));
   }
 
-  /** Removes the box under tap, or assigns the line under it, or adds a box of kind there. */
-  function toggleBoxAt(tap, kind) {
+  /** Selects the box under tap, or else deselects, assigns the line under it or adds a box of kind. */
+  function selectOrAddBox(tap, kind) {
     const signerBoxes = draft.placements.filter(placement => placement.signerId !== null);
     const lineBoxes = freeLines.map(line => ({ ...getLineBox(line), pageId: line.pageId, line }));
     const tappedBox = findTappedBox([...signerBoxes, ...lineBoxes], tap);
     if (tappedBox?.signerId) {
-      applyDraft(removeBox(draft, tappedBox.id));
+      setSelectedBoxId(tappedBox.id);
+    } else if (selectedBox) {
+      setSelectedBoxId(null);
     } else if (tappedBox && kind !== 'date') {
       toggleLine(tappedBox.line);
     } else {
@@ -73,5 +79,12 @@ export function useBoxAssignment(draft, signerId) {
     applyDraft((isEveryPageInitialed ? removeInitials : addInitialsToEveryPage)(draft, signerId));
   }
 
-  return { isEveryPageInitialed, toggleLine, toggleBoxAt, toggleInitials };
+  return {
+    selectedBox,
+    isEveryPageInitialed,
+    selectOrAddBox,
+    removeSelectedBox: () => applyDraft(removeBox(draft, selectedBoxId)),
+    toggleLine,
+    toggleInitials,
+  };
 }

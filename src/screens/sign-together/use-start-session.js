@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { useDialogs } from '../../components/dialog-provider';
@@ -18,31 +17,26 @@ export function useSessionGate() {
   return () => isCounted || checkProGate(SIGN_TOGETHER_REQUEST);
 }
 
-/** startSession starts or resumes the open draft's session, in place of the current screen. */
+/** Returns startSession(), which replaces the current screen with the open draft's session. */
 export function useStartSession() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const showToast = useToast();
-  const { showError } = useDialogs();
+  const { runBusyTask } = useDialogs();
   const checkSessionGate = useSessionGate();
-  const [isStarting, setIsStarting] = useState(false);
 
-  async function startSession() {
-    if (!checkSessionGate()) {
-      return;
-    }
-    setIsStarting(true);
-    try {
-      await dispatch(startGuestSigning());
-      navigation.replace('GuestSigning');
-      // This also replaces any toast of the owner's that still offers an action.
-      showToast(t('together.boxes.started'));
-    } catch (error) {
-      setIsStarting(false);
-      showError(error);
-    }
+  async function enterGuestMode() {
+    await dispatch(startGuestSigning());
+    navigation.replace('GuestSigning');
+    // This also replaces any toast of the owner's that still offers an action.
+    showToast(t('together.boxes.started'));
   }
 
-  return { isStarting, startSession };
+  return function startSession() {
+    if (checkSessionGate()) {
+      // The busy dialog blocks Back, and any edit that the save would miss.
+      runBusyTask({ title: t('together.title') }, enterGuestMode);
+    }
+  };
 }

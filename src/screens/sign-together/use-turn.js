@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
+import { findTappedBox } from '../../canvas/find-tapped-box';
 import { useToast } from '../../components/toast-provider';
 import { isBoxFilled, listBoxesToSign } from '../../model/signer-boxes';
 import { listSigners } from '../../model/signing-session';
 import { getBoxBounds } from '../../page-layout/box-geometry';
 import { signBox } from '../../state/signing-session';
-import { findTappedBox } from './find-tapped-box';
 
 // Long enough to see a mark land before the pages move on to the next box.
 const ADVANCE_DELAY_MS = 450;

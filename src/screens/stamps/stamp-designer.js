@@ -3,12 +3,12 @@ import { useSelector } from 'react-redux';
 import { ActionBar, ActionBarItem } from '../../components/action-bar';
 import { Button } from '../../components/button';
 import { Card } from '../../components/card';
+import { StepHeader } from '../../components/step-header';
 import { SwitchRow } from '../../components/switch-row';
 import { getNextRotation } from '../../model/pages';
 import { selectIsProOwned } from '../../state/entitlement-slice';
 import { CropStep } from '../photos/crop-step';
 import { PreviewLayout } from '../photos/preview-layout';
-import { StepHeader } from '../photos/step-header';
 import { StampOnPage } from './stamp-on-page';
 
 /** stampDesign is the result of useStampDesign. */

@@ -7,12 +7,12 @@ import { getBoxBounds } from '../../page-layout/box-geometry';
 import { fitSize } from '../../page-layout/fit-size';
 import { transformRect } from '../../page-layout/matrix';
 import { getDisplaySize, getPageToDisplayMatrix } from '../../page-layout/page-geometry';
-import { selectStampTarget } from '../../state/place-stamp';
+import { selectInsertionTarget } from '../../state/insertion-target';
 
 /** Shows preview (`{ uri, size }`) where it would be placed, without changing the draft. */
 export function StampOnPage({ preview, bounds }) {
   const { t } = useTranslation();
-  const target = useSelector(selectStampTarget);
+  const target = useSelector(selectInsertionTarget);
   if (!target) {
     return null;
   }

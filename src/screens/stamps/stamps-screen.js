@@ -35,11 +35,18 @@ function NoStamps({ libraryAction, cameraAction }) {
   );
 }
 
-export function StampsScreen() {
+export function StampsScreen({ navigation }) {
   const { t } = useTranslation();
-  const { stamps, placeSavedStamp, saveAndPlaceDesign, deleteStamp } = useStamps();
   const stampDesign = useStampDesign();
+  const { stamps, placeSavedStamp, saveAndPlaceDesign, deleteStamp } = useStamps({
+    onPlaced: closeScreen,
+  });
   useSwipeBackDisabled();
+
+  function closeScreen() {
+    stampDesign.allowLeaving();
+    navigation.goBack();
+  }
 
   if (stampDesign.design) {
     return (
@@ -61,9 +68,10 @@ export function StampsScreen() {
   return (
     <Screen testID="stamps-screen">
       <Header title={t('stamps.title')} />
-      {stamps.length === 0 ? (
+      {stamps?.length === 0 && (
         <NoStamps libraryAction={libraryAction} cameraAction={cameraAction} />
-      ) : (
+      )}
+      {stamps?.length > 0 && (
         <>
           <ActionBar>
             <ActionBarItem {...libraryAction} />

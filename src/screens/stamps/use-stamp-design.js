@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDialogs } from '../../components/dialog-provider';
+import { useDiscardConfirmation } from '../../components/use-discard-confirmation';
 import { importPhoto } from '../../imaging/photo-files';
 import { renderStampPreview } from '../../imaging/stamp-image';
 import { useServices } from '../../services/services-context';
@@ -19,6 +20,12 @@ export function useStampDesign() {
   const parentDirectory = usePhotoDirectory();
   const pickPhotoFiles = usePhotoPicker();
   const [design, setDesign] = useState(null);
+  const discardQuestion = {
+    title: t('stamps.discard.title'),
+    message: t('stamps.discard.message'),
+  };
+  // discardDesign asks on Back. This asks when a file from another app replaces the screen.
+  const allowLeaving = useDiscardConfirmation(design !== null, discardQuestion);
   const runImaging = task => runBusyTask({ title: t('photos.preparing') }, task);
 
   async function startDesign(source) {
@@ -41,8 +48,7 @@ export function useStampDesign() {
 
   async function discardDesign() {
     const isConfirmed = await askConfirmation({
-      title: t('stamps.discard.title'),
-      message: t('stamps.discard.message'),
+      ...discardQuestion,
       cancelLabel: t('common.keepEditing'),
       confirmLabel: t('common.discard'),
       isDestructive: true,
@@ -60,5 +66,6 @@ export function useStampDesign() {
     startCropping: () => setDesign({ ...design, isCropping: true }),
     cancelCropping: () => setDesign(design.preview ? { ...design, isCropping: false } : null),
     discardDesign,
+    allowLeaving,
   };
 }

@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { useDialogs } from '../../components/dialog-provider';
@@ -10,24 +9,30 @@ import { placeStamp } from '../../state/place-stamp';
 import { readStamps, removeStamp, saveStamp } from '../../storage/stamp-repository';
 import { useEnsureEditable } from '../sign-together/use-ensure-editable';
 
-/** Returns the saved stamps and the actions on them. Placing one returns to the editor. */
-export function useStamps() {
+/** Returns the saved stamps, which are null while they load, and the actions on them. */
+export function useStamps({ onPlaced }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const dispatch = useDispatch();
   const services = useServices();
   const { askConfirmation, runBusyTask, showError } = useDialogs();
   const showToast = useToast();
   const checkProGate = useProGate();
   const ensureEditable = useEnsureEditable();
-  const [stamps, setStamps] = useState(() => readStamps(services));
+  const [stamps, setStamps] = useState(null);
+
+  useEffect(() => {
+    readStamps(services).then(setStamps, error => {
+      setStamps([]);
+      showError(error);
+    });
+  }, [services, showError]);
 
   async function placeIfAllowed(getStamp) {
     if (checkProGate({ feature: 'stamps' }) && (await ensureEditable())) {
       await runBusyTask({ title: t('stamps.placing') }, async () => {
         await dispatch(placeStamp(await getStamp()));
         showToast(t('stamps.placed'));
-        navigation.goBack();
+        onPlaced();
       });
     }
   }
@@ -40,8 +45,10 @@ export function useStamps() {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await removeStamp(services, stamp.id).then(() => showToast(t('stamps.deleted')), showError);
-      setStamps(readStamps(services));
+      await removeStamp(services, stamp.id).then(() => {
+        setStamps(stamps.filter(({ id }) => id !== stamp.id));
+        showToast(t('stamps.deleted'));
+      }, showError);
     }
   }
 

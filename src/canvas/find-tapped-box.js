@@ -1,5 +1,5 @@
 import minBy from 'lodash/minBy';
-import { getDistanceToBox } from '../../page-layout/box-geometry';
+import { getDistanceToBox } from '../page-layout/box-geometry';
 
 // In screen points. It brings a low box up to the size of a touch target.
 const TAP_TOLERANCE = 15;

@@ -1,8 +1,9 @@
-import { Header, HeaderBackButton } from '../../components/header';
-import { useBackHandler } from '../../components/use-back-handler';
+import { useIsFocused } from '@react-navigation/native';
+import { Header, HeaderBackButton } from './header';
+import { useBackHandler } from './use-back-handler';
 
 /** The header of a step inside a screen. Back leaves the step and not the screen. */
 export function StepHeader({ title, onBack }) {
-  useBackHandler(true, onBack);
+  useBackHandler(useIsFocused(), onBack);
   return <Header title={title} left={<HeaderBackButton onPress={onBack} />} />;
 }

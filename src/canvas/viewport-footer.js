@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { ScreenFooter } from '../../components/screen';
-import { createThemedStyles } from '../../theme/theme-context';
-import { SPACING } from '../../theme/tokens';
+import { ScreenFooter } from '../components/screen';
+import { createThemedStyles } from '../theme/theme-context';
+import { SPACING } from '../theme/tokens';
 
 /** A bar below the pages. status is above children, or beside them in a wide window. */
 export function ViewportFooter({ status, children }) {
