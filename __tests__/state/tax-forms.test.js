@@ -10,6 +10,7 @@ import {
   selectTaxSignatureLines,
   selectWizardSources,
 } from '../../src/state/tax-form-selectors';
+import { renderFormThumbnail } from '../../src/storage/tax-form-files';
 import { getTaxForm } from '../../src/tax-forms/catalog';
 import { addStatement, canAddStatement } from '../../src/tax-forms/signature-statement';
 import { buildDetails } from '../../test-utils/builders';
@@ -35,6 +36,16 @@ const countFreeUses = (store, feature, formId) =>
 
 it.each(['w-7', '8821', '8821-es'])('recognizes an imported %s', async formId => {
   expect((await openForm(formId)).formSource.form.id).toBe(formId);
+});
+
+it('needs no rasterizer for a library thumbnail after a relaunch', async () => {
+  const request = { form: getTaxForm('8822') };
+  const { device, services } = await launchStore();
+  const path = await renderFormThumbnail(services, request);
+
+  const relaunchedServices = { ...(await launchStore(device)).services, pageRasterizer: null };
+
+  expect(await renderFormThumbnail(relaunchedServices, request)).toBe(path);
 });
 
 it('keeps the same hints object while a field is typed', async () => {

@@ -3,15 +3,13 @@ import { createId } from '../model/create-id';
 import { assertNotCancelled } from '../services/cancellation';
 import { createTaskQueue } from '../services/task-queue';
 import { removeTemporaryPath } from './directories';
-import { createFileCache } from './file-cache';
+import { createStagingPath } from './document-paths';
 
 /** US Letter, at three pixels for each point of the library's thumbnail. */
 const THUMBNAIL_PIXEL_SIZE = { pixelWidth: 153, pixelHeight: 198 };
 
-const getThumbnailStore = memoize(({ fileSystem }) => ({
-  cache: createFileCache(fileSystem, Infinity),
-  enqueueRender: createTaskQueue(),
-}));
+// Keyed by services.
+const getRenderQueue = memoize(createTaskQueue);
 
 /** Resolves with the result of task(path), where path is a temporary copy of the blank form. */
 export async function runWithBlankForm({ assetReader, fileSystem }, form, task) {
@@ -24,19 +22,30 @@ export async function runWithBlankForm({ assetReader, fileSystem }, form, task) 
   }
 }
 
-/** Resolves with the path of a JPEG of the form's first page. Forms render one at a time. */
+const getThumbnailDirectory = ({ fileSystem }) => `${fileSystem.appDirectory}/tax-form-thumbnails`;
+
+async function writeFormThumbnail(services, form, thumbnailPath) {
+  const { fileSystem, pageRasterizer } = services;
+  const outputPath = createStagingPath(services);
+  await runWithBlankForm(services, form, path =>
+    pageRasterizer.renderImage({ path, pageIndex: 0, ...THUMBNAIL_PIXEL_SIZE, outputPath }),
+  );
+  await fileSystem.makeDirectory(getThumbnailDirectory(services));
+  await fileSystem.moveFile(outputPath, thumbnailPath);
+}
+
+/**
+ * Resolves with the path of a stored JPEG of the form's first page. Each revision is rendered once,
+ * and forms render one at a time.
+ */
 export function renderFormThumbnail(services, { form, signal }) {
-  const { cache, enqueueRender } = getThumbnailStore(services);
-  const outputPath = `${services.fileSystem.cacheDirectory}/tax-form-${form.id}.jpg`;
-  const renderFirstPage = path =>
-    services.pageRasterizer.renderImage({
-      path,
-      pageIndex: 0,
-      ...THUMBNAIL_PIXEL_SIZE,
-      outputPath,
-    });
-  return enqueueRender(() => {
+  const path = `${getThumbnailDirectory(services)}/${form.id}-${form.revision}.jpg`;
+  const enqueueRender = getRenderQueue(services);
+  return enqueueRender(async () => {
     assertNotCancelled(signal);
-    return cache.ensureFile(outputPath, () => runWithBlankForm(services, form, renderFirstPage));
+    if (!(await services.fileSystem.hasPath(path))) {
+      await writeFormThumbnail(services, form, path);
+    }
+    return path;
   });
 }

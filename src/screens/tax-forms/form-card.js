@@ -1,3 +1,5 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/app-text';
@@ -80,9 +82,15 @@ export function FormCard({ form, spanishEdition, onFill, onAnswer }) {
 
 function FormThumbnail({ form }) {
   const services = useServices();
-  const image = useRenderedUri({ imageKey: form.id }, signal =>
-    renderFormThumbnail(services, { form, signal }),
-  );
+  const isFocused = useIsFocused();
+  const [isRendered, setIsRendered] = useState(false);
+  // A pending render would delay the pages of the screen in front.
+  const imageKey = isFocused || isRendered ? form.id : null;
+  const image = useRenderedUri({ imageKey }, async signal => {
+    const path = await renderFormThumbnail(services, { form, signal });
+    setIsRendered(true);
+    return path;
+  });
   return <PaperImage {...image} {...THUMBNAIL_SIZE} style={useStyles().thumbnail} />;
 }
 

@@ -57,11 +57,16 @@ export function ReviewStep({ form, wizard, onFinish }) {
 function AnswerRow({ form, question, onPress }) {
   const { t, i18n } = useTranslation();
   const answers = describeAnswers(form, question, i18n.language);
+  const captionParts = [
+    describeLocation(t, i18n.language, question),
+    question.isRepeated && question.labelPrefix[i18n.language],
+    question.title[i18n.language],
+  ];
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <View style={styles.text}>
         <AppText variant="caption" color="textSecondary">
-          {`${describeLocation(t, i18n.language, question)} · ${question.title[i18n.language]}`}
+          {captionParts.filter(Boolean).join(' · ')}
         </AppText>
         {answers.map(({ key, label, text }) => (
           <AppText key={key} weight="medium">
