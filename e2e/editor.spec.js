@@ -10,7 +10,6 @@ import {
   getElementCenter,
   getPageTextInput,
   getScreenPoint,
-  pressFingers,
   tapPagePoint,
   tapTool,
   waitForViewport,
@@ -21,6 +20,7 @@ import { launchWithRenderCounter } from './support/render-counter';
 import { expect, test } from './support/test';
 
 const BLANK_POINT = { x: 300, y: 540 };
+const ABOVE_SIGNATURE_LINE = { x: 70, y: 612, width: 200, height: 16 };
 
 // The outer corners of a check mark in a unit square.
 const CHECK_CORNERS = [
@@ -133,6 +133,40 @@ test('every type of field is filled on the page and exported', async ({ phone, p
   });
 });
 
+test('a screen-reader user fills, signs and exports with controls found by role and name', async ({
+  phone,
+  page,
+}) => {
+  await openFile(phone, 'vendorForm');
+
+  await phone.tapControl('More');
+  await phone.tapControl('Fields');
+  await page.getByRole('textbox', { name: 'Full name' }).fill('Ana Rivera');
+  await phone.tapControl('Bank transfer', 'radio');
+  await page.getByRole('button', { name: /^Sign here ./ }).tap();
+  await phone.tapControl('Type', 'tab');
+  await phone.getControl('Your name', 'textbox').fill('Ana Rivera');
+  await phone.tapControl('Save and place');
+  await expect(page.getByRole('button', { name: /^Signature \d+% from the left/ })).toBeVisible();
+  await phone.tapControl('Back');
+  const { bytes, pages } = await exportDocument(phone, { mode: 'Editable' });
+
+  expect(getFieldValues(pages[0])).toMatchObject({ fullName: 'Ana Rivera', paymentMethod: '1' });
+  expect(await listInkPoints(bytes, ABOVE_SIGNATURE_LINE)).not.toEqual([]);
+});
+
+test('the pages stay still when the toolbar returns after typing', async ({ phone }) => {
+  await openFile(phone, 'vendorForm');
+  await tapPagePoint(phone, VENDOR_FORM_RECTS.ssn);
+  await expect(getPageTextInput(phone)).toBeFocused();
+  const { y } = await getScreenPoint(phone, VENDOR_FORM_RECTS.ssn);
+
+  await closeKeyboardBar(phone);
+
+  await expect(phone.getControl('More')).toBeVisible();
+  expect((await getScreenPoint(phone, VENDOR_FORM_RECTS.ssn)).y).toBeCloseTo(y);
+});
+
 test('text typed on the page is exported where it was tapped', async ({ phone }) => {
   await openFile(phone, 'agreement');
 
@@ -210,7 +244,7 @@ test('an item held at the edge scrolls the pages and lands on a later one', asyn
 
   const start = await getElementCenter(phone, 'selection-outline');
   const edge = { x: start.x, y: 830 };
-  const { moveFingers, liftFingers } = await pressFingers(phone, start);
+  const { moveFingers, liftFingers } = await phone.pressFingers(start);
   await moveFingers(interpolatePath(start, edge));
   await expect(phone.getControl('Page 3 of 3')).toBeVisible();
   await moveFingers(interpolatePath(edge, { x: start.x, y: 600 }));
@@ -225,7 +259,7 @@ test('dragging an item renders no React component', async ({ phone }) => {
   await openFile(phone, 'agreement');
   await addSelectedCheck(phone);
   const start = await getElementCenter(phone, 'selection-outline');
-  const { moveFingers } = await pressFingers(phone, start);
+  const { moveFingers } = await phone.pressFingers(start);
 
   // Polling waits out the pages that are still loading.
   const dragItem = () => moveFingers(interpolatePath(start, { x: 100, y: 300 }));

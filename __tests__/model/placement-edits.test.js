@@ -69,6 +69,15 @@ describe('repeating on every page', () => {
     expect(listRepeatedPlacements(repeatedDraft, placement)).toEqual([]);
   });
 
+  it('shrinks a copy that is wider than its page', () => {
+    const placement = buildPlacement({ width: 400, height: 100 });
+    const draft = buildDraft({ pages: [PAGE, { ...PAGE, id: 'receipt', width: 200 }] });
+
+    expect(listRepeatedPlacements(draft, placement)).toMatchObject([
+      { x: 0, width: 200, height: 50 },
+    ]);
+  });
+
   it('uses the same corner of a rotated page, as the user sees it', () => {
     const placement = buildPlacement({ x: 0, y: 0 });
     const draft = buildDraft({ pages: [PAGE, { ...PAGE, id: 'rotated', rotation: 180 }] });

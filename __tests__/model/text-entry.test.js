@@ -1,4 +1,4 @@
-import { fitInputText } from '../../src/model/text-entry';
+import { fitInputText, isFieldFull } from '../../src/model/text-entry';
 import { buildField, buildForm } from '../../test-utils/input-builders';
 
 function fitIntoField(overrides, text) {
@@ -6,15 +6,20 @@ function fitIntoField(overrides, text) {
   return fitInputText(draft, inputs[0], text)?.values.field ?? null;
 }
 
-/** Enters text into one of three adjacent boxes of 3, 2 and 4 characters. */
-function fitIntoSsn(segmentIndex, text, values = ['', '', '']) {
+/** Enters text into one of several adjacent boxes. maxLengths is keyed by field name. */
+function fitIntoSegments(maxLengths, { segmentIndex = 0, text, values = [] }) {
   const { draft, inputs } = buildForm(
-    ['area', 'group', 'serial'].map((name, index) =>
-      buildField({ name, x: index * 50, maxLength: [3, 2, 4][index], value: values[index] }),
+    Object.entries(maxLengths).map(([name, maxLength], index) =>
+      buildField({ name, x: index * 50, maxLength, value: values[index] ?? '' }),
     ),
   );
   return fitInputText(draft, inputs[segmentIndex], text)?.values ?? null;
 }
+
+const fitIntoSsn = (segmentIndex, text, values) =>
+  fitIntoSegments({ area: 3, group: 2, serial: 4 }, { segmentIndex, text, values });
+
+const fitIntoDate = text => fitIntoSegments({ month: 2, day: 2, year: 4 }, { text });
 
 describe('one field', () => {
   it('composes accents and drops invisible marks', () => {
@@ -29,6 +34,18 @@ describe('one field', () => {
     expect(fitIntoField({ isMultiline: true }, 'a\r\nb')).toBe('a\nb');
   });
 
+  it.each(['\t', '\u202f', '\u3000', '\v'])('keeps words apart that %j separates', separator => {
+    expect(fitIntoField({}, `Ana${separator}Rivera`)).toBe('Ana Rivera');
+  });
+
+  it('trims pasted text that needs the room', () => {
+    expect(fitIntoField({ maxLength: 2 }, ' TX\n')).toBe('TX');
+  });
+
+  it('pads the day and month of a date that loses its separators', () => {
+    expect(fitIntoField({ maxLength: 8 }, '12/4/2027')).toBe('12042027');
+  });
+
   it('drops the separators of a number that needs the room', () => {
     expect(fitIntoField({ maxLength: 9 }, '012–34 5678')).toBe('012345678');
   });
@@ -39,6 +56,10 @@ describe('one field', () => {
 
   it.each(['Too long', '-1234', '12.50'])('refuses %p rather than changing its meaning', text => {
     expect(fitIntoField({ maxLength: 4 }, text)).toBeNull();
+  });
+
+  it('is not full while separators can give way to digits', () => {
+    expect(isFieldFull({ maxLength: 9 }, '012-34-56')).toBe(false);
   });
 
   it('lets the user shorten a value that arrived over the limit', () => {
@@ -57,6 +78,14 @@ describe('a number split across boxes', () => {
     expect(fitIntoSsn(0, '999012-34-5678', ['999', '99', '9999'])).toEqual(expectedValues);
   });
 
+  it('replaces an earlier digit when pasted before it', () => {
+    expect(fitIntoSsn(0, '012-34-56783', ['3'])).toEqual(expectedValues);
+  });
+
+  it('refuses a paste that could be on either side of an earlier digit', () => {
+    expect(fitIntoSsn(0, '0123456780', ['0'])).toBeNull();
+  });
+
   it('ignores a typed dash', () => {
     expect(fitIntoSsn(1, '-')).toEqual({ group: '' });
   });
@@ -67,5 +96,15 @@ describe('a number split across boxes', () => {
 
   it('does not overwrite the next box with an extra digit', () => {
     expect(fitIntoSsn(0, '0129', ['012', '34', '5678'])).toBeNull();
+  });
+});
+
+describe('a date split across boxes', () => {
+  it.each(['03/04/2027', '3/4/2027', '03042027'])('fills every box from %p', text => {
+    expect(fitIntoDate(text)).toEqual({ month: '03', day: '04', year: '2027' });
+  });
+
+  it('completes a one-digit month when its slash is typed', () => {
+    expect(fitIntoDate('3/')).toEqual({ month: '03' });
   });
 });

@@ -6,6 +6,7 @@ import {
   getPageToScreenMatrix,
   getScreenBox,
   getVisiblePageRect,
+  refitCamera,
   toDocumentPoint,
   zoomCamera,
 } from '../../src/page-layout/camera';
@@ -20,7 +21,7 @@ import { transformPoint } from '../../src/page-layout/matrix';
 import { getPageRange } from '../../src/page-layout/page-range';
 import { buildDraft } from '../../test-utils/builders';
 
-const PHONE = { width: 390, height: 640, bottomInset: 80 };
+const PHONE = { width: 390, height: 640, topInset: 60, bottomInset: 80 };
 
 const fractionArbitrary = fc.integer({ min: 0, max: 1000 }).map(value => value / 1000);
 const pageArbitrary = fc.record({
@@ -39,7 +40,7 @@ const sceneArbitrary = fc
   })
   .map(({ pages, width, height, fractions: [zoom, left, top, page, x, y] }) => {
     const { frames, height: documentHeight } = layoutDocument(pages);
-    const bounds = { width, height, documentHeight, bottomInset: 80 };
+    const bounds = { ...PHONE, width, height, documentHeight };
     const scale = getFittedScale(bounds) * (1 + 3 * zoom);
     const camera = clampCamera(
       { x: left * DOCUMENT_WIDTH, y: top * documentHeight, scale },
@@ -105,7 +106,9 @@ it('brings a revealed point into the viewport from anywhere', () => {
       rect,
     );
 
-    expect(Math.min(x, y, bounds.width - x, bounds.height - y)).toBeGreaterThan(0);
+    expect(Math.min(x, y - bounds.topInset, bounds.width - x, bounds.height - y)).toBeGreaterThan(
+      0,
+    );
   });
 });
 
@@ -174,4 +177,20 @@ it('does not scroll to reveal what is already in the middle of the screen', () =
   const rect = { x: 200, y: 400, width: 100, height: 20 };
 
   expectSamePoint(computeRevealCamera(camera, { frame: frames[0], rect }, bounds), camera);
+});
+
+describe('when a bar appears over the top of the viewport', () => {
+  it('keeps scrolled pages still', () => {
+    const { bounds, camera } = buildLetterScene(3);
+
+    expect(refitCamera({ ...camera, y: 200 }, bounds).y).toBe(200);
+  });
+
+  it('keeps the top of the first page clear of it', () => {
+    const { bounds, camera } = buildLetterScene(3);
+
+    const { y } = toDocumentPoint(refitCamera(camera, bounds), { x: 0, y: bounds.topInset });
+
+    expect(y).toBeCloseTo(0);
+  });
 });

@@ -20,7 +20,7 @@ import {
 import { createGuides } from '../../src/page-layout/snapping';
 import { buildDraft, buildPlacement } from '../../test-utils/builders';
 
-const BOUNDS = { width: 640, height: 800, bottomInset: 0 };
+const BOUNDS = { width: 640, height: 800, topInset: 0, bottomInset: 0 };
 
 /** Drags placement on the first of two Letter pages, shown at one screen point per page point. */
 function buildDrag(placement, translation, { rotations = [0, 0], ...guideSources } = {}) {

@@ -1,12 +1,12 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { PDFDocument } from 'pdf-lib';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { buildVendorForm, VENDOR_FORM_RECTS } from '../../dev/samples/vendor-form';
+import { VENDOR_FORM_RECTS } from '../../dev/samples/vendor-form';
 import { getCenter } from '../../src/page-layout/box-geometry';
 import { DOCUMENT_WIDTH, layoutDocument } from '../../src/page-layout/document-layout';
 import { transformPoint } from '../../src/page-layout/matrix';
 import { AppError } from '../../src/services/app-error';
+import { buildAlteredForm } from '../../test-utils/altered-form';
 import { buildDraft } from '../../test-utils/builders';
 import { pressControl } from '../../test-utils/render-app';
 import { renderAppWithDocument } from '../../test-utils/render-document';
@@ -32,12 +32,6 @@ async function openFieldList(file = 'vendorForm') {
   await renderAppWithDocument(file);
   await pressControl('More');
   await pressControl('Fields');
-}
-
-async function buildAlteredForm(alterForm) {
-  const pdf = await PDFDocument.load(await buildVendorForm());
-  alterForm(pdf.getForm());
-  return { name: 'Form.pdf', bytes: await pdf.save() };
 }
 
 function tapRect(rect) {
@@ -88,6 +82,27 @@ describe('typing on the page', () => {
     fireEvent.changeText(getPageInput(), '7'.repeat(60));
 
     expect(screen.getByRole('alert')).toHaveTextContent(/does not fit/);
+  });
+
+  it('resumes from the export sheet in a field that would be cut off', async () => {
+    await openEditor();
+    await tapRect(VENDOR_FORM_RECTS.zip);
+    fireEvent.changeText(getPageInput(), '7'.repeat(60));
+    await pressControl('Done');
+    await screen.findByText('1 answer will be cut off or lose characters.');
+
+    await act(async () => fireEvent.press(screen.getAllByRole('button', { name: 'Show' })[0]));
+
+    expect(getPageInput()).toHaveDisplayValue('7'.repeat(60));
+  });
+
+  it("keeps placed text out of the keyboard's dictionary", async () => {
+    await openEditor();
+    await pressControl('Text');
+
+    await tapRect(BLANK_RECT);
+
+    expect(getPageInput()).toHaveProp('autoCorrect', false);
   });
 
   it('explains why a read-only field takes no text', async () => {

@@ -1,7 +1,6 @@
 // A page point is `{ x, y }` in points from the top left of a page as it displays, or a rectangle,
 // which stands for its center. Options are `{ pageNumber = 1, pageWidth = 612 }`.
 import clamp from 'lodash/clamp';
-import zip from 'lodash/zip';
 
 const LETTER_WIDTH_POINTS = 612;
 const STILL_FRAME_COUNT = 8;
@@ -63,16 +62,18 @@ export async function scrollToPagePoint(phone, point, options = {}) {
     await goToPage(phone, options.pageNumber ?? 1);
   }
   const viewport = await phone.page.getByTestId('viewport-pages').last().boundingBox();
+  const bars = await phone.page.getByTestId('editor-bars').last().boundingBox();
+  const top = Math.max(viewport.y, bars ? bars.y + bars.height : 0);
   const center = { x: viewport.x + viewport.width / 2, y: viewport.y + viewport.height / 2 };
   for (let scrollCount = 0; scrollCount < MAX_SCROLL_COUNT; scrollCount++) {
     const target = await getScreenPoint(phone, point, options);
     const isInView =
       target.x === clamp(target.x, viewport.x, viewport.x + viewport.width) &&
-      target.y === clamp(target.y, viewport.y, viewport.y + viewport.height - BOTTOM_CLEARANCE);
+      target.y === clamp(target.y, top, viewport.y + viewport.height - BOTTOM_CLEARANCE);
     if (isInView) {
       return target;
     }
-    await phone.page.mouse.move(viewport.x + 2, viewport.y + 2 + scrollCount);
+    await phone.page.mouse.move(viewport.x + 2, top + 2 + scrollCount);
     await phone.page.mouse.wheel(target.x - center.x, target.y - center.y);
   }
   throw new Error(
@@ -116,26 +117,4 @@ export async function getElementCenter(phone, testId) {
   await waitForViewport(phone);
   const { x, y, width, height } = await phone.page.getByTestId(testId).boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
-}
-
-/** Puts fingers down at points. Resolves with `{ moveFingers(...paths), liftFingers() }`. */
-export async function pressFingers(phone, ...points) {
-  const session = await phone.page.context().newCDPSession(phone.page);
-  const sendTouches = (type, touches) =>
-    session.send('Input.dispatchTouchEvent', {
-      type,
-      touchPoints: touches.map(({ x, y }, id) => ({ x, y, id })),
-    });
-  await sendTouches('touchStart', points);
-  return {
-    async moveFingers(...paths) {
-      for (const touches of zip(...paths)) {
-        await sendTouches('touchMove', touches);
-      }
-    },
-    async liftFingers() {
-      await sendTouches('touchEnd', []);
-      await session.detach();
-    },
-  };
 }

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import zip from 'lodash/zip';
 
 /** Drives the preview as a person holding the phone would. */
 export class Phone {
@@ -77,17 +78,36 @@ export class Phone {
     return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
   }
 
-  /** Moves one finger along each path at the same time. Paths are equally long lists of `{ x, y }`. */
-  async dragFingers(...paths) {
+  /**
+   * Puts a finger down at each `{ x, y }`. Resolves with `{ moveFingers(...paths), liftFingers() }`,
+   * where paths are equally long lists of points, one for each finger.
+   */
+  async pressFingers(...points) {
     const session = await this.page.context().newCDPSession(this.page);
-    for (let step = 0; step < paths[0].length; step++) {
-      await session.send('Input.dispatchTouchEvent', {
-        type: step === 0 ? 'touchStart' : 'touchMove',
-        touchPoints: paths.map((path, id) => ({ ...path[step], id })),
+    const sendTouches = (type, touches) =>
+      session.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: touches.map(({ x, y }, id) => ({ x, y, id })),
       });
-    }
-    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-    await session.detach();
+    await sendTouches('touchStart', points);
+    return {
+      async moveFingers(...paths) {
+        for (const touches of zip(...paths)) {
+          await sendTouches('touchMove', touches);
+        }
+      },
+      async liftFingers() {
+        await sendTouches('touchEnd', []);
+        await session.detach();
+      },
+    };
+  }
+
+  /** Moves one finger along each path at the same time, and lifts them. */
+  async dragFingers(...paths) {
+    const { moveFingers, liftFingers } = await this.pressFingers(...paths.map(path => path[0]));
+    await moveFingers(...paths.map(path => path.slice(1)));
+    await liftFingers();
   }
 }
 

@@ -20,7 +20,7 @@ import { ViewportContext } from './viewport-context';
  *   points per page point. Each returns whether it used the touch; two unused taps zoom.
  * - onSettle receives the viewport's center as `{ pageId, x, y }` when scrolling comes to rest.
  * - Each new revealRequest, a `{ pageId, rect }` whose rect is optional, scrolls there.
- * - bottomInset is the height of whatever floats over the bottom edge.
+ * - topInset and bottomInset are the heights of whatever lies over those edges.
  */
 export function DocumentViewport({ style, testID, ...contentProps }) {
   const pages = useSelector(selectPages);
@@ -56,6 +56,7 @@ function ViewportContent({
   pages,
   width,
   height,
+  topInset = 0,
   bottomInset = 0,
   revealRequest,
   onTap,
@@ -66,8 +67,8 @@ function ViewportContent({
   const { frames, height: documentHeight } = useMemo(() => layoutDocument(pages), [pages]);
   const framesByPageId = useMemo(() => keyBy(frames, frame => frame.page.id), [frames]);
   const bounds = useMemo(
-    () => ({ width, height, documentHeight, bottomInset }),
-    [width, height, documentHeight, bottomInset],
+    () => ({ width, height, documentHeight, topInset, bottomInset }),
+    [width, height, documentHeight, topInset, bottomInset],
   );
   const controls = useCamera(bounds);
   const gesture = useViewportGesture({ controls, bounds, frames, onTap, onLongPress });
@@ -84,11 +85,11 @@ function ViewportContent({
   const reportCenter = useEffectEvent(center => onSettle?.(center));
   useEffect(() => {
     if (settledCamera) {
-      const center = toDocumentPoint(settledCamera, { x: width / 2, y: height / 2 });
+      const center = toDocumentPoint(settledCamera, { x: width / 2, y: (topInset + height) / 2 });
       const frame = findFrame(frames, center.y);
       reportCenter({ pageId: frame.page.id, ...toPagePoint(frame, center) });
     }
-  }, [settledCamera, frames, width, height]);
+  }, [settledCamera, frames, width, height, topInset]);
 
   const viewport = useMemo(
     () => ({

@@ -4,37 +4,50 @@ import { transformPoint } from '../page-layout/matrix';
 import { getBoxToPageMatrix } from '../page-layout/page-geometry';
 import { FIXED_COLORS } from '../theme/palettes';
 
-const FOCUS_BORDER_POINTS = 1;
+const BORDER_WIDTH_POINTS = 1;
 
-function getWidgetPath({ rect }) {
-  const matrix = getBoxToPageMatrix(rect);
+function getBoxPath(box) {
+  const matrix = getBoxToPageMatrix(box);
   const formatCorner = (x, y) => Object.values(transformPoint(matrix, { x, y })).join(' ');
-  const { width, height } = rect;
+  const { width, height } = box;
   return `M${formatCorner(0, 0)}L${formatCorner(width, 0)}L${formatCorner(width, height)}L${formatCorner(0, height)}Z`;
 }
 
-/** Marks where a page takes input, in page space. inputWidgets lists `{ widget }`. */
-export const FieldTints = memo(({ inputWidgets = [], focusedWidget }) => {
-  const widgets = inputWidgets
-    .map(({ widget }) => widget)
-    .filter(widget => widget !== focusedWidget);
-  const focusPath = focusedWidget && getWidgetPath(focusedWidget);
+function TintedBoxes({ boxes, color, borderColor }) {
+  if (boxes.length === 0) {
+    return null;
+  }
+  const path = boxes.map(getBoxPath).join('');
   return (
     <>
-      {widgets.length > 0 && (
-        <Path path={widgets.map(getWidgetPath).join('')} color={FIXED_COLORS.paperFieldTint} />
-      )}
-      {focusedWidget && (
-        <>
-          <Path path={focusPath} color={FIXED_COLORS.paperFocusTint} />
-          <Path
-            path={focusPath}
-            color={FIXED_COLORS.paperAccent}
-            style="stroke"
-            strokeWidth={FOCUS_BORDER_POINTS}
-          />
-        </>
+      <Path path={path} color={color} />
+      {borderColor && (
+        <Path path={path} color={borderColor} style="stroke" strokeWidth={BORDER_WIDTH_POINTS} />
       )}
     </>
   );
-});
+}
+
+/** Marks where a page takes input, in page space. inputWidgets lists `{ widget }`. */
+export const FieldTints = memo(({ inputWidgets = [], focusedWidget }) => (
+  <>
+    <TintedBoxes
+      boxes={inputWidgets.flatMap(({ widget }) => (widget === focusedWidget ? [] : widget.rect))}
+      color={FIXED_COLORS.paperFieldTint}
+    />
+    <TintedBoxes
+      boxes={focusedWidget ? [focusedWidget.rect] : []}
+      color={FIXED_COLORS.paperFocusTint}
+      borderColor={FIXED_COLORS.paperAccent}
+    />
+  </>
+));
+
+/** Marks those of entries (model/page-entries.js) that are on pageId as problems, in page space. */
+export const ProblemTints = memo(({ entries, pageId }) => (
+  <TintedBoxes
+    boxes={entries.filter(entry => entry.pageId === pageId).map(entry => entry.box)}
+    color={FIXED_COLORS.paperProblemTint}
+    borderColor={FIXED_COLORS.paperProblem}
+  />
+));

@@ -8,7 +8,7 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
-import { clampCamera, getMaxCameraOffset } from '../page-layout/camera';
+import { getCameraLimits, getInitialCamera, refitCamera } from '../page-layout/camera';
 import { DOCUMENT_WIDTH } from '../page-layout/document-layout';
 import { MOTION_DURATION_MS } from '../theme/tokens';
 
@@ -54,10 +54,10 @@ function createCameraControls({ left, top, visibleWidth, destination }, bounds) 
   function startMomentum(velocity) {
     'worklet';
     const { scale } = getCamera();
-    const maxOffset = getMaxCameraOffset(scale, bounds);
+    const limits = getCameraLimits(scale, bounds);
     const reduceMotion = ReduceMotion.Never;
-    left.set(withDecay({ velocity: velocity.x / scale, clamp: [0, maxOffset.x], reduceMotion }));
-    top.set(withDecay({ velocity: velocity.y / scale, clamp: [0, maxOffset.y], reduceMotion }));
+    left.set(withDecay({ velocity: velocity.x / scale, clamp: limits.x, reduceMotion }));
+    top.set(withDecay({ velocity: velocity.y / scale, clamp: limits.y, reduceMotion }));
   }
 
   function stopMomentum() {
@@ -75,7 +75,7 @@ function createCameraControls({ left, top, visibleWidth, destination }, bounds) 
 export function useCamera(bounds) {
   // The visible rectangle is animated rather than the scale, so that a zoom's focal point stays still.
   const left = useSharedValue(0);
-  const top = useSharedValue(0);
+  const top = useSharedValue(getInitialCamera(bounds).y);
   const visibleWidth = useSharedValue(DOCUMENT_WIDTH);
   const destination = useSharedValue(null);
 
@@ -95,7 +95,7 @@ export function useCamera(bounds) {
 
   const { animateCamera, getDestination } = controls;
   useEffect(() => {
-    scheduleOnUI(() => animateCamera(clampCamera(getDestination(), bounds)));
+    scheduleOnUI(() => animateCamera(refitCamera(getDestination(), bounds)));
   }, [animateCamera, getDestination, bounds]);
 
   return controls;

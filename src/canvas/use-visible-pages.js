@@ -4,7 +4,7 @@ import isEqual from 'lodash/isEqual';
 import { useEffect, useMemo, useState } from 'react';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { getFittedScale } from '../page-layout/camera';
+import { getInitialCamera } from '../page-layout/camera';
 import { getPageRange } from '../page-layout/page-range';
 import { useStableCallback } from './use-stable-callback';
 
@@ -16,9 +16,7 @@ const SETTLE_DELAY_MS = 150;
  * its pages do, and `settledCamera`, the last camera that came to rest, or null.
  */
 export function useVisiblePages({ camera, frames, bounds }) {
-  const [range, setRange] = useState(() =>
-    getPageRange({ x: 0, y: 0, scale: getFittedScale(bounds) }, frames, bounds),
-  );
+  const [range, setRange] = useState(() => getPageRange(getInitialCamera(bounds), frames, bounds));
   const [settledCamera, setSettledCamera] = useState(null);
 
   const updateRange = useStableCallback(currentCamera => {

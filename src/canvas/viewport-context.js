@@ -9,3 +9,7 @@ export const ViewportContext = createContext(null);
 export function useViewport() {
   return useContext(ViewportContext);
 }
+
+export function useMountedPageIds() {
+  return useViewport().mountedFrames.map(frame => frame.page.id);
+}

@@ -5,6 +5,7 @@ const PRIVATE = { autoComplete: 'off', autoCorrect: false, importantForAutofill:
 /** The keyboard and autofill hint of each kind of input, as TextInput props. */
 export const INPUT_PROPS = {
   text: WORDS,
+  pageText: PRIVATE,
   name: { ...WORDS, autoComplete: 'name' },
   businessName: { ...WORDS, textContentType: 'organizationName' },
   address1: { ...WORDS, autoComplete: 'street-address', textContentType: 'streetAddressLine1' },

@@ -6,8 +6,8 @@ import findKey from 'lodash/findKey';
 import uniq from 'lodash/uniq';
 
 const ISO_DATE_FORMAT = 'yyyy-MM-dd';
-const MONTH_FIRST_FORMAT = 'MM/dd/yyyy';
-const DAY_FIRST_FORMAT = 'dd/MM/yyyy';
+export const MONTH_FIRST_FORMAT = 'MM/dd/yyyy';
+export const DAY_FIRST_FORMAT = 'dd/MM/yyyy';
 const LONG_FORMATS = { en: 'MMMM d, yyyy', es: "d 'de' MMMM 'de' yyyy" };
 const DATE_LOCALES = { en: enUS, es };
 

@@ -1,11 +1,8 @@
 import sortBy from 'lodash/sortBy';
+import { DATE_SEGMENT_LENGTHS } from './input-dates';
 
-// An SSN, an EIN and a phone number, as forms split them into boxes.
-const SEGMENT_LENGTH_PATTERNS = [
-  [3, 2, 4],
-  [2, 7],
-  [3, 3, 4],
-];
+// An SSN, an EIN, a phone number and a date, as forms split them into boxes.
+const SEGMENT_LENGTH_PATTERNS = [[3, 2, 4], [2, 7], [3, 3, 4], DATE_SEGMENT_LENGTHS];
 const MAX_SEGMENT_GAP_POINTS = 20;
 
 const getRect = input => input.locations[0].displayRect;

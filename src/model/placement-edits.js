@@ -2,6 +2,7 @@ import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
 import {
   centerBox,
+  getBoxBounds,
   getCenter,
   keepBoxOnPage,
   normalizeDegrees,
@@ -65,6 +66,12 @@ export function duplicatePlacement(placement, page) {
   return { ...movePlacement(placement, page, offset), id: createId() };
 }
 
+function shrinkBoxToPage(box, page) {
+  const { width, height } = getBoxBounds(box);
+  const factor = Math.min(1, page.width / width, page.height / height);
+  return { ...box, width: box.width * factor, height: box.height * factor };
+}
+
 /** Returns a copy at the same relative position on targetPage, as the user sees both pages. */
 function copyToPage(placement, page, targetPage) {
   const [size, targetSize] = [page, targetPage].map(getDisplaySize);
@@ -74,8 +81,9 @@ function copyToPage(placement, page, targetPage) {
     y: y * (targetSize.height / size.height),
   });
   const rotationDeg = normalizeDegrees(placement.rotationDeg + page.rotation - targetPage.rotation);
-  const box = keepBoxOnPage(centerBox({ ...placement, rotationDeg }, center), targetPage);
-  return { ...placement, ...box, id: createId(), pageId: targetPage.id };
+  const fittedBox = shrinkBoxToPage({ ...placement, rotationDeg }, targetPage);
+  const box = keepBoxOnPage(centerBox(fittedBox, center), targetPage);
+  return { ...applyBox(placement, box), id: createId(), pageId: targetPage.id };
 }
 
 function isSameItem(first, second) {

@@ -1,18 +1,21 @@
 // Fits typed, pasted and suggested text into an input of form-inputs.js.
 import sumBy from 'lodash/sumBy';
+import uniq from 'lodash/uniq';
+import { isSplitDate, padDateParts } from './input-dates';
 import { getInputValue } from './input-values';
 import { removeInvisibleCharacters } from './text-normalization';
 
 // A period or comma is no separator here: dropping it would change an amount.
 const SEPARATOR_PATTERN = /[\s/()\u2010-\u2015\u2212-]/g;
 const SEPARATED_NUMBER_PATTERN = /^[\s(]*\d[\d\s/()\u2010-\u2015\u2212-]*$/;
+const SEPARATED_DATE_PATTERN = /^\d\d?[/-]\d\d?[/-]\d+$/;
 
 /** Composes accents and removes what cannot be drawn, but keeps the spaces of unfinished text. */
 export function cleanTypedText(text, { isMultiline }) {
   return removeInvisibleCharacters(text)
     .normalize('NFC')
-    .replace(/\r\n|[\r\n\u2028\u2029]/g, isMultiline ? '\n' : ' ')
-    .replace(/\t/g, ' ');
+    .replace(/\r\n|[\r\n\v\f\u2028\u2029]/g, isMultiline ? '\n' : ' ')
+    .replace(/[^\S\n]/g, ' ');
 }
 
 /** Returns how many characters the input and its other segments hold: Infinity for no limit. */
@@ -33,21 +36,40 @@ function spreadText(text, fields) {
   return remainder === '' ? { values, lastField } : null;
 }
 
+/** Returns what may have been pasted after or before currentText to give text. */
+function listPastedTexts(text, currentText) {
+  return [
+    text.startsWith(currentText) && text.slice(currentText.length),
+    text.endsWith(currentText) && text.slice(0, text.length - currentText.length),
+  ].filter(Boolean);
+}
+
 function fitSegmentText(draft, input, text) {
   const { field, segmentFields } = input;
-  const characters = text.replace(SEPARATOR_PATTERN, '').replaceAll('.', '');
-  const pastedCharacters = characters.replace(getInputValue(draft, input), '');
-  const wholeNumber = [characters, pastedCharacters].find(
-    candidate => candidate.length === getCapacity(input),
-  );
-  if (wholeNumber) {
-    return spreadText(wholeNumber, segmentFields);
+  const paddedText = isSplitDate(input) ? padDateParts(text) : text;
+  const characters = paddedText.replace(SEPARATOR_PATTERN, '').replaceAll('.', '');
+  const wholeNumbers = uniq([
+    characters,
+    ...listPastedTexts(characters, getInputValue(draft, input)),
+  ]).filter(candidate => candidate.length === getCapacity(input));
+  if (wholeNumbers.length === 1) {
+    return spreadText(wholeNumbers[0], segmentFields);
   }
   const laterFields = segmentFields.slice(segmentFields.indexOf(field) + 1);
   const canOverflow =
     characters.length > field.maxLength &&
     laterFields.every(laterField => getInputValue(draft, input, laterField) === '');
   return spreadText(characters, canOverflow ? [field, ...laterFields] : [field]);
+}
+
+function removeNumberSeparators(text) {
+  const paddedText = SEPARATED_DATE_PATTERN.test(text) ? padDateParts(text) : text;
+  return SEPARATED_NUMBER_PATTERN.test(text) ? paddedText.replace(SEPARATOR_PATTERN, '') : text;
+}
+
+/** Returns whether field has no room left. A number's separators give way to further digits. */
+export function isFieldFull(field, value) {
+  return value.length === field.maxLength && removeNumberSeparators(value).length >= value.length;
 }
 
 /**
@@ -63,7 +85,8 @@ export function fitInputText(draft, input, rawText) {
   // A value that arrived over the limit must stay editable.
   const currentLength = getInputValue(draft, input).length;
   const maxLength = Math.max(field.maxLength ?? Infinity, currentLength);
-  const needsRoom = text.length > maxLength && SEPARATED_NUMBER_PATTERN.test(text);
-  const value = needsRoom ? text.replace(SEPARATOR_PATTERN, '') : text;
-  return value.length > maxLength ? null : { values: { [field.name]: value }, lastField: field };
+  const value = [text, text.trim(), removeNumberSeparators(text.trim())].find(
+    candidate => candidate.length <= maxLength,
+  );
+  return value === undefined ? null : { values: { [field.name]: value }, lastField: field };
 }

@@ -23,8 +23,10 @@ function fitSpan(start, length, viewportLength, [startMargin, endMargin]) {
  */
 export function computeRevealCamera(camera, { frame, rect, scaleRange }, bounds) {
   'worklet';
+  const { topInset } = bounds;
   if (!rect) {
-    return clampCamera({ x: camera.x, y: frame.y - PAGE_MARGIN, scale: camera.scale }, bounds);
+    const y = frame.y - PAGE_MARGIN - topInset / camera.scale;
+    return clampCamera({ x: camera.x, y, scale: camera.scale }, bounds);
   }
   const [minScale, maxScale] = scaleRange ?? [0, Infinity];
   const requestedScale = clampValue(camera.scale, minScale / frame.scale, maxScale / frame.scale);
@@ -34,11 +36,13 @@ export function computeRevealCamera(camera, { frame, rect, scaleRange }, bounds)
   const width = target.width * scale;
   const height = target.height * scale;
   const centerX = (getCenter(target).x - camera.x) * camera.scale;
-  const currentCenterY = (getCenter(target).y - camera.y) * camera.scale;
-  const isInView = currentCenterY >= 0 && currentCenterY <= bounds.height;
-  const centerY = isInView ? currentCenterY : bounds.height / 2;
+  const clearHeight = bounds.height - topInset;
+  const currentCenterY = (getCenter(target).y - camera.y) * camera.scale - topInset;
+  const isInView = currentCenterY >= 0 && currentCenterY <= clearHeight;
+  const centerY = isInView ? currentCenterY : clearHeight / 2;
 
   const left = fitSpan(centerX - width / 2, width, bounds.width, [MARGINS.left, MARGINS.right]);
-  const top = fitSpan(centerY - height / 2, height, bounds.height, [MARGINS.top, MARGINS.bottom]);
+  const top =
+    topInset + fitSpan(centerY - height / 2, height, clearHeight, [MARGINS.top, MARGINS.bottom]);
   return clampCamera({ x: target.x - left / scale, y: target.y - top / scale, scale }, bounds);
 }

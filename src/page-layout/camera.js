@@ -1,6 +1,7 @@
 // A camera is `{ x, y, scale }`: the point of document space at the viewport's top left, and the
 // screen points per document unit. bounds is the viewport's `width` and `height` in screen points,
-// with the `documentHeight` and a `bottomInset` of screen points that scrolling can uncover.
+// with the `documentHeight` and the `topInset` and `bottomInset`, in screen points, that other views
+// cover and scrolling can clear.
 import { centerBox, clampValue, getCenter } from './box-geometry';
 import { DOCUMENT_WIDTH } from './document-layout';
 import { composeMatrices, invertMatrix, transformPoint, transformRect } from './matrix';
@@ -18,18 +19,35 @@ export function clampScale(scale, bounds) {
   return clampValue(scale, getFittedScale(bounds), MAX_ZOOM * getFittedScale(bounds));
 }
 
-export function getMaxCameraOffset(scale, bounds) {
+/** Returns the `[min, max]` of the camera's x and y at scale. */
+export function getCameraLimits(scale, bounds) {
   'worklet';
+  const minY = -bounds.topInset / scale;
+  const maxY = bounds.documentHeight - (bounds.height - bounds.bottomInset) / scale;
   return {
-    x: Math.max(0, DOCUMENT_WIDTH - bounds.width / scale),
-    y: Math.max(0, bounds.documentHeight - (bounds.height - bounds.bottomInset) / scale),
+    x: [0, Math.max(0, DOCUMENT_WIDTH - bounds.width / scale)],
+    y: [minY, Math.max(minY, maxY)],
   };
 }
 
 export function clampCamera({ x, y, scale }, bounds) {
   'worklet';
-  const maxOffset = getMaxCameraOffset(scale, bounds);
-  return { x: clampValue(x, 0, maxOffset.x), y: clampValue(y, 0, maxOffset.y), scale };
+  const limits = getCameraLimits(scale, bounds);
+  return {
+    x: clampValue(x, limits.x[0], limits.x[1]),
+    y: clampValue(y, limits.y[0], limits.y[1]),
+    scale,
+  };
+}
+
+/** Returns camera for new bounds. One that showed the top of the first page still does. */
+export function refitCamera({ x, y, scale }, bounds) {
+  'worklet';
+  return clampCamera({ x, y: y > 0 ? y : -bounds.topInset / scale, scale }, bounds);
+}
+
+export function getInitialCamera(bounds) {
+  return refitCamera({ x: 0, y: 0, scale: getFittedScale(bounds) }, bounds);
 }
 
 export function toDocumentPoint({ x, y, scale }, screenPoint) {

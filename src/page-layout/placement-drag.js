@@ -118,11 +118,11 @@ function getEdgeSpeed(position, translation, length) {
 }
 
 /** Returns how fast the pages scroll under a moved item, in screen points a second. */
-export function getEdgeScrollVelocity(drag, bounds) {
+export function getEdgeScrollVelocity(drag, { width, height, topInset, bottomInset }) {
   'worklet';
   const { x, y } = getDraggedCenter(drag);
   return {
-    x: getEdgeSpeed(x, drag.translation.x, bounds.width),
-    y: getEdgeSpeed(y, drag.translation.y, bounds.height - bounds.bottomInset / 2),
+    x: getEdgeSpeed(x, drag.translation.x, width),
+    y: getEdgeSpeed(y - topInset, drag.translation.y, height - topInset - bottomInset / 2),
   };
 }

@@ -28,10 +28,10 @@ export function getOutlineBox(screenBox) {
 }
 
 /** Keeps a handle in the viewport for as long as its item's center is. */
-function keepInReach(position, itemCenter, viewportLength) {
+function keepInReach(position, itemCenter, viewportStart, viewportEnd) {
   'worklet';
-  const min = Math.min(0, itemCenter) + HANDLE_SIZE / 2;
-  const max = Math.max(viewportLength, itemCenter) - HANDLE_SIZE / 2;
+  const min = Math.min(viewportStart, itemCenter) + HANDLE_SIZE / 2;
+  const max = Math.max(viewportEnd, itemCenter) - HANDLE_SIZE / 2;
   return clampValue(position, min, max);
 }
 
@@ -43,7 +43,10 @@ export function getHandleCenter(outline, corner, bounds) {
     y: corner.y * (outline.height + 2 * HANDLE_OFFSET) - HANDLE_OFFSET,
   });
   const center = getCenter(outline);
-  return { x: keepInReach(x, center.x, bounds.width), y: keepInReach(y, center.y, bounds.height) };
+  return {
+    x: keepInReach(x, center.x, 0, bounds.width),
+    y: keepInReach(y, center.y, bounds.topInset, bounds.height),
+  };
 }
 
 /** Returns the top left of the format bar: above the outline, or below when there is no room. */
@@ -55,6 +58,6 @@ export function getFormatBarPosition(outline, barSize, bounds) {
   const maxX = bounds.width - barSize.width - BAR_MARGIN;
   return {
     x: clampValue(x + (width - barSize.width) / 2, BAR_MARGIN, maxX),
-    y: aboveY >= BAR_MARGIN ? aboveY : belowY,
+    y: aboveY >= bounds.topInset + BAR_MARGIN ? aboveY : belowY,
   };
 }

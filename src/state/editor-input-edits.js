@@ -1,10 +1,13 @@
 import uniqueId from 'lodash/uniqueId';
+import { formatDate } from '../model/date-formats';
+import { findInputDateFormat } from '../model/input-dates';
 import { areInputsAdjacent } from '../model/input-order';
 import { setInputValues, toggleWidget } from '../model/input-values';
 import { applyText, writePlacedText } from '../model/placement-edits';
-import { cleanTypedText, fitInputText } from '../model/text-entry';
+import { cleanTypedText, fitInputText, isFieldFull } from '../model/text-entry';
 import { editDraft, selectDraft } from './draft-slice';
 import { selectInputValue, selectTextInputs } from './editor-inputs';
+import { describeToday } from './editor-placement-edits';
 import { textFocused } from './editor-slice';
 
 // A focus's id is also the undo group of everything typed during it.
@@ -29,6 +32,14 @@ export function chooseInputValue(input, value, undoGroup) {
   });
 }
 
+/** Returns today's date as text, in the format that input asks for or else that of its page. */
+export function formatTodayForInput(input, language) {
+  return dispatch => {
+    const { date, dateFormat } = dispatch(describeToday(input.locations[0].pageId, language));
+    return formatDate(date, findInputDateFormat(input) ?? dateFormat, language);
+  };
+}
+
 /** Returns the result of fitInputText: null, and no change, if text is too long. */
 export function enterInputText(input, text, undoGroup) {
   return (dispatch, getState) => {
@@ -49,7 +60,7 @@ export function enterPlacedText(placement, text, undoGroup) {
 function findContinuation(inputs, { values, lastField }) {
   const index = inputs.findIndex(input => input.field === lastField);
   const [input, nextInput] = [inputs[index], inputs[index + 1]];
-  if (!nextInput || values[lastField.name].length !== lastField.maxLength) {
+  if (!nextInput || !isFieldFull(lastField, values[lastField.name])) {
     return input;
   }
   const isNextSegment = input.segmentFields.includes(nextInput.field);

@@ -68,14 +68,14 @@ export function insertPlacements(placements) {
   return editDraft(draft => addPlacements(draft, placements));
 }
 
-export function replacePlacement(placement, undoGroup) {
-  return editDraft(draft => updatePlacement(draft, placement.id, placement), { undoGroup });
+export function replacePlacement(placement) {
+  return editDraft(draft => updatePlacement(draft, placement.id, placement));
 }
 
 /** Like replacePlacement; the placement's tool also takes its size and color from now on. */
-export function restylePlacement(placement, undoGroup) {
+export function restylePlacement(placement) {
   return dispatch => {
-    dispatch(replacePlacement(placement, undoGroup));
+    dispatch(replacePlacement(placement));
     if (PLACEMENT_TOOLS.includes(placement.kind) && !placement.signerId) {
       dispatch(rememberToolStyle(placement.kind, getPlacementStyle(placement)));
     }

@@ -17,6 +17,8 @@ export const FIXED_COLORS = {
   paperAccent: '#0a6fc2',
   paperFieldTint: 'rgba(26, 174, 255, 0.16)',
   paperFocusTint: 'rgba(251, 170, 25, 0.22)',
+  paperProblem: '#c62828',
+  paperProblemTint: 'rgba(198, 40, 40, 0.16)',
 };
 
 export const BASE_COLORS = {

@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
@@ -48,7 +49,7 @@ function EditingLayers({ focus, onSign, children }) {
     <>
       <EditorOverlay focus={focus} selectedPlacement={selectedPlacement} dragResult={dragResult} />
       <SignerBoxes />
-      {!hasActiveTool && <SignHereTags focus={focus} onSign={onSign} />}
+      {!hasActiveTool && <SignHereTags onSign={onSign} />}
       {focus && <PageTextInput focus={focus} />}
       {children}
       {selectedPlacement && (
@@ -62,18 +63,33 @@ function EditingLayers({ focus, onSign, children }) {
   );
 }
 
-/** The pages, and everything that the user does on them. onSign receives a signature line. */
-export function EditorCanvas({ focus, onSign }) {
+/**
+ * The pages, and everything that the user does on them. onSign receives a signature line. children
+ * are bars. They lie over the top of the pages, which therefore stay still when a bar comes or goes.
+ */
+export function EditorCanvas({ focus, onSign, children }) {
   const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
   const revealRequest = useSelector(selectRevealRequest);
   const { openChoices, choiceSheet } = useChoiceSheet();
   const touchHandlers = usePageTouches({ onChoose: openChoices, onSign });
   const controlsBottom = Math.max(insets.bottom, SPACING.lg);
+  const [barsHeight, setBarsHeight] = useState(0);
+
+  function handleBarsLayout({ nativeEvent: { layout } }) {
+    // A screen that another one covers can be laid out with no size.
+    if (layout.width > 0) {
+      setBarsHeight(layout.height);
+    }
+  }
 
   return (
-    <>
+    <View style={styles.container}>
+      <View onLayout={handleBarsLayout} style={styles.bars} testID="editor-bars">
+        {children}
+      </View>
       <DocumentViewport
+        topInset={barsHeight}
         bottomInset={controlsBottom + MIN_TOUCH_TARGET + SPACING.sm}
         revealRequest={revealRequest}
         onSettle={center => dispatch(viewportMoved(center))}
@@ -86,6 +102,11 @@ export function EditorCanvas({ focus, onSign }) {
         </EditingLayers>
       </DocumentViewport>
       {choiceSheet}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { flex: 1, zIndex: 0 },
+  bars: { position: 'absolute', left: 0, top: 0, right: 0, zIndex: 1 },
+});

@@ -1,17 +1,11 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector, useStore } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { useBackHandler } from '../../components/use-back-handler';
-import { focusInput } from '../../state/editor-input-edits';
-import { selectEmptyRequiredInputs, selectTextEditing } from '../../state/editor-inputs';
+import { selectTextEditing } from '../../state/editor-inputs';
 import { selectSelectedPlacement } from '../../state/editor-selectors';
-import {
-  finishEditing,
-  revealRequested,
-  selectActiveTool,
-  selectFocus,
-} from '../../state/editor-slice';
+import { finishEditing, selectActiveTool, selectFocus } from '../../state/editor-slice';
 import { selectIsFrozen } from '../../state/signing-session';
 import { ExportSheet } from '../export/export-sheet';
 import { usePrintDocument } from '../export/use-print-document';
@@ -22,11 +16,9 @@ import { EditorCanvas } from './editor-canvas';
 import { EditorHeader } from './editor-header';
 import { EditorNotices } from './editor-notices';
 import { EditorToolbar } from './editor-toolbar';
+import { ExportWarnings } from './export-warnings';
 import { KeyboardBar } from './keyboard-bar';
 import { useIsShortWindow } from './use-is-short-window';
-
-// Screen points per page point at which a check box and its label are easy to read.
-const REQUIRED_FIELD_SCALE_RANGE = [1.5, 3];
 
 /** Returns null also when an undo has removed what had the focus. */
 function selectValidFocus(state, language) {
@@ -34,40 +26,8 @@ function selectValidFocus(state, language) {
   return selectTextEditing(state, language, focus) && focus;
 }
 
-const selectIsEditing = state =>
-  Boolean(selectFocus(state) || selectActiveTool(state) || selectSelectedPlacement(state));
-
-function EditorExportSheet({ isOpen, onClose }) {
-  const { language } = useTranslation().i18n;
-  const dispatch = useDispatch();
-  const store = useStore();
-  const ensureEditable = useEnsureEditable();
-  const emptyRequiredCount = useSelector(
-    state => selectEmptyRequiredInputs(state, language).length,
-  );
-
-  async function showRequiredInput() {
-    const [input] = selectEmptyRequiredInputs(store.getState(), language);
-    const [{ pageId, widget }] = input.locations;
-    onClose();
-    if (input.field.type === 'text' && (await ensureEditable())) {
-      dispatch(focusInput(input));
-    } else {
-      dispatch(
-        revealRequested({ pageId, rect: widget.rect, scaleRange: REQUIRED_FIELD_SCALE_RANGE }),
-      );
-    }
-  }
-
-  return (
-    <ExportSheet
-      isOpen={isOpen}
-      onClose={onClose}
-      emptyRequiredCount={emptyRequiredCount}
-      onShowRequired={showRequiredInput}
-    />
-  );
-}
+const selectHasToolOrSelection = state =>
+  Boolean(selectActiveTool(state) || selectSelectedPlacement(state));
 
 /** The editor of a document that is open and ready. action is the route's request, if any. */
 export function EditorWorkspace({ documentId, title, action }) {
@@ -77,7 +37,7 @@ export function EditorWorkspace({ documentId, title, action }) {
   const isScreenFocused = useIsFocused();
   const isShortWindow = useIsShortWindow();
   const focus = useSelector(state => selectValidFocus(state, language));
-  const isEditing = useSelector(selectIsEditing);
+  const isEditing = useSelector(selectHasToolOrSelection) || Boolean(focus);
   const ensureEditable = useEnsureEditable();
   const printDocument = usePrintDocument();
   const { startSigning, signingSheet } = useSigning();
@@ -128,12 +88,15 @@ export function EditorWorkspace({ documentId, title, action }) {
         onOpenMenu={() => showSheet('menu')}
         onDone={() => showSheet('export')}
       />
-      {!focus && <EditorToolbar onSign={signLine} />}
-      <EditorNotices isTyping={Boolean(focus)} />
-      <EditorCanvas focus={focus} onSign={signLine} />
+      <EditorCanvas focus={focus} onSign={signLine}>
+        {!focus && <EditorToolbar onSign={signLine} />}
+        <EditorNotices isTyping={Boolean(focus)} />
+      </EditorCanvas>
       {focus && <KeyboardBar focus={focus} />}
       {signingSheet}
-      <EditorExportSheet isOpen={openSheet === 'export'} onClose={() => closeSheet('export')} />
+      <ExportSheet isOpen={openSheet === 'export'} onClose={() => closeSheet('export')}>
+        <ExportWarnings onShow={() => closeSheet('export')} />
+      </ExportSheet>
       <DocumentMenu
         documentId={documentId}
         isOpen={openSheet === 'menu'}

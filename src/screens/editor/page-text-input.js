@@ -79,7 +79,7 @@ function FocusedTextInput({ focus, editing, isCurrent, onFocus }) {
   const { typeText } = useTextEntry(focus, editing);
   const { focusNext, hasNext } = useInputNavigation(input);
   const label = useInputLabel(input) ?? t('editor.tools.text');
-  const keyboardProps = useMemo(() => input && getKeyboardProps(input), [input]);
+  const keyboardProps = useMemo(() => getKeyboardProps(input), [input]);
   const layoutScale = INPUT_FONT_SIZE / editing.shape.fontSize;
   useCaretInView(editing);
 
@@ -100,7 +100,7 @@ function FocusedTextInput({ focus, editing, isCurrent, onFocus }) {
         enterKeyHint={getEnterKeyHint({
           isMultiline,
           hasNext,
-          inputMode: keyboardProps?.inputMode,
+          inputMode: keyboardProps.inputMode,
         })}
         keyboardAppearance={colorScheme}
         multiline={isMultiline}

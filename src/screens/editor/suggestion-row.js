@@ -7,7 +7,7 @@ import { Icon } from '../../components/icon';
 import { Touchable } from '../../components/touchable';
 import { maskSecret } from '../../model/detail-suggestions';
 import { listSuggestions } from '../../model/input-suggestions';
-import { describeToday } from '../../state/editor-placement-edits';
+import { formatTodayForInput } from '../../state/editor-input-edits';
 import { selectMyDetails } from '../../state/my-details-slice';
 import { createThemedStyles } from '../../theme/theme-context';
 import { MAX_BAR_FONT_SCALE, MIN_TOUCH_TARGET, RADIUS, SPACING } from '../../theme/tokens';
@@ -53,7 +53,7 @@ export const SuggestionRow = memo(({ input, onInsert, style }) => {
     if (!input) {
       return [];
     }
-    const today = dispatch(describeToday(input.locations[0].pageId, i18n.language)).content;
+    const today = dispatch(formatTodayForInput(input, i18n.language));
     return listSuggestions(input, { details, today });
   }, [dispatch, input, details, i18n.language]);
 

@@ -1,16 +1,14 @@
 import { Platform } from 'react-native';
 import { INPUT_PROPS } from '../../components/input-props';
-import { findUnsupportedCharacters } from '../../fonts/page-font-metrics';
 import { findDetailKey } from '../../model/input-suggestions';
 
 const NUMBER_DETAIL_KEYS = ['ssn', 'ein', 'zip', 'phone', 'birthDate'];
-const MAX_LISTED_CHARACTER_COUNT = 8;
 
 /**
- * Returns the TextInput props that choose an input's keyboard. A guess from a label can be wrong,
- * so only a form's own map or a split number gets a keyboard without letters.
+ * A guess from a label can be wrong, so only a form's own map or a split number gets a keyboard
+ * without letters.
  */
-export function getKeyboardProps(input) {
+function chooseKeyboard(input) {
   const { field, hint, segmentFields } = input;
   const detailKey = findDetailKey(input);
   if (hint.inputMode === 'tel') {
@@ -20,7 +18,7 @@ export function getKeyboardProps(input) {
     return INPUT_PROPS.ssn;
   }
   if (field.isPassword) {
-    return { autoCapitalize: 'none', autoCorrect: false };
+    return { autoCapitalize: 'none' };
   }
   if (hint.isTin || hint.isDate || NUMBER_DETAIL_KEYS.includes(detailKey)) {
     return INPUT_PROPS.date;
@@ -29,6 +27,14 @@ export function getKeyboardProps(input) {
     return INPUT_PROPS.email;
   }
   return field.isMultiline ? {} : INPUT_PROPS.text;
+}
+
+/**
+ * Returns the TextInput props of input's keyboard, or of placed text's without an input. A TIN can
+ * be typed anywhere, so the keyboard may learn from none of them.
+ */
+export function getKeyboardProps(input) {
+  return { ...INPUT_PROPS.pageText, ...(input && chooseKeyboard(input)) };
 }
 
 export function getEnterKeyHint({ isMultiline, hasNext, inputMode }) {
@@ -40,18 +46,4 @@ export function getEnterKeyHint({ isMultiline, hasNext, inputMode }) {
     return undefined;
   }
   return hasNext ? 'next' : 'done';
-}
-
-/** Returns why text will not appear in full on the page, or null. */
-export function describeTextProblem(t, { text, input, isOverflowing }) {
-  const characters = findUnsupportedCharacters(text.replace(/\s/g, ''));
-  if (characters.length > 0) {
-    return t('editor.problems.unsupported', {
-      characters: characters.slice(0, MAX_LISTED_CHARACTER_COUNT).join(' '),
-    });
-  }
-  if (isOverflowing) {
-    return t(input ? 'editor.problems.overflow' : 'editor.problems.offPage');
-  }
-  return null;
 }

@@ -10,11 +10,13 @@ import { Notice } from '../../components/notice';
 import { SearchField } from '../../components/search-field';
 import { Sheet } from '../../components/sheet';
 import { TextField } from '../../components/text-field';
+import { cleanTypedText } from '../../model/text-entry';
 import { foldText } from '../../model/text-normalization';
 import { chooseInputValue } from '../../state/editor-input-edits';
 import { selectInputValue } from '../../state/editor-inputs';
+import { describeTextProblem } from './describe-text-problem';
 import { OptionRow } from './option-row';
-import { describeTextProblem } from './text-input-options';
+import { getKeyboardProps } from './text-input-options';
 
 const MAX_UNSEARCHED_OPTION_COUNT = 10;
 
@@ -51,9 +53,12 @@ function ChoiceOptions({ input, onClose }) {
           label={t('editor.choice.custom')}
           defaultValue={options.some(option => option.value === value) ? '' : value}
           error={describeTextProblem(t, { text: value })}
-          onChangeText={text => dispatch(chooseInputValue(input, text.normalize('NFC'), undoGroup))}
+          onChangeText={text =>
+            dispatch(chooseInputValue(input, cleanTypedText(text, input.field), undoGroup))
+          }
           onSubmitEditing={onClose}
           enterKeyHint="done"
+          {...getKeyboardProps()}
         />
       )}
       {options.length > MAX_UNSEARCHED_OPTION_COUNT && (

@@ -8,13 +8,10 @@ import {
   enterInputText,
   focusInput,
   focusPlacedText,
+  formatTodayForInput,
   toggleInput,
 } from '../../state/editor-input-edits';
-import {
-  buildToolPlacement,
-  describeToday,
-  insertPlacements,
-} from '../../state/editor-placement-edits';
+import { buildToolPlacement, insertPlacements } from '../../state/editor-placement-edits';
 import { selectSelectedPlacement } from '../../state/editor-selectors';
 import {
   finishEditing,
@@ -93,16 +90,16 @@ export function usePageTouches({ onChoose, onSign }) {
   }
 
   /** Returns whether today's date fits in the field. */
-  function enterToday({ input, pageId }) {
-    const { content } = dispatch(describeToday(pageId, language));
-    return input.field.type === 'text' && dispatch(enterInputText(input, content)) !== null;
+  function enterToday(input) {
+    const today = dispatch(formatTodayForInput(input, language));
+    return input.field.type === 'text' && dispatch(enterInputText(input, today)) !== null;
   }
 
   async function applyTool(tool, point, target) {
     if (!(await ensureEditable())) {
       return;
     }
-    if (tool === 'date' && target?.input && enterToday(target)) {
+    if (tool === 'date' && target?.input && enterToday(target.input)) {
       dispatch(finishEditing());
     } else if (!isToolTarget(tool, target)) {
       addItem(tool, point);

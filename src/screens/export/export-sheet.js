@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Notice } from '../../components/notice';
 import { OptionCard } from '../../components/option-card';
 import { Sheet } from '../../components/sheet';
 import { getExportFileName, suggestBaseName } from '../../model/file-names';
@@ -21,8 +20,8 @@ import { useStagedExport } from './use-staged-export';
 
 const EXPORT_MODES = ['flat', 'editable'];
 
-/** Shares, saves or prints the open document. */
-export function ExportSheet({ isOpen, onClose, emptyRequiredCount, onShowRequired }) {
+/** Shares, saves or prints the open document. children are warnings about its content. */
+export function ExportSheet({ isOpen, onClose, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   // A sheet covers every screen, so it is hidden while the preview has the focus.
@@ -53,13 +52,7 @@ export function ExportSheet({ isOpen, onClose, emptyRequiredCount, onShowRequire
     >
       <FileNameField title={title} initialName={name} onChangeName={setTypedName} />
       <ModeOptions selectedMode={mode} onChange={setMode} />
-      {emptyRequiredCount > 0 && (
-        <Notice
-          tone="warning"
-          message={t('export.emptyRequired', { count: emptyRequiredCount })}
-          action={{ label: t('export.showRequired'), onPress: onShowRequired }}
-        />
-      )}
+      {children}
       <MissingSignersNotice />
       <SignatureRuleNotice />
       <ExportButtons onSend={handleSend} />

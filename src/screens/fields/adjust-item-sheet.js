@@ -15,7 +15,8 @@ import { enterPlacedText } from '../../state/editor-input-edits';
 import { selectPage, selectPages } from '../../state/editor-selectors';
 import { SPACING } from '../../theme/tokens';
 import { DateSheet } from '../editor/date-sheet';
-import { describeTextProblem } from '../editor/text-input-options';
+import { describeTextProblem } from '../editor/describe-text-problem';
+import { getKeyboardProps } from '../editor/text-input-options';
 import { usePlacementActions } from '../editor/use-placement-actions';
 import { ItemCloseUp } from './item-close-up';
 import { describePosition } from './item-rows';
@@ -44,6 +45,7 @@ function TextEditor({ placement, page }) {
       onChangeText={changeText}
       error={error}
       multiline
+      {...getKeyboardProps()}
     />
   );
 }

@@ -14,12 +14,9 @@ import { describeWidgetValue } from '../../page-layout/field-shapes';
 import { toggleInput, typeInputText } from '../../state/editor-input-edits';
 import { selectInputValue } from '../../state/editor-inputs';
 import { selectWidgetLabels } from '../../state/page-analysis-slice';
+import { describeTextProblem } from '../editor/describe-text-problem';
 import { OptionRow } from '../editor/option-row';
-import {
-  describeTextProblem,
-  getEnterKeyHint,
-  getKeyboardProps,
-} from '../editor/text-input-options';
+import { getEnterKeyHint, getKeyboardProps } from '../editor/text-input-options';
 import { useInputLabel } from '../editor/use-input-navigation';
 
 function TextControl({ input, value, label, hint, isFrozen, actions }) {
