@@ -1,3 +1,6 @@
+// render-app.js cleans up instead.
+require('@testing-library/react-native/dont-cleanup-after-each');
+
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
