@@ -1,17 +1,8 @@
 import { VENDOR_FORM_RECTS } from '../dev/samples/vendor-form';
-import { addDocuments, exportDocument, openFile } from './support/documents';
+import { addDocuments, exportDocument, openFile, readDraftGeneration } from './support/documents';
 import { getPageTextInput, tapPagePoint } from './support/editor';
 import { interpolatePath } from './support/phone';
 import { expect, test } from './support/test';
-
-/** Resolves with the generation of the only document's stored draft. */
-function readDraftGeneration(phone) {
-  return phone.page.evaluate(async () => {
-    const { appDirectory, listDirectory } = window.preview.services.fileSystem;
-    const [documentId] = await listDirectory(`${appDirectory}/documents`);
-    return Math.min(...(await listDirectory(`${appDirectory}/documents/${documentId}/draft`)));
-  });
-}
 
 async function requestTemplate(phone) {
   await phone.tapControl('Options for Vendor registration');

@@ -26,3 +26,12 @@ export async function addDocuments(phone, files, { t = translateToEnglish } = {}
     await phone.page.getByTestId('done-button').waitFor({ state: 'detached' });
   }
 }
+
+/** Resolves with the generation of the only document's stored draft. */
+export function readDraftGeneration(phone) {
+  return phone.page.evaluate(async () => {
+    const { appDirectory, listDirectory } = window.preview.services.fileSystem;
+    const [documentId] = await listDirectory(`${appDirectory}/documents`);
+    return Math.min(...(await listDirectory(`${appDirectory}/documents/${documentId}/draft`)));
+  });
+}
