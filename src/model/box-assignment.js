@@ -99,19 +99,24 @@ function findFreeInitialsBox(page, placements) {
   const size = DEFAULT_BOX_SIZES.initials;
   const displaySize = getDisplaySize(page);
   const displayToPage = invertMatrix(getPageToDisplayMatrix(page));
-  const boxes = range(MAX_SIGNER_COUNT).map(index => {
+  const occupiedRects = placements.map(getBoxBounds);
+
+  function createBox(index) {
     const center = transformPoint(displayToPage, {
       x:
         displaySize.width - PAGE_MARGIN_POINTS - (index + 0.5) * (size.width + INITIALS_GAP_POINTS),
       y: displaySize.height - PAGE_MARGIN_POINTS - size.height / 2,
     });
     return createBoxAround(page, center, size);
-  });
-  const isFree = box =>
-    placements.every(
-      placement => getOverlapFraction(getBoxBounds(placement), getBoxBounds(box)) === 0,
-    );
-  return boxes.find(isFree) ?? boxes[0];
+  }
+
+  for (const index of range(MAX_SIGNER_COUNT)) {
+    const box = createBox(index);
+    if (occupiedRects.every(rect => getOverlapFraction(rect, getBoxBounds(box)) === 0)) {
+      return box;
+    }
+  }
+  return createBox(0);
 }
 
 export function addInitialsToEveryPage(draft, signerId) {

@@ -124,11 +124,10 @@ function findLineUnder(lines, bounds) {
 export function matchPlacementsToLines(lines, placements) {
   const linesByPageId = groupBy(lines, 'pageId');
   const placementsByLineId = {};
-  for (const placement of placements) {
+  for (const placement of placements.filter(({ pageId }) => pageId in linesByPageId)) {
     const { kind, pageId, signatureId, signerId } = placement;
     const canOccupyLine = SIGNATURE_KINDS.includes(kind) && Boolean(signatureId ?? signerId);
-    const line =
-      canOccupyLine && findLineUnder(linesByPageId[pageId] ?? [], getBoxBounds(placement));
+    const line = canOccupyLine && findLineUnder(linesByPageId[pageId], getBoxBounds(placement));
     if (line) {
       placementsByLineId[line.id] = placement;
     }
