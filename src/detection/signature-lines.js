@@ -12,9 +12,10 @@ const KEYWORD_PATTERN = /sign|firm|ini[tc]ial|unterschrift|^(?:by|fdo|x)\b/i;
 
 /** Returns whether the page's text asks for a signature or initials. It needs no pixels. */
 export function hasSignatureLabel(words) {
-  return groupPhrases(words).some(
-    ({ text }) => KEYWORD_PATTERN.test(text) && classifyLabel(text) in MIN_WIDTHS_POINTS,
-  );
+  const hasKeyword = ({ text }) => KEYWORD_PATTERN.test(text);
+  const isLabel = phrase => hasKeyword(phrase) && classifyLabel(phrase.text) in MIN_WIDTHS_POINTS;
+  // Most pages have no keyword, so their words need no grouping.
+  return words.some(hasKeyword) && groupPhrases(words).some(isLabel);
 }
 
 /** Prefers the nearest date on the same row, then one below it and above the next line. */

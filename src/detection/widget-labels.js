@@ -22,7 +22,8 @@ export function listWidgetBoxes(fields, pageIndex) {
  * `{ fieldName, onState, label }` for each check box and radio button.
  */
 export async function findWidgetLabels(widgetBoxes, words, task) {
-  const labelsByBox = await findLabels(widgetBoxes, groupPhrases(words), task);
+  const phrases = widgetBoxes.length > 0 ? groupPhrases(words) : [];
+  const labelsByBox = await findLabels(widgetBoxes, phrases, task);
   const fieldLabels = new Map();
   const widgetLabels = [];
   for (const [{ type, fieldName, onState }, { text }] of labelsByBox) {

@@ -1,14 +1,23 @@
 // What is known about the print on the open document's pages. It is derived, so it is never stored.
-import { createSelector, createSlice, lruMemoize } from '@reduxjs/toolkit';
+import { createSelector, createSlice, original } from '@reduxjs/toolkit';
 import isEmpty from 'lodash/isEmpty';
-import isEqual from 'lodash/isEqual';
 import { selectDraft } from './draft-slice';
 
-const INITIAL_STATE = { documentId: null, analysesByPageId: {}, rulesByPageId: {} };
+const INITIAL_STATE = {
+  documentId: null,
+  analyzedPageIds: [],
+  // Only pages with findings, so that the others make no selector run again.
+  analysesByPageId: {},
+  rulesByPageId: {},
+};
 const NO_RULES = [];
 
+const hasFindings = analysis =>
+  analysis.signatureLines.length > 0 || !isEmpty(analysis.fieldLabels);
+
+// The original, because spreading Immer's draft would create a proxy for every page.
 function getDocumentState(state, documentId) {
-  return state.documentId === documentId ? state : { ...INITIAL_STATE, documentId };
+  return state.documentId === documentId ? original(state) : { ...INITIAL_STATE, documentId };
 }
 
 export const pageAnalysisSlice = createSlice({
@@ -16,29 +25,29 @@ export const pageAnalysisSlice = createSlice({
   initialState: INITIAL_STATE,
   reducers: {
     pageAnalyzed(state, { payload: { documentId, pageId, analysis } }) {
-      const { analysesByPageId, rulesByPageId } = getDocumentState(state, documentId);
+      const documentState = getDocumentState(state, documentId);
+      const { analyzedPageIds, analysesByPageId } = documentState;
       return {
-        documentId,
-        analysesByPageId: { ...analysesByPageId, [pageId]: analysis },
-        rulesByPageId,
+        ...documentState,
+        analyzedPageIds: analyzedPageIds.concat(pageId),
+        analysesByPageId: hasFindings(analysis)
+          ? { ...analysesByPageId, [pageId]: analysis }
+          : analysesByPageId,
       };
     },
     pageRulesFound(state, { payload: { documentId, pageId, rules } }) {
-      const { analysesByPageId, rulesByPageId } = getDocumentState(state, documentId);
-      return { documentId, analysesByPageId, rulesByPageId: { ...rulesByPageId, [pageId]: rules } };
+      const documentState = getDocumentState(state, documentId);
+      return {
+        ...documentState,
+        rulesByPageId: { ...documentState.rulesByPageId, [pageId]: rules },
+      };
     },
   },
 });
 
-const hasFindings = analysis =>
-  analysis && (analysis.signatureLines.length > 0 || !isEmpty(analysis.fieldLabels));
-
-// The result keeps its identity while pages with no findings arrive, so those render nothing again.
 const selectPageAnalyses = createSelector(
   [state => selectDraft(state)?.pages, state => state.pageAnalysis.analysesByPageId],
-  (pages = [], analysesByPageId) =>
-    pages.map(page => analysesByPageId[page.id]).filter(hasFindings),
-  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: isEqual } },
+  (pages = [], analysesByPageId) => pages.map(page => analysesByPageId[page.id]).filter(Boolean),
 );
 
 /** Returns `{ [sourceId]: { [fieldName]: label } }` for the pages analyzed so far. */

@@ -16,17 +16,20 @@ const { pageAnalyzed, pageRulesFound } = pageAnalysisSlice.actions;
 // One queue for each services object, so that one bitmap is in memory at a time.
 const getTaskQueue = memoize(createTaskQueue);
 
+const hasAnalysis = (cache, pageId) => cache.analyzedPageIds.includes(pageId);
+const hasRules = (cache, pageId) => pageId in cache.rulesByPageId;
+
 /**
- * Queues readPage({ documentId, page }) for the page in page space, unless the cache has its result
+ * Queues readPage({ documentId, page }) for the page in page space, unless hasResult(cache, pageId)
  * or the page has gone. A page that cannot be read now has no result, and is tried again next time.
  */
-function readPageOnce(pageId, cacheName, readPage) {
+function readPageOnce(pageId, hasResult, readPage) {
   return (_dispatch, getState, services) =>
     getTaskQueue(services)(async () => {
       const state = getState();
       const { documentId } = selectOpenDocument(state);
       const isCached =
-        state.pageAnalysis.documentId === documentId && pageId in state.pageAnalysis[cacheName];
+        state.pageAnalysis.documentId === documentId && hasResult(state.pageAnalysis, pageId);
       const page = !isCached && selectDraft(state)?.pages.find(({ id }) => id === pageId);
       if (!page || page.sourceId === null) {
         return;
@@ -58,7 +61,7 @@ async function readAnalysis(services, request) {
 export function analyzePage(pageId) {
   return (dispatch, _getState, services) =>
     dispatch(
-      readPageOnce(pageId, 'analysesByPageId', async request => {
+      readPageOnce(pageId, hasAnalysis, async request => {
         const analysis = await readAnalysis(services, request);
         dispatch(pageAnalyzed({ documentId: request.documentId, pageId, analysis }));
       }),
@@ -82,7 +85,7 @@ export function analyzeAllPages({ signal, onProgress } = {}) {
 export function findPageRules(pageId) {
   return (dispatch, _getState, services) =>
     dispatch(
-      readPageOnce(pageId, 'rulesByPageId', async request => {
+      readPageOnce(pageId, hasRules, async request => {
         const rules = listPrintedRules(await readPageScan(services, request, createTask()));
         dispatch(pageRulesFound({ documentId: request.documentId, pageId, rules }));
       }),
