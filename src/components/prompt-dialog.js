@@ -28,6 +28,7 @@ export function PromptDialog({ title, message, label, initialValue = '', confirm
         onSubmitEditing={submitText}
         maxLength={MAX_TEXT_LENGTH}
         enterKeyHint="done"
+        autoCorrect={false}
         autoFocus
         selectTextOnFocus
       />

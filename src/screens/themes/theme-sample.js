@@ -18,8 +18,8 @@ export function ThemeSample() {
       </ActionBar>
       <View style={styles.body}>
         <OptionCard
-          label={t('settings.themeSample.label')}
-          description={t('settings.themeSample.description')}
+          label={t('export.modes.flat.label')}
+          description={t('export.modes.flat.description')}
           isSelected
         />
       </View>
