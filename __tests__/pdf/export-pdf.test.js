@@ -45,6 +45,12 @@ describe('copying', () => {
     );
   });
 
+  it('keeps a stream that has a comment after its dictionary', async () => {
+    const objects = { 101: formatStream(content).replace('>>', '>> % generated') };
+
+    expect(await readPageTexts(await exportBytes(buildPdf({ objects })))).toEqual(['Lease']);
+  });
+
   it('does not renumber what looks like a reference in a string', async () => {
     const title = 'see 101 0 R endobj';
     const source = buildPdf({

@@ -1,5 +1,6 @@
 // Decides what becomes of a widget: it is drawn into the page, or stays a field.
 import { showsOwnAppearance } from '../../page-layout/field-shapes';
+import { isToggleType } from '../forms/read-widget';
 import { completeAppearance, storeValue } from '../forms/store-value';
 import { getOriginalAppearance, getValueAppearance } from '../forms/widget-appearance';
 import { isPersonalText, markAsPersonal } from './personal-marker';
@@ -18,17 +19,17 @@ function getNewValue({ fieldValues, removesSignatures }, field) {
 
 /**
  * Rewriting a file breaks its digital signatures, so only their appearance is kept. Under a placed
- * signature, a signature field would still ask to be signed, and an opaque text field would hide
+ * signature, a signature field would still ask to be signed, and an opaque field would hide
  * the signature, since viewers draw fields last.
  */
 export function shouldFlattenWidget({ mode, removesSignatures }, { field, widget }, placements) {
   if (mode === 'flat' || (field.isSigned && !removesSignatures)) {
     return true;
   }
-  const isOpaqueText = field.type === 'text' && widget.backgroundColor !== null;
+  const isOpaque = !isToggleType(field.type) && widget.backgroundColor !== null;
   const isSignedBy = placement =>
     placement.signatureId && computeOverlapRatio(placement, widget.rect) > MIN_SIGNED_OVERLAP_RATIO;
-  return (field.type === 'signature' || isOpaqueText) && placements.some(isSignedBy);
+  return (field.type === 'signature' || isOpaque) && placements.some(isSignedBy);
 }
 
 export function getFlatAppearance(source, annotation) {

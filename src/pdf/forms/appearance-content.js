@@ -8,6 +8,7 @@ import { tryParse } from '../pdf-errors';
 const TEXT_OPERATOR_PATTERN = /T[jJ]|Do\b|[)>]\s*['"]/;
 const PAINT_OPERATOR_PATTERN = /T[jJ]|Do\b|\s(?:[fFbBsS]|sh|EI)(?:[\s*]|$)/;
 const FONT_OPERATOR_PATTERN = /\/([^\s/]*)\s+[\d.]+\s+Tf/;
+const SINGLE_CHARACTER_PATTERN = /(?:\((.)\)|<([\da-f]{2})>)\s*Tj/i;
 
 const readContent = stream => tryParse(() => decodeStreamText(stream)) ?? '';
 
@@ -26,4 +27,11 @@ export function showsMark({ stream }, acroForm) {
   const fonts = getDict(getDict(stream.dict, 'Resources') ?? getDict(acroForm, 'DR'), 'Font');
   const isFontMissing = fontName !== undefined && !getDict(fonts, fontName);
   return PAINT_OPERATOR_PATTERN.test(content) && !isFontMissing;
+}
+
+/** Returns the character code, as text, of an appearance that shows a single character. */
+export function findShownCharacter({ stream }) {
+  const content = stream instanceof FileStream ? '' : readContent(stream);
+  const [, character, hexCode] = SINGLE_CHARACTER_PATTERN.exec(content) ?? [];
+  return hexCode ? String.fromCharCode(parseInt(hexCode, 16)) : character;
 }

@@ -5,21 +5,11 @@ import { getRect, intersectRects } from '../objects/rectangles';
 import { isAnnotationHidden, isAnnotationPrintable } from '../pages/annotation-flags';
 import { convertToHexColor, parseDefaultAppearance } from './default-appearance';
 import { getInherited } from './field-nodes';
+import { readMarkStyle } from './mark-style';
 
 export const DEFAULT_ON_STATE = 'Yes';
 const ALIGNMENTS = ['left', 'center', 'right'];
 const EMPTY_RECT = { x: 0, y: 0, width: 0, height: 0 };
-const DEFAULT_MARK_STYLES = { checkbox: 'check', radio: 'circle' };
-// A button's caption is one ZapfDingbats character.
-const MARK_STYLES_BY_CAPTION = new Map([
-  ['4', 'check'],
-  ['5', 'cross'],
-  ['8', 'cross'],
-  ['H', 'star'],
-  ['l', 'circle'],
-  ['n', 'square'],
-  ['u', 'diamond'],
-]);
 
 export function isToggleType(fieldType) {
   return fieldType === 'checkbox' || fieldType === 'radio';
@@ -51,10 +41,10 @@ export function readWidget(node, { fieldType, page, pageIndex, acroForm }) {
     onState: null,
   };
   if (isToggleType(fieldType)) {
+    const onStateName = getOnStateName(node.dict);
     // LibreOffice can write an empty name, which would read as no value.
-    widget.onState = decodeName(getOnStateName(node.dict)) || DEFAULT_ON_STATE;
-    widget.markStyle =
-      MARK_STYLES_BY_CAPTION.get(getText(characteristics, 'CA')) ?? DEFAULT_MARK_STYLES[fieldType];
+    widget.onState = decodeName(onStateName) || DEFAULT_ON_STATE;
+    widget.markStyle = readMarkStyle(node.dict, fieldType, onStateName);
   }
   const isOnPage = intersectRects(userRect, page.visibleBox) !== undefined;
   // A Print or Reset button runs a script, and so would do nothing in the editor or a flat export.

@@ -26,6 +26,8 @@ export const ENTRY_PATTERN = new RegExp(
   `${SEPARATOR}(?:(${NAME})${SEPARATOR}(${SIMPLE_DICT}|${TOKEN})|(>>)|${STRAY_TOKEN})`,
   'y',
 );
+/** The keyword that follows a stream's dictionary, up to the first byte of data. */
+export const STREAM_START_PATTERN = new RegExp(`${SEPARATOR}stream(?: *\\r\\n| *\\n| *\\r)?`, 'y');
 
 const BOOLEANS_BY_KEYWORD = new Map([
   ['true', PDFBool.True],
