@@ -1,19 +1,9 @@
-import {
-  act,
-  cleanupAsync,
-  configure,
-  fireEvent,
-  render,
-  screen,
-} from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { TextInput, View } from 'react-native';
 import { App } from '../src/app';
 import { createTestDevice } from './test-device';
 
 configure({ asyncUtilTimeout: 20_000 });
-
-// The automatic cleanup yields to timers first, so a pending timer could render outside act().
-afterEach(cleanupAsync);
 
 function PdfPageView({ width, height }) {
   return <View testID="pdf-page-view" style={{ width, height }} />;

@@ -1,6 +1,3 @@
-// render-app.js cleans up instead.
-require('@testing-library/react-native/dont-cleanup-after-each');
-
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

@@ -15,7 +15,7 @@ describe.each(PLATFORMS)('index.js on %s', platform => {
     jest.spyOn(require('react-native').AppRegistry, 'registerComponent');
   });
 
-  afterEach(() => testingLibrary.cleanup());
+  afterEach(() => testingLibrary.cleanupAsync());
 
   async function launchApp() {
     require('../../index');
