@@ -20,9 +20,8 @@ export function loadMyDetails() {
 /** changes holds clean values, as the schema in model/my-details-schema.js returns them. */
 export function saveMyDetails(changes) {
   return async (dispatch, getState, services) => {
-    const previousDetails = selectMyDetails(getState());
-    const details = { ...previousDetails, ...changes };
-    await writeMyDetails(services, details, previousDetails);
+    const details = { ...selectMyDetails(getState()), ...changes };
+    await writeMyDetails(services, details);
     dispatch(myDetailsChanged(details));
   };
 }

@@ -17,10 +17,11 @@ export async function readMyDetails(services) {
 }
 
 /** Rewrites only the secrets that changed, because an interrupted write can lose the old value. */
-export async function writeMyDetails(services, details, previousDetails) {
+export async function writeMyDetails(services, details) {
+  const storedDetails = await readMyDetails(services);
   writeRecord(services, MY_DETAILS_KEY, omit(details, SECRET_DETAIL_KEYS));
   for (const key of SECRET_DETAIL_KEYS) {
-    if (details[key] !== previousDetails[key]) {
+    if (details[key] !== storedDetails[key]) {
       await services.secureStore.setItem(
         getSecretItemKey(key),
         encodeRecord({ value: details[key] }),
