@@ -2,9 +2,9 @@ import { listFormInputs } from '../src/model/form-inputs';
 import { groupWidgetsByPage } from '../src/model/page-widgets';
 import { buildDraft, SOURCE_ID } from './builders';
 
-/** Builds a field with one 40 x 12 pt widget on the first page. */
-export function buildField({ x = 0, y = 0, type = 'text', ...overrides }) {
-  const rect = { x, y, width: 40, height: 12 };
+/** Builds a field with one 40 pt wide widget on the first page. */
+export function buildField({ x = 0, y = 0, height = 12, type = 'text', ...overrides }) {
+  const rect = { x, y, width: 40, height };
   return {
     type,
     value: type === 'text' ? '' : 'Off',

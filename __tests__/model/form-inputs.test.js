@@ -32,6 +32,15 @@ describe('the list of inputs', () => {
     expect(listLabels(form)).toEqual(['A', 'B', 'C']);
   });
 
+  it('keeps a taller field in the row whose bottom edge it shares', () => {
+    const form = buildForm([
+      buildField({ name: 'b', x: 100, y: 8, height: 24 }),
+      buildField({ name: 'a', y: 20 }),
+    ]);
+
+    expect(listLabels(form)).toEqual(['A', 'B']);
+  });
+
   it('follows the order of a known form', () => {
     const fields = [buildField({ name: 'a' }), buildField({ name: 'b', y: 40 })];
 
@@ -64,6 +73,21 @@ describe('the list of inputs', () => {
     expect(listLabels(buildForm([buildField({ name: 'form[0].firstName[0]' })]))).toEqual([
       'First name',
     ]);
+  });
+});
+
+describe('the short label of a field with a long tooltip', () => {
+  const tooltip = 'Section 1: Identification information. 4. B. Enter first name.';
+  const getShortLabel = nearbyLabel =>
+    buildForm([buildField({ name: 'a', tooltip })], { nearbyLabels: { a: nearbyLabel } }).inputs[0]
+      .shortLabel;
+
+  it('is the printed label that agrees with the tooltip', () => {
+    expect(getShortLabel('FIRST NAME')).toBe('FIRST NAME');
+  });
+
+  it("is the tooltip's end when the printed label belongs to another field", () => {
+    expect(getShortLabel('SOCIAL SECURITY NUMBER')).toBe('First name.');
   });
 });
 

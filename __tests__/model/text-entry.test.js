@@ -58,7 +58,7 @@ describe('one field', () => {
     expect(fitIntoField({ maxLength: 4 }, text)).toBeNull();
   });
 
-  it('is not full while separators can give way to digits', () => {
+  it('is not full while its number has separators', () => {
     expect(isFieldFull({ maxLength: 9 }, '012-34-56')).toBe(false);
   });
 

@@ -1,6 +1,7 @@
 import { typeInputText } from '../../src/state/editor-input-edits';
 import { selectInputValue, selectTextInputs } from '../../src/state/editor-inputs';
-import { insertPlacements } from '../../src/state/editor-placement-edits';
+import { insertPlacements, insertTextInView } from '../../src/state/editor-placement-edits';
+import { selectSelectedPlacement } from '../../src/state/editor-selectors';
 import { selectLongPressTarget, selectTapTarget } from '../../src/state/editor-targets';
 import { buildPlacement } from '../../test-utils/builders';
 import { buildLargeForm } from '../../test-utils/large-form';
@@ -86,11 +87,21 @@ describe('a touch', () => {
     ).toBeNull();
   });
 
-  it('fills a detected field on a tap and adjusts it on a long press', async () => {
+  it.each([
+    ['fills a detected field if it is a tap', selectTapTarget, 'input'],
+    ['selects a detected field if it is a long press', selectLongPressTarget, 'placement'],
+  ])('%s', async (_description, selectTarget, expectedType) => {
     const { getState, pageId } = await openForm();
     const touch = { point: { pageId, ...DETECTED_POINT }, tolerance: 0, language };
 
-    expect(selectTapTarget(getState(), touch).type).toBe('input');
-    expect(selectLongPressTarget(getState(), touch).type).toBe('placement');
+    expect(selectTarget(getState(), touch).type).toBe(expectedType);
   });
+});
+
+it('inserts a detail as text before the viewport has settled', async () => {
+  const { store } = await launchWithDocument(file);
+
+  store.dispatch(insertTextInView('Ana Rivera'));
+
+  expect(selectSelectedPlacement(store.getState())).toMatchObject({ content: 'Ana Rivera' });
 });

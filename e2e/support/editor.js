@@ -47,7 +47,7 @@ export async function getScreenPoint(
 }
 
 /** Shows a page through the thumbnail strip. */
-export async function goToPage(phone, pageNumber) {
+async function goToPage(phone, pageNumber) {
   const { page } = phone;
   await page.getByTestId('page-counter').tap();
   await page.getByTestId('thumbnail-strip').getByText(String(pageNumber), { exact: true }).tap();

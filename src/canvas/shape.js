@@ -78,8 +78,12 @@ export function Shape({ shape, box, resources }) {
     return null;
   }
   const Component = COMPONENTS_BY_TYPE[shape.type];
+  // The export clips a field's text to its box.
+  const clip = shape.isOverflowing
+    ? { x: 0, y: 0, width: box.width, height: box.height }
+    : undefined;
   return (
-    <Group matrix={toSkiaMatrix(getBoxToPageMatrix(box))}>
+    <Group matrix={toSkiaMatrix(getBoxToPageMatrix(box))} clip={clip}>
       <Component shape={shape} resources={resources} />
     </Group>
   );

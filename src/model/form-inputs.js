@@ -5,32 +5,17 @@
 // own field.
 import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
-import lowerCase from 'lodash/lowerCase';
 import sortBy from 'lodash/sortBy';
-import upperFirst from 'lodash/upperFirst';
 import { getBoxBounds } from '../page-layout/box-geometry';
 import { toDetectedField } from '../page-layout/detected-field';
 import { transformRect } from '../page-layout/matrix';
 import { getPageToDisplayMatrix } from '../page-layout/page-geometry';
+import { describeFieldLabels } from './input-labels';
 import { findSegmentRuns, sortInReadingOrder } from './input-order';
 import { isFillable } from './page-widgets';
 
 function getInputId(sourceId, field) {
   return `${sourceId}/${field.name}`;
-}
-
-/** Turns 'form[0].firstName[0]' into 'First name'. */
-function humanizeFieldName(name) {
-  return (
-    upperFirst(
-      lowerCase(
-        name
-          .split('.')
-          .at(-1)
-          .replace(/\[\d+\]/g, ''),
-      ),
-    ) || name
-  );
 }
 
 /** displayRect is where the user sees the widget, without the skew of a scan. */
@@ -54,16 +39,12 @@ function listFieldInputs({ pages, widgetsByPageId, hints, nearbyLabels }) {
   return Object.entries(entriesById).map(([id, fieldEntries]) => {
     const [{ field, page }] = fieldEntries;
     const hint = hints[page.sourceId]?.[field.name] ?? {};
-    // The print beside a radio button names that option, not its group.
-    const nearbyLabel =
-      field.type === 'radio' ? undefined : nearbyLabels[page.sourceId]?.[field.name];
     return {
       id,
       sourceId: page.sourceId,
       field,
       hint,
-      nearbyLabel,
-      label: hint.label || field.tooltip || nearbyLabel || humanizeFieldName(field.name),
+      ...describeFieldLabels(field, hint, nearbyLabels[page.sourceId]?.[field.name]),
       locations: fieldEntries.map(createLocation),
     };
   });

@@ -7,8 +7,12 @@ const MAX_SEGMENT_GAP_POINTS = 20;
 
 const getRect = input => input.locations[0].displayRect;
 
+/** Rectangles are on one row if their top edges or their bottom edges align. */
 function isOnSameRow(first, second) {
-  return Math.abs(second.y - first.y) < Math.min(first.height, second.height) / 2;
+  const topOffset = second.y - first.y;
+  const bottomOffset = topOffset + second.height - first.height;
+  const offset = Math.min(Math.abs(topOffset), Math.abs(bottomOffset));
+  return offset < Math.min(first.height, second.height) / 2;
 }
 
 /** Sorts one page's inputs into rows from the top, and each row from the left. */
@@ -16,7 +20,7 @@ export function sortInReadingOrder(inputs) {
   const rows = [];
   for (const input of sortBy(inputs, candidate => getRect(candidate).y)) {
     const row = rows.at(-1);
-    if (row && isOnSameRow(getRect(row[0]), getRect(input))) {
+    if (row?.every(member => isOnSameRow(getRect(member), getRect(input)))) {
       row.push(input);
     } else {
       rows.push([input]);

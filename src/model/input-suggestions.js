@@ -20,13 +20,16 @@ export function findDetailKey(input) {
   return matchDetailKeys(describeInput(input))[0];
 }
 
-/** Returns the `{ key, value, isSecret }` that fit a text input, best first. today is formatted. */
+/**
+ * Returns the `{ key, value, isSecret }` that fit a text input, best first. today is formatted, and
+ * is also the label of its suggestion, whose value can lack the separators.
+ */
 export function listSuggestions(input, { details, today }) {
   const asksForDate = input.hint.isDate || DATE_LABEL_PATTERN.test(foldText(input.label ?? ''));
   const asksForToday = asksForDate && findDetailKey(input) !== 'birthDate';
   const todayValue = today.length > getCapacity(input) ? today.replace(/\D/g, '') : today;
   return [
-    ...(asksForToday ? [{ key: 'today', value: todayValue, isSecret: false }] : []),
+    ...(asksForToday ? [{ key: 'today', value: todayValue, label: today, isSecret: false }] : []),
     ...suggestDetails(details, describeInput(input)),
   ].filter(({ value }) => value.length <= getCapacity(input));
 }

@@ -67,7 +67,7 @@ function removeNumberSeparators(text) {
   return SEPARATED_NUMBER_PATTERN.test(text) ? paddedText.replace(SEPARATOR_PATTERN, '') : text;
 }
 
-/** Returns whether field has no room left. A number's separators give way to further digits. */
+/** Returns whether value is at field's maxLength, not counting the separators of a number. */
 export function isFieldFull(field, value) {
   return value.length === field.maxLength && removeNumberSeparators(value).length >= value.length;
 }

@@ -28,7 +28,7 @@ export function getOutlineBox(screenBox) {
 }
 
 /** Keeps a handle in the viewport for as long as its item's center is. */
-function keepInReach(position, itemCenter, viewportStart, viewportEnd) {
+function clampHandlePosition(position, itemCenter, viewportStart, viewportEnd) {
   'worklet';
   const min = Math.min(viewportStart, itemCenter) + HANDLE_SIZE / 2;
   const max = Math.max(viewportEnd, itemCenter) - HANDLE_SIZE / 2;
@@ -44,8 +44,8 @@ export function getHandleCenter(outline, corner, bounds) {
   });
   const center = getCenter(outline);
   return {
-    x: keepInReach(x, center.x, 0, bounds.width),
-    y: keepInReach(y, center.y, bounds.topInset, bounds.height),
+    x: clampHandlePosition(x, center.x, 0, bounds.width),
+    y: clampHandlePosition(y, center.y, bounds.topInset, bounds.height),
   };
 }
 

@@ -11,7 +11,9 @@ import { addPlacements, updatePlacement } from '../model/placements';
 import { createGuides, snapBox } from '../page-layout/snapping';
 import { editDraft } from './draft-slice';
 import { selectPage } from './editor-selectors';
+import { placementSelected } from './editor-slice';
 import { selectPageLines } from './editor-targets';
+import { selectInsertionTarget } from './insertion-target';
 import { selectSettings, updateSettings } from './settings-slice';
 import { selectFormDateFormat } from './tax-form-selectors';
 
@@ -66,6 +68,17 @@ export function buildToolPlacement({ tool, point, language, ...properties }) {
 
 export function insertPlacements(placements) {
   return editDraft(draft => addPlacements(draft, placements));
+}
+
+/** Adds content as placed text at the insertion target, and selects it. */
+export function insertTextInView(content) {
+  return (dispatch, getState) => {
+    const target = selectInsertionTarget(getState());
+    const point = { ...target.point, pageId: target.page.id };
+    const placement = dispatch(buildToolPlacement({ tool: 'text', point, content }));
+    dispatch(insertPlacements([placement]));
+    dispatch(placementSelected(placement.id));
+  };
 }
 
 export function replacePlacement(placement) {

@@ -44,7 +44,7 @@ export const editorSlice = createSlice({
 export const { placementSelected, revealRequested, textFocused, toolActivated, viewportMoved } =
   editorSlice.actions;
 
-/** Puts down the tool, the selection and the text being typed. */
+/** Clears the active tool, the selection and the focus. */
 export const finishEditing = () => placementSelected(null);
 
 export const selectActiveTool = state => state.editor.activeTool;

@@ -10,7 +10,7 @@ import { selectOpenDocument } from '../../state/open-document-slice';
 const selectHasCalculatedFields = state =>
   Object.values(selectOpenDocument(state).sources).some(source => source.hasCalculatedFields);
 
-/** The banners above the pages. While isTyping, only a failed save is worth the room. */
+/** The banners above the pages. While isTyping, only a failed save is shown. */
 export function EditorNotices({ isTyping }) {
   const { t } = useTranslation();
   const { left, right } = useSafeAreaInsets();

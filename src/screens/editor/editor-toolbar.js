@@ -1,17 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector, useStore } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { ActionBar, ActionBarItem } from '../../components/action-bar';
 import { PLACEMENT_TOOLS } from '../../model/placement-tools';
-import { buildToolPlacement, insertPlacements } from '../../state/editor-placement-edits';
-import {
-  finishEditing,
-  placementSelected,
-  selectActiveTool,
-  selectViewportCenter,
-  toolActivated,
-} from '../../state/editor-slice';
+import { insertTextInView } from '../../state/editor-placement-edits';
+import { finishEditing, selectActiveTool, toolActivated } from '../../state/editor-slice';
 import { selectIsProOwned } from '../../state/entitlement-slice';
 import { DetailsSheet } from '../my-details/details-sheet';
 import { useEnsureEditable } from '../sign-together/use-ensure-editable';
@@ -38,7 +32,6 @@ const ROUTES_BY_TOOL = {
 export function EditorToolbar({ onSign }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const store = useStore();
   const navigation = useNavigation();
   const ensureEditable = useEnsureEditable();
   const activeTool = useSelector(selectActiveTool);
@@ -47,7 +40,7 @@ export function EditorToolbar({ onSign }) {
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
   const [isDetailsOpen, setIsDetailsOpen] = useState(false);
 
-  /** The first press takes up the tool, the second opens its options and the third puts it down. */
+  /** The first press activates tool, the second opens its options and the third deactivates it. */
   function pressPlacementTool(tool) {
     const opensOptions = tool === activeTool && !areOptionsOpen;
     setAreOptionsOpen(opensOptions);
@@ -70,13 +63,6 @@ export function EditorToolbar({ onSign }) {
     } else {
       navigation.navigate(ROUTES_BY_TOOL[tool]);
     }
-  }
-
-  function placeDetail({ value }) {
-    const point = selectViewportCenter(store.getState());
-    const placement = dispatch(buildToolPlacement({ tool: 'text', point, content: value }));
-    dispatch(insertPlacements([placement]));
-    dispatch(placementSelected(placement.id));
   }
 
   const renderTool = tool => (
@@ -108,7 +94,7 @@ export function EditorToolbar({ onSign }) {
       <DetailsSheet
         isOpen={isDetailsOpen}
         onClose={() => setIsDetailsOpen(false)}
-        onChoose={placeDetail}
+        onChoose={({ value }) => dispatch(insertTextInView(value))}
       />
     </>
   );

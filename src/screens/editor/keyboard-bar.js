@@ -1,6 +1,6 @@
-import { memo, useEffect, useState } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
 import { useStableCallback } from '../../canvas/use-stable-callback';
@@ -13,25 +13,9 @@ import { MAX_BAR_FONT_SCALE, MIN_TOUCH_TARGET, SPACING } from '../../theme/token
 import { describeTextProblem } from './describe-text-problem';
 import { SuggestionRow } from './suggestion-row';
 import { useInputLabel, useInputNavigation } from './use-input-navigation';
+import { useIsKeyboardVisible } from './use-is-keyboard-visible';
 import { useIsShortWindow } from './use-is-short-window';
 import { useTextEditing, useTextEntry } from './use-text-editing';
-
-const MAX_TOOLTIP_LENGTH = 40;
-
-// Only iOS announces the keyboard before it moves.
-const KEYBOARD_EVENT_PREFIX = Platform.OS === 'ios' ? 'keyboardWill' : 'keyboardDid';
-
-function useIsKeyboardVisible() {
-  const [isVisible, setIsVisible] = useState(Keyboard.isVisible());
-  useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener(`${KEYBOARD_EVENT_PREFIX}Show`, () => setIsVisible(true)),
-      Keyboard.addListener(`${KEYBOARD_EVENT_PREFIX}Hide`, () => setIsVisible(false)),
-    ];
-    return () => subscriptions.forEach(subscription => subscription.remove());
-  }, []);
-  return isVisible;
-}
 
 function BarText(textProps) {
   return <AppText numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} {...textProps} />;
@@ -41,10 +25,7 @@ const FieldNavigation = memo(({ input }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useDispatch();
-  const fullLabel = useInputLabel(input);
-  // A long tooltip tends to start with its section's name, which is all that would fit.
-  const isLongTooltip = fullLabel === input.field.tooltip && fullLabel.length > MAX_TOOLTIP_LENGTH;
-  const label = (isLongTooltip && input.nearbyLabel) || fullLabel;
+  const label = useInputLabel(input);
   const { position, hasPrevious, hasNext, focusPrevious, focusNext } = useInputNavigation(input);
   return (
     <>
@@ -64,7 +45,7 @@ const FieldNavigation = memo(({ input }) => {
       />
       <View style={styles.labels}>
         <BarText variant="detail" weight="semibold">
-          {label}
+          {input.shortLabel ?? label}
         </BarText>
         <BarText variant="caption" color="textSecondary">
           {t('editor.fieldPosition', position)}

@@ -34,6 +34,10 @@ function Chip({ icon, label, isOutlined = false, onPress }) {
   );
 }
 
+function getSuggestionLabel({ value, label = value, isSecret }) {
+  return isSecret ? maskSecret(value) : label;
+}
+
 function getSuggestionIcon({ key }, index) {
   if (key === 'today') {
     return 'calendar-blank-outline';
@@ -70,7 +74,7 @@ export const SuggestionRow = memo(({ input, onInsert, style }) => {
           <Chip
             key={suggestion.key}
             icon={getSuggestionIcon(suggestion, index)}
-            label={suggestion.isSecret ? maskSecret(suggestion.value) : suggestion.value}
+            label={getSuggestionLabel(suggestion)}
             onPress={() => onInsert(suggestion.value)}
           />
         ))}

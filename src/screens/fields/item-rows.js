@@ -3,20 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/card';
 import { Icon } from '../../components/icon';
 import { ListRow } from '../../components/list-row';
-import { getCenter } from '../../page-layout/box-geometry';
-import { transformPoint } from '../../page-layout/matrix';
-import { getDisplaySize, getPageToDisplayMatrix } from '../../page-layout/page-geometry';
 import { TOOL_ICONS } from '../editor/tool-icons';
-
-/** Says in words where the center of box is on page, as the user sees it. */
-export function describePosition(t, page, box) {
-  const { x, y } = transformPoint(getPageToDisplayMatrix(page), getCenter(box));
-  const { width, height } = getDisplaySize(page);
-  return t('editor.fields.position', {
-    left: Math.round((100 * x) / width),
-    top: Math.round((100 * y) / height),
-  });
-}
+import { describePosition } from './describe-position';
 
 function ItemRow({ kind, ...rowProps }) {
   return (
