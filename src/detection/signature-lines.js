@@ -14,7 +14,7 @@ const KEYWORD_PATTERN = /sign|firm|ini[tc]ial|unterschrift|^(?:by|fdo|x)\b/i;
 export function hasSignatureLabel(words) {
   const hasKeyword = ({ text }) => KEYWORD_PATTERN.test(text);
   const isLabel = phrase => hasKeyword(phrase) && classifyLabel(phrase.text) in MIN_WIDTHS_POINTS;
-  // Most pages have no keyword, so their words need no grouping.
+  // Grouping is the slow part, and a page with no keyword needs none.
   return words.some(hasKeyword) && groupPhrases(words).some(isLabel);
 }
 

@@ -2,6 +2,7 @@
 // `{ pageId, box, shape, isIncomplete }` with a placement, or with an input and a locationIndex.
 // An incomplete entry would lose a part in the export: it overflows its field, runs off the page or
 // has characters that the page font lacks.
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import isEqual from 'lodash/isEqual';
 import { findUnsupportedCharacters } from '../fonts/page-font-metrics';
 import { isBoxOnPage, resizeBox } from '../page-layout/box-geometry';
@@ -18,9 +19,9 @@ function hasMissingCharacters({ runs = [] }) {
   return runs.some(run => findMissingCharacters(run.text).length > 0);
 }
 
-function describeInputEntry(draft, { pageId, input, widget, locationIndex }) {
+// Memoized, so that a keystroke lays out only the value that it changes.
+const describeInputEntry = weakMapMemoize(({ pageId, input, widget, locationIndex }, value) => {
   const { field } = input;
-  const value = getInputValue(draft, input);
   const shape = isToggleField(field) ? null : describeWidgetValue(field, widget, value);
   if (!shape) {
     return null;
@@ -29,7 +30,7 @@ function describeInputEntry(draft, { pageId, input, widget, locationIndex }) {
   const isEdited = !isEqual(value, field.value);
   const isIncomplete = isEdited && (shape.isOverflowing || hasMissingCharacters(shape));
   return { pageId, box: widget.rect, shape, isIncomplete, input, locationIndex };
-}
+});
 
 function describePlacementEntry(draft, placement, page) {
   const shape = describePlacement(placement, draft.signatures);
@@ -43,12 +44,14 @@ function describePlacementEntry(draft, placement, page) {
   return { pageId: page.id, box, shape, isIncomplete, placement };
 }
 
-/** inputWidgets is the page's `{ pageId, input, widget, locationIndex }` list. */
-export function listPageEntries(draft, page, inputWidgets = []) {
+/** inputWidgets (each `{ pageId, input, widget, locationIndex }`) and placements are page's own. */
+export function listPageEntries(draft, { page, inputWidgets = [], placements = [] }) {
   return [
-    ...inputWidgets.map(inputWidget => describeInputEntry(draft, inputWidget)),
-    ...draft.placements
-      .filter(({ pageId, kind }) => pageId === page.id && kind !== 'detected')
+    ...inputWidgets.map(inputWidget =>
+      describeInputEntry(inputWidget, getInputValue(draft, inputWidget.input)),
+    ),
+    ...placements
+      .filter(({ kind }) => kind !== 'detected')
       .map(placement => describePlacementEntry(draft, placement, page)),
   ].filter(Boolean);
 }

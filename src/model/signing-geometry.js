@@ -45,8 +45,12 @@ export function getOverlapFraction(first, second) {
 export function sortInReadingOrder(items, pages, getBox = item => item) {
   const itemsByPageId = groupBy(items, 'pageId');
   return pages.flatMap(page => {
+    const pageItems = itemsByPageId[page.id] ?? [];
+    if (pageItems.length < 2) {
+      return pageItems;
+    }
     const getRect = item => transformRect(getPageToDisplayMatrix(page), getBoxBounds(getBox(item)));
-    return sortBy(itemsByPageId[page.id], [item => getRect(item).y, item => getRect(item).x]);
+    return sortBy(pageItems, [item => getRect(item).y, item => getRect(item).x]);
   });
 }
 

@@ -1,12 +1,17 @@
 // What the open draft draws on its pages (model/page-entries.js).
 import { createSelector } from '@reduxjs/toolkit';
+import groupBy from 'lodash/groupBy';
 import { listPageEntries } from '../model/page-entries';
 import { getCenter, getDistanceToBox } from '../page-layout/box-geometry';
 import { selectDraft } from './draft-slice';
 import { selectInputWidgetsByPageId, selectTextEditing } from './editor-inputs';
-import { selectPage, selectPages } from './editor-selectors';
+import { selectPage, selectPages, selectPlacements } from './editor-selectors';
 import { selectFocus } from './editor-slice';
 import { selectUnsignedSignatureLines } from './signature-lines';
+
+const selectPlacementsByPageId = createSelector([selectPlacements], placements =>
+  groupBy(placements, 'pageId'),
+);
 
 /** Takes (state, language, pageId). A page that an undo has removed has no entries. */
 const selectPageEntries = createSelector(
@@ -14,8 +19,10 @@ const selectPageEntries = createSelector(
     selectDraft,
     (state, _language, pageId) => selectPage(state, pageId),
     (state, language, pageId) => selectInputWidgetsByPageId(state, language)[pageId],
+    (state, _language, pageId) => selectPlacementsByPageId(state)[pageId],
   ],
-  (draft, page, inputWidgets) => (page ? listPageEntries(draft, page, inputWidgets) : []),
+  (draft, page, inputWidgets, placements) =>
+    page ? listPageEntries(draft, { page, inputWidgets, placements }) : [],
 );
 
 /** Returns the entries that would lose a part in the export, on pageIds or else on every page. */

@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import keyBy from 'lodash/keyBy';
 import { groupWidgetsByPage } from '../model/page-widgets';
 import { selectDraft } from './draft-slice';
 import { selectSelectedPlacementId } from './editor-slice';
@@ -17,7 +18,9 @@ export const selectWidgetsByPageId = createSelector(
   groupWidgetsByPage,
 );
 
-export const selectPage = (state, pageId) => selectPages(state).find(({ id }) => id === pageId);
+const selectPagesById = createSelector([selectPages], pages => keyBy(pages, 'id'));
+
+export const selectPage = (state, pageId) => selectPagesById(state)[pageId];
 
 export const selectPlacement = (state, placementId) =>
   selectPlacements(state).find(({ id }) => id === placementId);
