@@ -152,3 +152,32 @@ describe('a choice with export values', () => {
     expect([...(await readFirstPage(output)).widgets[0].fieldValue]).toEqual([state].flat());
   });
 });
+
+describe('the second of two options with one export value', () => {
+  const source = buildFormPdf({
+    widgets: ['/FT /Ch /T (plan) /Opt [[(200) (Single)] [(200) (Student)]]'],
+  });
+  const chooseStudent = async () => ({
+    plan: (await openBytes(source)).fields[0].options[1].value,
+  });
+
+  it('is stored as that export value', async () => {
+    const output = await exportEditable(source, await chooseStudent());
+
+    expect([...(await readFirstPage(output)).widgets[0].fieldValue]).toEqual(['200']);
+  });
+
+  it('is still the chosen one when the export is opened', async () => {
+    const fieldValues = await chooseStudent();
+
+    const { fields } = await openBytes(await exportEditable(source, fieldValues));
+
+    expect(fields[0].value).toBe(fieldValues.plan);
+  });
+
+  it('draws its own label', async () => {
+    const output = await exportFlat(source, await chooseStudent());
+
+    expect((await readFirstPage(output)).text).toBe('Student');
+  });
+});

@@ -5,12 +5,13 @@ import { createShapePainter } from './drawing/shape-painter';
 import { writePdfFile } from './file/write-pdf-file';
 import { getEmptyAppearance, getOriginalAppearance } from './forms/widget-appearance';
 import { copyDict, createObject, filterDict } from './objects/object-builders';
-import { getDict, getEntry, getNodes } from './objects/pdf-values';
+import { getDict, getEntry } from './objects/pdf-values';
 import { Revision } from './objects/revision';
 import { getPageResources } from './page-content';
 import { drawAppearances } from './pages/draw-appearances';
 import { listContentResources } from './pages/drawn-resources';
 import { addPageTree, describePageEntries } from './pages/output-page-tree';
+import { listPageAnnotations } from './pages/page-annotations';
 import { rethrowWithCode } from './pdf-errors';
 import { createTask } from './task';
 
@@ -22,12 +23,19 @@ function getWidgetAppearance(source, annotation) {
     : getOriginalAppearance(source, annotation);
 }
 
-function getDisplayAppearance(source, page, dict) {
-  const annotation = source.pdf.widgetAnnotations.get(dict);
-  if (annotation) {
-    return annotation.isVisible && getWidgetAppearance(source, annotation);
-  }
-  return getCommentAppearance(source, page, dict);
+async function listAppearances(source, page) {
+  const { commentNodes, annotations } = listPageAnnotations(source.pdf, page);
+  const appearances = [];
+  const drawAnnotation = ({ dict }, appearance) =>
+    appearance && appearances.push(applyOptionalContent(source.revision, appearance, dict));
+  await source.task.forEach(commentNodes, node =>
+    drawAnnotation(node, getCommentAppearance(source, page, node.dict)),
+  );
+  await source.task.forEach(
+    annotations.filter(({ isVisible }) => isVisible),
+    annotation => drawAnnotation(annotation.node, getWidgetAppearance(source, annotation)),
+  );
+  return appearances;
 }
 
 /** In a scan whose pages share their resources, each page would otherwise carry every image. */
@@ -47,13 +55,7 @@ async function writePage({ fileSystem, assetReader }, { pdf, pageIndex, outputPa
   const revision = new Revision(pdf.store);
   const source = { pdf, revision, task, painter: createShapePainter(revision) };
   const page = await dropUndrawnXObjects(pdf.pages[pageIndex]);
-  const appearances = [];
-  await task.forEach(getNodes(page.dict, 'Annots'), ({ dict }) => {
-    const appearance = getDisplayAppearance(source, page, dict);
-    if (appearance) {
-      appearances.push(applyOptionalContent(revision, appearance, dict));
-    }
-  });
+  const appearances = await listAppearances(source, page);
   await source.painter.embedFont(assetReader, task);
 
   const dict = createObject({

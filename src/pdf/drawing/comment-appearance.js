@@ -1,6 +1,6 @@
 // A comment is any annotation other than a widget. Where one has no appearance, viewers draw it
 // from its dictionary, so the editor does too: the user must see what the recipient will.
-import { describeWidgetValue, getWidgetBox } from '../../page-layout/field-shapes';
+import { canDrawValue, describeWidgetValue, getWidgetBox } from '../../page-layout/field-shapes';
 import { transformRect } from '../../page-layout/matrix';
 import { parseDefaultAppearance } from '../forms/default-appearance';
 import { getEntry, getName, getNumber, getText } from '../objects/pdf-values';
@@ -10,19 +10,21 @@ import { isAnnotationHidden } from '../pages/annotation-flags';
 import { addAppearance, findAppearance } from './appearance';
 import { formatCommentPath } from './comment-paths';
 
+const FREE_TEXT_FIELD = { type: 'text', isMultiline: true };
+
 function addFreeTextAppearance({ revision, painter }, page, { dict, rect }) {
+  const text = getText(dict, 'Contents') ?? '';
+  if (!hasArea(rect) || text.trim() === '' || !canDrawValue(FREE_TEXT_FIELD, text)) {
+    return undefined;
+  }
   const widget = {
     ...parseDefaultAppearance(getText(dict, 'DA') ?? ''),
     rect: transformRect(page.userToPageMatrix, rect),
     rotationDeg: page.rotation - (getNumber(dict, 'Rotate') ?? 0),
   };
-  const field = { type: 'text', isMultiline: true };
-  const shape =
-    hasArea(rect) && describeWidgetValue(field, widget, getText(dict, 'Contents') ?? '');
+  const shape = describeWidgetValue(FREE_TEXT_FIELD, widget, text);
   const box = getWidgetBox(widget);
-  return shape
-    ? addAppearance(revision, { page, box, ...painter.paintShape(shape, box.height) })
-    : undefined;
+  return addAppearance(revision, { page, box, ...painter.paintShape(shape, box.height) });
 }
 
 /** The appearance spans the page, because the /Rect of such a comment is often too small. */

@@ -4,7 +4,7 @@ import { isToggleType } from '../forms/read-widget';
 import { completeAppearance, storeValue } from '../forms/store-value';
 import { getOriginalAppearance, getValueAppearance } from '../forms/widget-appearance';
 import { isPersonalText, markAsPersonal } from './personal-marker';
-import { computeOverlapRatio } from './placement-overlap';
+import { computeOverlapRatio } from './box-overlap';
 
 const MIN_SIGNED_OVERLAP_RATIO = 0.5;
 

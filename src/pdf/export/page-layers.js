@@ -1,20 +1,9 @@
+import partition from 'lodash/partition';
 import { applyOptionalContent } from '../drawing/appearance';
-import { getNodes } from '../objects/pdf-values';
+import { listPageAnnotations } from '../pages/page-annotations';
 import { exportComment } from './export-comments';
 import { getFlatAppearance, keepWidget, shouldFlattenWidget } from './export-widgets';
 import { addPlacementAnnotation, getPlacementAppearance } from './placement-appearance';
-
-/** Returns the `appearance` to draw into the page, the `ref` to keep in /Annots, or neither. */
-function exportAnnotation(source, node, { page, placements, flatPlacements }) {
-  const annotation = source.pdf.widgetAnnotations.get(node.dict);
-  if (annotation) {
-    return shouldFlattenWidget(source, annotation, placements)
-      ? { appearance: getFlatAppearance(source, annotation) }
-      : { ref: keepWidget(source, annotation) };
-  }
-  const appearance = exportComment(source, node, { page, flatPlacements });
-  return { appearance, ref: source.revision.getNodeRef(node) };
-}
 
 /**
  * Sorts all that lies over a page's content into two layers: `appearances`, which are drawn into
@@ -23,20 +12,29 @@ function exportAnnotation(source, node, { page, placements, flatPlacements }) {
 export async function buildPageLayers(source, { page, placements, signatures }) {
   const { revision, task, mode } = source;
   const isFlat = placement => mode === 'flat' || placement.signerId;
-  const flatPlacements = placements.filter(isFlat);
+  const { commentNodes, annotations } = listPageAnnotations(source.pdf, page);
+  const [flatAnnotations, keptAnnotations] = partition(annotations, annotation =>
+    shouldFlattenWidget(source, annotation, placements),
+  );
+  const flatBoxes = [
+    ...flatAnnotations.filter(({ isVisible }) => isVisible).map(({ widget }) => widget.rect),
+    ...placements.filter(isFlat),
+  ];
   const appearances = [];
   const annotationRefs = [];
+  const drawAnnotation = ({ dict }, appearance) =>
+    appearances.push(appearance && applyOptionalContent(revision, appearance, dict));
 
-  await task.forEach(getNodes(page.dict, 'Annots'), node => {
-    const { appearance, ref } = exportAnnotation(source, node, {
-      page,
-      placements,
-      flatPlacements,
-    });
-    appearances.push(appearance && applyOptionalContent(revision, appearance, node.dict));
-    annotationRefs.push(ref);
+  await task.forEach(commentNodes, node => {
+    drawAnnotation(node, exportComment(source, node, { page, flatBoxes }));
+    annotationRefs.push(revision.getNodeRef(node));
   });
-
+  await task.forEach(flatAnnotations, annotation =>
+    drawAnnotation(annotation.node, getFlatAppearance(source, annotation)),
+  );
+  await task.forEach(keptAnnotations, annotation =>
+    annotationRefs.push(keepWidget(source, annotation)),
+  );
   await task.forEach(placements, placement => {
     const appearance = getPlacementAppearance(source, { page, placement, signatures });
     if (isFlat(placement)) {
@@ -49,6 +47,6 @@ export async function buildPageLayers(source, { page, placements, signatures }) 
 
   return {
     appearances: appearances.filter(Boolean),
-    annotationRefs: annotationRefs.filter(ref => ref && !revision.isRemoved(ref)),
+    annotationRefs: annotationRefs.filter(ref => !revision.isRemoved(ref)),
   };
 }

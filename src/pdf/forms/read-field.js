@@ -1,20 +1,7 @@
-import { PDFArray, PDFString } from 'pdf-lib';
-import { OFF_STATE } from '../../model/field-values';
 import { canDrawValue } from '../../page-layout/field-shapes';
-import {
-  decodeText,
-  getDict,
-  getName,
-  getNumber,
-  getText,
-  getValue,
-  hasFlag,
-} from '../objects/pdf-values';
-import { decodeStreamText } from '../objects/stream-decoding';
-import { MemoryStream } from '../objects/streams';
-import { tryParse } from '../pdf-errors';
+import { getDict, getName, getNumber, getText, hasFlag } from '../objects/pdf-values';
 import { getInherited } from './field-nodes';
-import { isToggleType } from './read-widget';
+import { readOptions, readValue } from './read-value';
 
 const FLAG_BITS = {
   readOnly: 1,
@@ -49,48 +36,6 @@ export function getFieldType(node) {
   }
 }
 
-function listItems(object) {
-  return object instanceof PDFArray
-    ? object.asArray().map((_, index) => object.lookup(index))
-    : [object];
-}
-
-/** A long value can be a stream, in the encoding of a string. */
-function decodeTextOrStream(object) {
-  return object instanceof MemoryStream
-    ? tryParse(() => decodeText(PDFString.of(decodeStreamText(object).replace(/\\/g, '\\\\'))))
-    : decodeText(object);
-}
-
-function listTexts(object) {
-  return listItems(object)
-    .map(decodeTextOrStream)
-    .filter(text => text !== undefined);
-}
-
-function readOptions(node) {
-  return listItems(getInherited(node, 'Opt', getValue))
-    .map(listTexts)
-    .filter(texts => texts.length > 0)
-    .map(([value, label = value]) => ({ value, label }));
-}
-
-/** Viewers draw the state in /AS, so it outranks a /V that disagrees with it. */
-export function isWidgetChosen({ node, widget }) {
-  return (getName(node.dict, 'AS') ?? getInherited(node, 'V', getName)) === widget.onState;
-}
-
-function readValue(annotations, { type, isMultiSelect }) {
-  if (isToggleType(type)) {
-    return annotations.find(isWidgetChosen)?.widget.onState ?? OFF_STATE;
-  }
-  const texts = listTexts(getInherited(annotations[0].node, 'V', getValue));
-  if (type === 'text') {
-    return (texts[0] ?? '').replace(/\r\n?/g, '\n');
-  }
-  return isMultiSelect ? texts : (texts[0] ?? '');
-}
-
 /** Returns the plain data of the field whose widget annotations are given. */
 export function readField(annotations) {
   const [{ node, fieldName, fieldType: type }] = annotations;
@@ -100,18 +45,19 @@ export function readField(annotations) {
   const isMultiSelect = isChoice && hasFlag(flags, FLAG_BITS.multiSelect);
   const maxLength = isText ? getInherited(node, 'MaxLen', getNumber) : undefined;
   const isListBox = isChoice && !hasFlag(flags, FLAG_BITS.combo);
+  const options = isChoice ? readOptions(node) : [];
   const field = {
     name: fieldName,
     type,
     tooltip: getInherited(node, 'TU', getText) ?? '',
-    value: readValue(annotations, { type, isMultiSelect }),
+    value: readValue(annotations, { type, options, isMultiSelect }),
     isReadOnly: hasFlag(flags, FLAG_BITS.readOnly),
     isRequired: hasFlag(flags, FLAG_BITS.required),
     isMultiline: isText && hasFlag(flags, FLAG_BITS.multiline),
     isComb: maxLength > 0 && hasFlag(flags, FLAG_BITS.comb),
     isPassword: isText && hasFlag(flags, FLAG_BITS.password),
     maxLength: maxLength > 0 ? maxLength : null,
-    options: isChoice ? readOptions(node) : [],
+    options,
     isMultiSelect,
     allowsCustomText: isChoice && hasFlag(flags, FLAG_BITS.edit),
     isSigned: type === 'signature' && getInherited(node, 'V', getDict) !== undefined,

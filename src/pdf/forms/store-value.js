@@ -8,7 +8,7 @@ import { copyDict } from '../objects/object-builders';
 import { getEntry, toName } from '../objects/pdf-values';
 import { getPrintableFlags } from '../pages/annotation-flags';
 import { getTerminalNode } from './field-nodes';
-import { isWidgetChosen } from './read-field';
+import { isWidgetChosen } from './read-value';
 import { getOnStateName, isToggleType } from './read-widget';
 import { getOriginalAppearance, getValueAppearance } from './widget-appearance';
 
@@ -24,6 +24,15 @@ const NO_VALUE = {
 
 const encodeText = text => PDFHexString.fromText(text.normalize('NFC'));
 
+function describeChoiceEntries({ options, isMultiSelect }, value) {
+  const values = castArray(value);
+  const texts = values.map(item =>
+    encodeText(options.find(option => option.value === item)?.exportValue ?? item),
+  );
+  const indexes = options.flatMap((option, index) => (values.includes(option.value) ? index : []));
+  return { V: isMultiSelect ? texts : texts[0], I: indexes.length > 0 ? indexes : undefined };
+}
+
 function describeValueEntries({ field, siblings }, value) {
   if (isToggleType(field.type)) {
     const chosen = siblings.find(({ widget }) => widget.onState === value);
@@ -33,14 +42,7 @@ function describeValueEntries({ field, siblings }, value) {
     return {};
   }
   // An empty value is stored too, or the field would inherit its parent's.
-  if (!field.isMultiSelect) {
-    return { V: encodeText(value) };
-  }
-  const values = castArray(value);
-  const indexes = field.options.flatMap((option, index) =>
-    values.includes(option.value) ? index : [],
-  );
-  return { V: values.map(encodeText), I: indexes };
+  return field.type === 'text' ? { V: encodeText(value) } : describeChoiceEntries(field, value);
 }
 
 /** Both states get an appearance, so that the box can be checked and cleared in any viewer. */

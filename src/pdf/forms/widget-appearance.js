@@ -16,7 +16,7 @@ import { getDict, getText, getValue, toName } from '../objects/pdf-values';
 import { hasArea } from '../objects/rectangles';
 import { prepareXObject } from '../pages/draw-appearances';
 import { showsMark, showsText } from './appearance-content';
-import { isWidgetChosen } from './read-field';
+import { isWidgetChosen } from './read-value';
 import { getOnStateName, isToggleType } from './read-widget';
 import { formatWidgetFrame } from './widget-frame';
 
