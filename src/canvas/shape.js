@@ -34,19 +34,11 @@ function layoutGlyphs({ text, x, y }, font, scale) {
 function TextShape({ shape, resources: { font } }) {
   const scale = shape.fontSize / font.getSize();
   const glyphs = shape.runs.flatMap(run => (run.text ? layoutGlyphs(run, font, scale) : []));
-  return (
-    <Group transform={[{ scale }]}>
-      <Glyphs font={font} glyphs={glyphs} color={shape.color} />
-    </Group>
-  );
+  return <Glyphs font={font} glyphs={glyphs} color={shape.color} transform={[{ scale }]} />;
 }
 
-function PathShape({ shape }) {
-  return (
-    <Group transform={[{ scaleX: shape.scaleX }, { scaleY: shape.scaleY }]}>
-      <Path path={shape.path} color={shape.color} />
-    </Group>
-  );
+function PathShape({ shape: { path, color, scaleX, scaleY } }) {
+  return <Path path={path} color={color} transform={[{ scaleX }, { scaleY }]} />;
 }
 
 // A shader, because Skia's Image ignores mipmaps and so breaks the thin lines of a reduced stamp.
