@@ -195,6 +195,19 @@ describe('the Fields list', () => {
     });
   });
 
+  it('keeps the words of added text apart when a tab separates them', async () => {
+    await openFieldList();
+    await pressControl('Add to a page');
+    await pressControl('Text');
+    fireEvent.changeText(screen.getByLabelText('Text'), 'Unit\t4B');
+
+    await pressControl('Save');
+
+    expect(
+      await screen.findByDisplayValue('Unit 4B', { normalizer: text => text }),
+    ).toBeOnTheScreen();
+  });
+
   it('deletes an item', async () => {
     await openFieldList();
     await pressControl('Add to a page');

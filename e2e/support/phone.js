@@ -1,5 +1,9 @@
 import { readFile } from 'node:fs/promises';
+import { setTimeout } from 'node:timers/promises';
 import zip from 'lodash/zip';
+
+// Fingers pause before they lift, because Chromium discards the tap that follows a fling.
+const LIFT_DELAY_MS = 150;
 
 /** Drives the preview as a person holding the phone would. */
 export class Phone {
@@ -97,6 +101,7 @@ export class Phone {
         }
       },
       async liftFingers() {
+        await setTimeout(LIFT_DELAY_MS);
         await sendTouches('touchEnd', []);
         await session.detach();
       },

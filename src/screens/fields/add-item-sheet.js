@@ -11,6 +11,7 @@ import { ListGroup } from '../../components/list-group';
 import { ListRow } from '../../components/list-row';
 import { Sheet } from '../../components/sheet';
 import { PLACEMENT_TOOLS } from '../../model/placement-tools';
+import { normalizeLine } from '../../model/text-normalization';
 import { buildToolPlacement, insertPlacements } from '../../state/editor-placement-edits';
 import { selectPages } from '../../state/editor-selectors';
 import { revealRequested, viewportMoved } from '../../state/editor-slice';
@@ -52,6 +53,13 @@ export function AddItemSheet({ isOpen, onClose, onAdded, onSign }) {
   const pages = useSelector(selectPages);
   const [pageIndex, setPageIndex] = useState(0);
 
+  /** Resolves with `{ content }`, or with null if the user enters no text. */
+  async function askTextProperties() {
+    const text = await askText({ title: t('editor.fields.add'), label: t('editor.kinds.text') });
+    const content = normalizeLine(text ?? '');
+    return content === '' ? null : { content };
+  }
+
   async function addItem(kind) {
     const { id: pageId, width, height } = pages[pageIndex];
     const point = { pageId, x: width / 2, y: height / 2 };
@@ -63,9 +71,8 @@ export function AddItemSheet({ isOpen, onClose, onAdded, onSign }) {
       onSign({ kind });
       return;
     }
-    const prompt = { title: t('editor.fields.add'), label: t('editor.kinds.text') };
-    const properties = kind === 'text' ? { content: await askText(prompt) } : {};
-    if (properties.content !== null) {
+    const properties = kind === 'text' ? await askTextProperties() : {};
+    if (properties) {
       const placement = dispatch(
         buildToolPlacement({ tool: kind, point, language: i18n.language, ...properties }),
       );
