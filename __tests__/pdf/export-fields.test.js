@@ -230,6 +230,14 @@ describe('form structure', () => {
     );
   });
 
+  it('exports a form whose /DA is a stream', async () => {
+    const source = buildTextFieldPdf('', { acroForm: '/DA 20 0 R', objects: { 20: FILLED_BOX } });
+
+    const output = await exportEditable(source, { name: 'Dana' });
+
+    expect((await readFirstPage(output)).widgets[0].fieldValue).toBe('Dana');
+  });
+
   it('lists every font that a /DA names in /DR', async () => {
     const output = await loadWithPdfLib(
       await exportEditable(buildTextFieldPdf('/DA (/Lost 9 Tf)')),

@@ -61,6 +61,12 @@ describe('copying', () => {
     expect((await exportBytes(source)).includes(title)).toBe(true);
   });
 
+  it('copies all of an object that has endobj in a name', async () => {
+    const source = buildPdf({ catalog: '/Extra 10 0 R', objects: { 10: '[/endobj /LastItem]' } });
+
+    expect((await exportBytes(source)).includes('/LastItem')).toBe(true);
+  });
+
   it('keeps the document information', async () => {
     const source = buildPdf({ trailer: '/Info 10 0 R', objects: { 10: '<< /Title (Lease) >>' } });
 

@@ -37,7 +37,9 @@ function readNamedDestinations({ catalog, store }) {
     ...(getDict(catalog, 'Dests')?.entries() ?? []),
   ];
   return new Map(
-    pairs.map(([key, entry]) => [decodeKey(store.lookup(key)), resolveDestination(store, entry)]),
+    pairs
+      .map(([key, entry]) => [decodeKey(store.lookup(key)), resolveDestination(store, entry)])
+      .filter(([, destination]) => destination instanceof PDFArray),
   );
 }
 

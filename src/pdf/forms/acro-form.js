@@ -2,7 +2,7 @@
 import { PDFHexString, PDFString } from 'pdf-lib';
 import { HELVETICA } from '../drawing/standard-font';
 import { copyDict } from '../objects/object-builders';
-import { getDict, getNodes, getNumber, getText, getValue } from '../objects/pdf-values';
+import { getDict, getEntry, getNodes, getNumber, getText, getValue } from '../objects/pdf-values';
 import { parseDefaultAppearance } from './default-appearance';
 import { rebuildFieldTree } from './field-tree';
 
@@ -39,7 +39,7 @@ function separateFieldNames({ revision, keptWidgets }, roots, usedNames) {
 
 /** Each source has defaults of its own, so they move from its /AcroForm to its root fields. */
 function moveDefaultsToRoots({ pdf, revision }, roots) {
-  const defaults = { DA: getValue(pdf.acroForm, 'DA'), Q: getNumber(pdf.acroForm, 'Q') };
+  const defaults = { DA: getEntry(pdf.acroForm, 'DA'), Q: getNumber(pdf.acroForm, 'Q') };
   for (const [key, value] of Object.entries(defaults)) {
     roots
       .filter(root => value && !getValue(root.dict, key))

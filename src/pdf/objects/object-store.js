@@ -39,7 +39,7 @@ export class ObjectStore {
     return this.objects.get(objectNumber);
   }
 
-  /** Returns an object's source text without parsing it, or undefined if it is not in memory. */
+  /** Returns an object's unparsed text, or undefined if it is on disk or its end is ambiguous. */
   getObjectText(objectNumber) {
     const entry = this.entries.get(objectNumber);
     const location = entry && this.locateObject(objectNumber, entry);
@@ -51,7 +51,8 @@ export class ObjectStore {
       return text;
     }
     const end = text.indexOf('endobj');
-    return end === -1 ? undefined : text.slice(text.indexOf('obj') + 'obj'.length, end);
+    const hasOneEnd = end !== -1 && end === text.lastIndexOf('endobj');
+    return hasOneEnd ? text.slice(text.indexOf('obj') + 'obj'.length, end) : undefined;
   }
 
   /** Returns the location of each object in an object stream, by object number. */
