@@ -201,6 +201,16 @@ describe('labels', () => {
   });
 });
 
+it('does not analyze a page with no findings again', async () => {
+  const { store } = await launchWithPage(sheet => sheet.drawText('Terms', { y: 100 }));
+  await store.dispatch(analyzeAllPages());
+  const analyzedState = store.getState();
+
+  await store.dispatch(analyzeAllPages());
+
+  expect(store.getState()).toBe(analyzedState);
+});
+
 it('finds the printed rules of a page', async () => {
   const { store } = await launchWithDocument('agreement');
   const { id } = getFirstPage(store);
