@@ -1,5 +1,7 @@
 // Reads PDFs with pdf.js, so that tests do not judge the engine's output with the engine.
 import path from 'node:path';
+import { runInThisContext } from 'node:vm';
+import once from 'lodash/once';
 import { readGrayPixels } from '../dev/stand-ins/page-rasterizer';
 
 // pdf.js is an ES module with a native canvas, which only Node's own require can load under Jest.
@@ -10,8 +12,20 @@ export function createCanvas(width, height) {
   return nodeRequire('@napi-rs/canvas').createCanvas(width, height);
 }
 
+// On Node 20, pdf.js replaces these built-ins with polyfills that slow Jest and Babel down.
+const loadPdfjs = once(() => {
+  const [nodeJson, nodeArray] = runInThisContext('[JSON, Array]');
+  const { parse, stringify } = nodeJson;
+  const { push } = nodeArray.prototype;
+  const pdfjs = nodeRequire('pdfjs-dist/legacy/build/pdf.mjs');
+  nodeRequire('pdfjs-dist/legacy/build/pdf.worker.mjs');
+  Object.assign(nodeJson, { parse, stringify });
+  Object.assign(nodeArray.prototype, { push });
+  return pdfjs;
+});
+
 export function loadDocument(bytes) {
-  const { getDocument, VerbosityLevel } = nodeRequire('pdfjs-dist/legacy/build/pdf.mjs');
+  const { getDocument, VerbosityLevel } = loadPdfjs();
   return getDocument({
     data: new Uint8Array(bytes),
     cMapUrl: `${packageDirectory}/cmaps/`,
