@@ -41,6 +41,24 @@ describe('stacked text fields', () => {
   });
 });
 
+describe('stacked combs', () => {
+  const buildComb = (...values) => ({ ...buildTextBox(...values), isComb: true });
+
+  it('take the captions above them, although the next caption is nearer', async () => {
+    const boxes = [buildComb('upper', 100, 100), buildComb('lower', 100, 142)];
+    const words = [buildWord('Name', 100, 84), buildWord('Number', 100, 126)];
+
+    expect(await findFieldLabels(boxes, words)).toEqual({ upper: 'Name', lower: 'Number' });
+  });
+
+  it('take the captions under them when the first has none above', async () => {
+    const boxes = [buildComb('upper', 100, 100), buildComb('lower', 100, 142)];
+    const words = [buildWord('Name', 100, 126), buildWord('Number', 100, 168)];
+
+    expect(await findFieldLabels(boxes, words)).toEqual({ upper: 'Name', lower: 'Number' });
+  });
+});
+
 it('gives each cell of a column its heading', async () => {
   const boxes = [buildTextBox('first', 100, 100), buildTextBox('second', 100, 117)];
 

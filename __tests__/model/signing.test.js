@@ -41,6 +41,22 @@ describe('a signature on a line', () => {
     expect(placement).toMatchObject({ width: 60, height: 20 });
   });
 
+  it('stays under the field above', () => {
+    const widgets = [{ pageIndex: 0, rect: { x: 100, y: 578, width: 250, height: 20 } }];
+
+    const [placement] = signLine({}, { fields: [buildDateField({ widgets })] }).placements;
+
+    expect(placement.y).toBeCloseTo(598);
+  });
+
+  it('stays under the entry above', () => {
+    const entry = buildPlacement({ kind: 'text', x: 120, y: 584, width: 60, height: 14 });
+
+    const [placement] = signLine({}, { draft: buildDraft({ placements: [entry] }) }).placements;
+
+    expect(placement.y).toBeCloseTo(598);
+  });
+
   it('stays on the page', () => {
     const [placement] = signLine({ rect: { x: 100, y: 0, width: 250, height: 10 } }).placements;
 

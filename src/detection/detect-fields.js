@@ -1,16 +1,13 @@
-import sortBy from 'lodash/sortBy';
 import { invertMatrix, transformPoint } from '../page-layout/matrix';
 import { areOverlapping, getHeight, getWidth } from './box';
 import { removeFalseBlanks } from './false-blanks';
-import { groupConsecutive } from './group-consecutive';
 import { classifyLabel, cleanLabel } from './label-text';
 import { findLabels } from './labels';
 import { groupPhrases } from './phrases';
 import { findBlanks } from './pixels/blanks';
 import { findPromptBlanks } from './prompt-blanks';
+import { sortInReadingOrder } from './reading-order';
 import { findReservedAreas } from './reserved-areas';
-
-const MAX_ROW_OFFSET_PIXELS = 6;
 
 const getScale = matrix => Math.hypot(matrix[0], matrix[1]);
 
@@ -30,11 +27,6 @@ function transformBox(matrix, box) {
   });
   const [width, height] = [getWidth(box), getHeight(box)].map(length => length * getScale(matrix));
   return { x: center.x - width / 2, y: center.y - height / 2, width, height };
-}
-
-function sortInReadingOrder(blanks) {
-  const isSameRow = (upper, lower) => lower.bottom - upper.bottom < MAX_ROW_OFFSET_PIXELS;
-  return groupConsecutive(sortBy(blanks, 'bottom'), isSameRow).flatMap(row => sortBy(row, 'left'));
 }
 
 function describeField(blank, labelText, { maskToDisplayMatrix }) {

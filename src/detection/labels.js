@@ -20,6 +20,8 @@ const QUESTION_PATTERN = /[:?]$/;
 const ANSWER_PATTERN = /^(?:yes|sí|no)$/i;
 const CONTINUATION_PATTERN = /^[a-zß-ÿ(]/;
 
+export const hasWord = phrase => WORD_PATTERN.test(phrase.text);
+
 /** Adds the lines above a phrase that starts in the middle of a sentence. */
 function getFullText(phrase, phrases) {
   const isPreviousLine = other =>
@@ -98,7 +100,7 @@ function chooseTextPhrase(
  * have the type 'checkbox'. A table cell with no label of its own takes that of its column or row.
  */
 export async function findLabels(boxes, allPhrases, task) {
-  const phrases = allPhrases.filter(phrase => WORD_PATTERN.test(phrase.text));
+  const phrases = allPhrases.filter(hasWord);
   const entries = [];
   await task.forEach(sortBy(boxes, ['bottom', 'left']), box =>
     entries.push(findNeighbors(box, boxes, phrases)),

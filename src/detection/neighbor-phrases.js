@@ -7,6 +7,8 @@ const MAX_GAP_AFTER_EM = 3;
 const MAX_GAP_ABOVE_EM = 3;
 const MAX_GAP_BELOW_EM = 1.2;
 const MAX_OUTDENT_EM = 3;
+const MAX_CELL_CAPTION_OFFSET_EM = 5;
+const MAX_SEPARATOR_WIDTH_POINTS = 20;
 
 export const getGapBefore = (phrase, box) => (box.left - phrase.right) / phrase.fontSize;
 export const getGapAfter = (phrase, box) => (phrase.left - box.right) / phrase.fontSize;
@@ -17,10 +19,19 @@ export function isOnSameRow(first, second) {
   return getOverlapHeight(first, second) > Math.min(getHeight(first), getHeight(second)) / 2;
 }
 
-function isInColumn(phrase, box) {
+/** Returns whether second follows first on its row, with room for only a slash or dash between. */
+export function isNextSegment(first, second) {
+  return (
+    second.left > first.left &&
+    second.left - first.right <= MAX_SEPARATOR_WIDTH_POINTS &&
+    isOnSameRow(first, second)
+  );
+}
+
+function isInColumn(phrase, box, maxOutdentEm = MAX_OUTDENT_EM) {
   return (
     getOverlapWidth(phrase, box) > Math.min(getWidth(phrase), getWidth(box)) / 2 &&
-    phrase.left >= box.left - MAX_OUTDENT_EM * phrase.fontSize
+    phrase.left >= box.left - maxOutdentEm * phrase.fontSize
   );
 }
 
@@ -45,4 +56,12 @@ export function findNeighborPhrases(box, phrases) {
     above: findNearest(columnPhrases, box, getGapAbove, MAX_GAP_ABOVE_EM),
     below: findNearest(columnPhrases, box, getGapBelow, MAX_GAP_BELOW_EM),
   };
+}
+
+/** Returns the phrase above box, within the reach of a caption in the corner of a tall table cell. */
+export function findCellCaption(box, phrases) {
+  const columnPhrases = phrases.filter(phrase =>
+    isInColumn(phrase, box, MAX_CELL_CAPTION_OFFSET_EM),
+  );
+  return findNearest(columnPhrases, box, getGapAbove, MAX_CELL_CAPTION_OFFSET_EM);
 }

@@ -1,12 +1,15 @@
 import minBy from 'lodash/minBy';
-import { areOverlapping, getOverlapWidth, getWidth, toBox, toRect } from './box';
+import { createBoxFromBounds, MAX_CLEARANCE_POINTS } from '../model/signing-geometry';
+import { invertMatrix, transformRect } from '../page-layout/matrix';
+import { getDisplaySize, getPageToDisplayMatrix } from '../page-layout/page-geometry';
+import { getOverlapWidth, getWidth, toBox, toRect } from './box';
+import { listDateLines } from './date-lines';
 import { classifyLabel } from './label-text';
 import { isOnSameRow } from './neighbor-phrases';
-import { namesOtherParty } from './other-parties';
+import { isInOfficeSection, namesOtherParty } from './other-parties';
 import { groupPhrases } from './phrases';
 
 const MIN_WIDTHS_POINTS = { signature: 70, initials: 12 };
-const MIN_DATE_WIDTH_POINTS = 40;
 const MAX_DATE_DISTANCE_BELOW_POINTS = 80;
 const KEYWORD_PATTERN = /sign|firm|ini[tc]ial|unterschrift|^(?:by|fdo|x)\b/i;
 
@@ -32,35 +35,63 @@ function findDateBox(line, lines, dateBoxes) {
   );
 }
 
+function isCloseAbove(box, line) {
+  return (
+    box.top < line.top &&
+    line.top - box.bottom < MAX_CLEARANCE_POINTS &&
+    getOverlapWidth(box, line) > 0
+  );
+}
+
+function toPageRect(displayBox, page) {
+  return transformRect(invertMatrix(getPageToDisplayMatrix(page)), toRect(displayBox));
+}
+
+function describeDateBox(dateBox, page) {
+  if (!dateBox) {
+    return { dateRect: null, dateFieldName: null };
+  }
+  return {
+    dateRect: toPageRect(dateBox, page),
+    dateFieldName: dateBox.fieldName,
+    dateFormat: dateBox.dateFormat,
+    dateParts: dateBox.parts?.map(({ box, dateFormat }) => ({
+      rect: toPageRect(box, page),
+      dateFormat,
+    })),
+  };
+}
+
 /**
  * Returns the signature and initials lines among detectedFields, each with the date line that goes
- * with it. A line that has a signature widget is left to that field.
+ * with it. The arguments are in page's display space, and the result is in page space.
  */
-export function findSignatureLines({ pageId, detectedFields, widgetBoxes }) {
-  const boxes = detectedFields.map(field => ({ ...field, ...toBox(field.rect) }));
-  const findWidget = (box, type) =>
-    widgetBoxes.find(widget => widget.type === type && areOverlapping(widget, box));
-  const lines = boxes.filter(box => getWidth(box) >= MIN_WIDTHS_POINTS[box.purpose]);
+export function findSignatureLines({ page, detectedFields, widgetBoxes, words }) {
+  const blanks = detectedFields.map(field => ({ ...field, ...toBox(field.rect) }));
+  const phrases = groupPhrases(words);
+  const lines = blanks.filter(box => getWidth(box) >= MIN_WIDTHS_POINTS[box.purpose]);
   const pageLabels = lines.map(line => line.label);
-  const freeDateBoxes = new Set(
-    boxes.filter(box => box.purpose === 'date' && getWidth(box) >= MIN_DATE_WIDTH_POINTS),
-  );
+  const pageHeight = getDisplaySize(page).height;
+  const freeDateBoxes = new Set(listDateLines(blanks, { widgetBoxes, phrases }));
 
-  return lines.flatMap((line, index) => {
+  return lines.map((line, index) => {
     const dateBox = line.purpose === 'signature' && findDateBox(line, lines, [...freeDateBoxes]);
     freeDateBoxes.delete(dateBox);
-    if (findWidget(line, 'signature')) {
-      return [];
-    }
+    const rect = toPageRect(line, page);
     return {
-      id: `${pageId}/printed/${index}`,
-      pageId,
+      id: `${page.id}/printed/${index}`,
+      pageId: page.id,
       kind: line.purpose,
-      rect: line.rect,
-      dateRect: dateBox ? toRect(dateBox) : null,
-      dateFieldName: (dateBox && findWidget(dateBox, 'text')?.fieldName) || null,
+      rect,
+      box: createBoxFromBounds(rect, -page.rotation),
+      ...describeDateBox(dateBox, page),
+      printedRectsAbove: [...blanks, ...phrases]
+        .filter(box => isCloseAbove(box, line))
+        .map(box => toPageRect(box, page)),
       label: line.label,
-      isForOtherParty: namesOtherParty(line.label, pageLabels),
+      isForOtherParty:
+        namesOtherParty(line.label, pageLabels) ||
+        isInOfficeSection(line, { blanks, phrases, pageHeight }),
     };
   });
 }

@@ -1,9 +1,10 @@
 import { toBox } from './box';
+import { correctCombLabels } from './comb-labels';
 import { cleanLabel } from './label-text';
-import { findLabels } from './labels';
+import { findLabels, hasWord } from './labels';
 import { groupPhrases } from './phrases';
 
-/** Returns the widgets of fields on one page as boxes, with `type`, `fieldName` and `onState`. */
+/** Returns the widgets of fields on one page as boxes, with their field's properties. */
 export function listWidgetBoxes(fields, pageIndex) {
   return fields.flatMap(field =>
     field.widgets
@@ -12,6 +13,8 @@ export function listWidgetBoxes(fields, pageIndex) {
         ...toBox(widget.rect),
         type: field.type === 'radio' ? 'checkbox' : field.type,
         fieldName: field.name,
+        tooltip: field.tooltip,
+        isComb: field.isComb,
         onState: widget.onState,
       })),
   );
@@ -23,7 +26,11 @@ export function listWidgetBoxes(fields, pageIndex) {
  */
 export async function findWidgetLabels(widgetBoxes, words, task) {
   const phrases = widgetBoxes.length > 0 ? groupPhrases(words) : [];
-  const labelsByBox = await findLabels(widgetBoxes, phrases, task);
+  const labelsByBox = correctCombLabels(
+    await findLabels(widgetBoxes, phrases, task),
+    widgetBoxes,
+    phrases.filter(hasWord),
+  );
   const fieldLabels = new Map();
   const widgetLabels = [];
   for (const [{ type, fieldName, onState }, { text }] of labelsByBox) {

@@ -10,9 +10,8 @@ import { invertMatrix, transformPoint } from '../page-layout/matrix';
 import { getDisplaySize, getPageToDisplayMatrix } from '../page-layout/page-geometry';
 import { getPage } from './pages';
 import { addPlacements, createPlacement, removePlacements } from './placements';
-import { getLineBox } from './signature-lines';
 import { getEmptyContent } from './signer-boxes';
-import { getLineContext } from './signing';
+import { getLineContext, getSigningBox } from './signing';
 import { listEmptyDateSlots } from './signing-dates';
 import { createBoxAround, DEFAULT_BOX_SIZES, getOverlapFraction } from './signing-geometry';
 import { MAX_SIGNER_COUNT } from './signing-session';
@@ -64,8 +63,9 @@ export function addBoxAtPoint(draft, { signerId, kind, point, rules = [], dateFo
 /** Adds a box on line, and date boxes where its date goes. */
 export function assignLine(draft, { signerId, line, sources, dateFormat }) {
   const { pageId, kind } = line;
-  const lineBox = createSignerBox({ signerId, pageId, kind, ...getLineBox(line) });
-  const dateBoxes = listEmptyDateSlots(draft, getLineContext(draft, line, sources)).map(slot =>
+  const context = getLineContext(draft, line, sources);
+  const lineBox = createSignerBox({ signerId, pageId, kind, ...getSigningBox(draft, context) });
+  const dateBoxes = listEmptyDateSlots(draft, context).map(slot =>
     createSignerBox({
       signerId,
       pageId,

@@ -1,8 +1,10 @@
 // A signature line is `{ id, pageId, kind, rect, dateRect, dateFieldName, label, isForOtherParty }`.
-// It can also have a box, if it is rotated, and the emptyBoxId of the placement that it stands for.
+// It can also have a rotated box, the emptyBoxId of the placement that it stands for, a prescribed
+// dateFormat, dateParts (`{ rect, dateFormat }` for each blank of a split date) and printedRectsAbove.
 import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
 import minBy from 'lodash/minBy';
+import pick from 'lodash/pick';
 import { getBoxBounds } from '../page-layout/box-geometry';
 import { getWidgetBox } from '../page-layout/field-shapes';
 import { invertMatrix, transformRect } from '../page-layout/matrix';
@@ -11,7 +13,9 @@ import { SIGNATURE_KINDS } from './signatures';
 import { getOverlapFraction, pickBox, sortInReadingOrder } from './signing-geometry';
 
 const MIN_OVERLAP_FRACTION = 0.25;
+const DATE_LOCATION_KEYS = ['dateRect', 'dateFieldName', 'dateParts'];
 
+const hasDate = line => DATE_LOCATION_KEYS.some(key => line[key]);
 const isOverlapping = (first, second) => getOverlapFraction(first, second) >= MIN_OVERLAP_FRACTION;
 
 export const getLineBox = line => line.box ?? { ...line.rect, rotationDeg: 0 };
@@ -71,8 +75,11 @@ function mergeOverlappingLines(lines) {
   for (const line of lines) {
     const match = mergedLines.find(({ rect }) => isOverlapping(rect, line.rect));
     if (match) {
-      match.dateRect ??= line.dateRect;
-      match.dateFieldName ??= line.dateFieldName;
+      if (!hasDate(match)) {
+        Object.assign(match, pick(line, DATE_LOCATION_KEYS));
+        match.dateFormat ??= line.dateFormat;
+      }
+      match.printedRectsAbove ??= line.printedRectsAbove;
       match.label ??= line.label;
       match.emptyBoxId ??= line.emptyBoxId;
       match.isSigned ||= line.isSigned;

@@ -4,7 +4,8 @@ import { getBoxBounds } from '../page-layout/box-geometry';
 import { formatDate } from './date-formats';
 import { getFieldValue, setFieldValues } from './field-values';
 import { addPlacements, createPlacement, updatePlacement } from './placements';
-import { fitTextToLine, getOverlapFraction } from './signing-geometry';
+import { getLineBox } from './signature-lines';
+import { createBoxFromBounds, fitTextToLine, getOverlapFraction } from './signing-geometry';
 
 const MIN_OVERLAP_FRACTION = 0.4;
 
@@ -29,7 +30,7 @@ export function listEmptyDateSlots(draft, { line, page, fields }) {
     );
     const isFieldFilled = field && getFieldValue(draft, page.sourceId, field)?.trim();
     return {
-      box: { ...rect, rotationDeg: 0 },
+      box: createBoxFromBounds(rect, getLineBox(line).rotationDeg),
       dateFormat,
       field,
       detectedField: placements.find(placement => placement.fieldType === 'text'),

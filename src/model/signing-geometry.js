@@ -11,8 +11,12 @@ import {
   keepBoxOnPage,
   normalizeDegrees,
 } from '../page-layout/box-geometry';
-import { transformPoint, transformRect } from '../page-layout/matrix';
-import { getBoxToPageMatrix, getPageToDisplayMatrix } from '../page-layout/page-geometry';
+import { invertMatrix, transformPoint, transformRect } from '../page-layout/matrix';
+import {
+  getBoxToPageMatrix,
+  getDisplaySize,
+  getPageToDisplayMatrix,
+} from '../page-layout/page-geometry';
 import { measurePlacedText } from '../page-layout/placed-text-layout';
 import { DEFAULT_FONT_SIZE_POINTS } from './placements';
 
@@ -29,6 +33,9 @@ const HEIGHT_PER_BOX_HEIGHT = 1.5;
 const WIDTH_RANGE_POINTS = [16, 190];
 const SIDE_INSET_POINTS = 3;
 const BASELINE_GAP_POINTS = 2;
+// With less room above its line, a signature overflows rather than become illegible.
+const MIN_CLEARANCE_POINTS = 16;
+export const MAX_CLEARANCE_POINTS = HEIGHT_RANGES_POINTS.signature[1] + BASELINE_GAP_POINTS;
 
 export const pickBox = box => pick(box, 'x', 'y', 'width', 'height', 'rotationDeg');
 
@@ -60,6 +67,13 @@ export function createBoxAround(page, center, size) {
   return keepBoxOnPage(centerBox({ ...size, rotationDeg }, center), page);
 }
 
+/** Returns the box that fills bounds when it turns by the quarter turn nearest to rotationDeg. */
+export function createBoxFromBounds(bounds, rotationDeg) {
+  const rotation = normalizeDegrees(Math.round(rotationDeg / 90) * 90);
+  const size = getDisplaySize({ ...bounds, rotation });
+  return centerBox({ ...size, rotationDeg: rotation }, getCenter(bounds));
+}
+
 /** Converts a rectangle in parentBox's own space to a box in page space. */
 function createChildBox(parentBox, rect) {
   const center = transformPoint(getBoxToPageMatrix(parentBox), getCenter(rect));
@@ -72,14 +86,35 @@ export function extendBoxUpward(box, minHeight) {
   return createChildBox(box, { x: 0, y: box.height - height, width: box.width, height });
 }
 
-/** Returns the size in points at which signature looks handwritten in a box of boxSize. */
+/** Returns the height in points that is free above lineBox's bottom edge, where a signature goes. */
+export function measureClearance(lineBox, occupiedRects) {
+  const pageToLine = invertMatrix(getBoxToPageMatrix(lineBox));
+  const right = Math.min(lineBox.width - SIDE_INSET_POINTS, WIDTH_RANGE_POINTS[1]);
+  const distances = occupiedRects
+    .map(rect => transformRect(pageToLine, rect))
+    .filter(
+      rect => getCenter(rect).y < 0 && rect.x < right && rect.x + rect.width > SIDE_INSET_POINTS,
+    )
+    .map(rect => lineBox.height - rect.y - rect.height);
+  return clamp(Math.min(...distances), MIN_CLEARANCE_POINTS, MAX_CLEARANCE_POINTS);
+}
+
+/**
+ * Returns the size in points at which signature looks handwritten in a box of boxSize, within its
+ * clearance (see measureClearance) if it has one.
+ */
 export function computeNaturalSize(signature, boxSize) {
   const height = clamp(
     boxSize.height * HEIGHT_PER_BOX_HEIGHT,
     ...HEIGHT_RANGES_POINTS[signature.kind],
   );
   const width = clamp(boxSize.width - 2 * SIDE_INSET_POINTS, ...WIDTH_RANGE_POINTS);
-  const scale = Math.min(height / signature.height, width / signature.width);
+  const ascent = (boxSize.clearance ?? MAX_CLEARANCE_POINTS) - BASELINE_GAP_POINTS;
+  const scale = Math.min(
+    height / signature.height,
+    width / signature.width,
+    ascent / signature.baselineY,
+  );
   return { width: signature.width * scale, height: signature.height * scale };
 }
 

@@ -5,12 +5,15 @@ import { selectDraft } from './draft-slice';
 
 const INITIAL_STATE = {
   documentId: null,
-  analyzedPageIds: [],
+  analysisKeys: [],
   // Only pages with findings, so that the others make no selector run again.
   analysesByPageId: {},
   rulesByPageId: {},
 };
 const NO_RULES = [];
+
+/** A page is analyzed again when the user turns it, since other text may then be upright. */
+export const getAnalysisKey = (pageId, rotation) => `${pageId}/${rotation}`;
 
 const hasFindings = analysis =>
   analysis.signatureLines.length > 0 || !isEmpty(analysis.fieldLabels);
@@ -24,12 +27,12 @@ export const pageAnalysisSlice = createSlice({
   name: 'pageAnalysis',
   initialState: INITIAL_STATE,
   reducers: {
-    pageAnalyzed(state, { payload: { documentId, pageId, analysis } }) {
+    pageAnalyzed(state, { payload: { documentId, pageId, rotation, analysis } }) {
       const documentState = getDocumentState(state, documentId);
-      const { analyzedPageIds, analysesByPageId } = documentState;
+      const { analysisKeys, analysesByPageId } = documentState;
       return {
         ...documentState,
-        analyzedPageIds: analyzedPageIds.concat(pageId),
+        analysisKeys: analysisKeys.concat(getAnalysisKey(pageId, rotation)),
         analysesByPageId: hasFindings(analysis)
           ? { ...analysesByPageId, [pageId]: analysis }
           : analysesByPageId,

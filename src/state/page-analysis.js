@@ -1,41 +1,44 @@
 import memoize from 'lodash/memoize';
+import { toBox, toRect } from '../detection/box';
 import { detectFields } from '../detection/detect-fields';
 import { listPrintedRules } from '../detection/page-scan';
 import { findSignatureLines, hasSignatureLabel } from '../detection/signature-lines';
 import { findWidgetLabels } from '../detection/widget-labels';
+import { transformRect } from '../page-layout/matrix';
+import { getPageToDisplayMatrix } from '../page-layout/page-geometry';
 import { createTask } from '../pdf/task';
 import { AppError } from '../services/app-error';
 import { createTaskQueue } from '../services/task-queue';
 import { readPageScan, readPageText } from '../storage/page-print';
 import { selectDraft } from './draft-slice';
 import { selectOpenDocument } from './open-document-slice';
-import { pageAnalysisSlice } from './page-analysis-slice';
+import { getAnalysisKey, pageAnalysisSlice } from './page-analysis-slice';
 
 const { pageAnalyzed, pageRulesFound } = pageAnalysisSlice.actions;
 
 // One queue for each services object, so that one bitmap is in memory at a time.
 const getTaskQueue = memoize(createTaskQueue);
 
-const hasAnalysis = (cache, pageId) => cache.analyzedPageIds.includes(pageId);
-const hasRules = (cache, pageId) => pageId in cache.rulesByPageId;
+const hasAnalysis = (cache, page) =>
+  cache.analysisKeys.includes(getAnalysisKey(page.id, page.rotation));
+const hasRules = (cache, page) => page.id in cache.rulesByPageId;
 
 /**
- * Queues readPage({ documentId, page }) for the page in page space, unless hasResult(cache, pageId)
- * or the page has gone. A page that cannot be read now has no result, and is tried again next time.
+ * Queues readPage({ documentId, page }), unless hasResult(cache, page) or the page has gone.
+ * A page that cannot be read now has no result, and is tried again next time.
  */
 function readPageOnce(pageId, hasResult, readPage) {
   return (_dispatch, getState, services) =>
     getTaskQueue(services)(async () => {
       const state = getState();
       const { documentId } = selectOpenDocument(state);
-      const isCached =
-        state.pageAnalysis.documentId === documentId && hasResult(state.pageAnalysis, pageId);
-      const page = !isCached && selectDraft(state)?.pages.find(({ id }) => id === pageId);
-      if (!page || page.sourceId === null) {
+      const page = selectDraft(state)?.pages.find(({ id }) => id === pageId);
+      const cache = state.pageAnalysis;
+      if (!page?.sourceId || (cache.documentId === documentId && hasResult(cache, page))) {
         return;
       }
       try {
-        await readPage({ documentId, page: { ...page, rotation: 0 } });
+        await readPage({ documentId, page });
       } catch (error) {
         if (!(error instanceof AppError)) {
           throw error;
@@ -44,16 +47,38 @@ function readPageOnce(pageId, hasResult, readPage) {
     });
 }
 
+const removeRotation = request => ({ ...request, page: { ...request.page, rotation: 0 } });
+
+/** Resolves with readPageText's result and its `page`: turned or not, whichever has more upright words. */
+async function readUprightText(services, request, task) {
+  const readText = async ({ documentId, page }) => ({
+    page,
+    ...(await readPageText(services, { documentId, page }, task)),
+  });
+  const text = await readText(removeRotation(request));
+  const turnedText = request.page.rotation === 0 ? text : await readText(request);
+  return turnedText.words.length > text.words.length ? turnedText : text;
+}
+
+function toDisplayBox(box, page) {
+  return { ...box, ...toBox(transformRect(getPageToDisplayMatrix(page), toRect(box))) };
+}
+
 async function readAnalysis(services, request) {
   const task = createTask();
-  const { words, widgetBoxes } = await readPageText(services, request, task);
-  const detectedFields = hasSignatureLabel(words)
-    ? await detectFields(await readPageScan(services, request, task), words, task)
-    : [];
+  const { page, words, widgetBoxes: pageBoxes } = await readUprightText(services, request, task);
+  const widgetBoxes = pageBoxes.map(box => toDisplayBox(box, page));
+
+  async function readSignatureLines() {
+    const scan = await readPageScan(services, { ...request, page }, task);
+    const detectedFields = await detectFields(scan, words, task);
+    return findSignatureLines({ page, detectedFields, widgetBoxes, words });
+  }
+
   return {
-    sourceId: request.page.sourceId,
+    sourceId: page.sourceId,
     ...(await findWidgetLabels(widgetBoxes, words, task)),
-    signatureLines: findSignatureLines({ pageId: request.page.id, detectedFields, widgetBoxes }),
+    signatureLines: hasSignatureLabel(words) ? await readSignatureLines() : [],
   };
 }
 
@@ -63,7 +88,8 @@ export function analyzePage(pageId) {
     dispatch(
       readPageOnce(pageId, hasAnalysis, async request => {
         const analysis = await readAnalysis(services, request);
-        dispatch(pageAnalyzed({ documentId: request.documentId, pageId, analysis }));
+        const { documentId, page } = request;
+        dispatch(pageAnalyzed({ documentId, pageId, rotation: page.rotation, analysis }));
       }),
     );
 }
@@ -86,7 +112,8 @@ export function findPageRules(pageId) {
   return (dispatch, _getState, services) =>
     dispatch(
       readPageOnce(pageId, hasRules, async request => {
-        const rules = listPrintedRules(await readPageScan(services, request, createTask()));
+        const scan = await readPageScan(services, removeRotation(request), createTask());
+        const rules = listPrintedRules(scan);
         dispatch(pageRulesFound({ documentId: request.documentId, pageId, rules }));
       }),
     );
