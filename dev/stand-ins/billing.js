@@ -1,6 +1,6 @@
 import { AppError } from '../../src/services/app-error';
 
-export const SLOW_STORE_DELAY_MS = 4000;
+const SLOW_STORE_DELAY_MS = 4000;
 
 export function createBilling(outcomes) {
   const listeners = new Set();

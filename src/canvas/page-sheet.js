@@ -16,7 +16,7 @@ import { SharpCrop } from './sharp-crop';
 const SPINNER_DELAY_MS = 500;
 const MAX_IMAGE_SIDE_PIXELS = 2048;
 
-/** Returns `{ imagePath, pdfPath }`, `{ error }` or, while loading, `{}`; each with `retry`. */
+/** Returns `{ imagePath, pdfPath }`, `{ error }` or, while loading, `{}`; each with `retryLoading`. */
 function usePageRendition(page, layoutScale) {
   const services = useServices();
   const documentId = useSelector(selectDocumentId);
@@ -43,12 +43,12 @@ function usePageRendition(page, layoutScale) {
     return () => controller.abort();
   }, [services, documentId, page, pixelWidth, attemptCount]);
 
-  function retry() {
+  function retryLoading() {
     setRendition({});
     setAttemptCount(attemptCount + 1);
   }
 
-  return { ...rendition, retry };
+  return { ...rendition, retryLoading };
 }
 
 /** The PDF view is hidden until it has loaded, and stays hidden if it fails: the image is below. */
@@ -77,7 +77,7 @@ export const PageSheet = memo(({ frame, camera, layoutScale, isSettled, crop }) 
   const { colors } = useTheme();
   const styles = useStyles();
   const { page } = frame;
-  const { imagePath, pdfPath, error, retry } = usePageRendition(page, layoutScale);
+  const { imagePath, pdfPath, error, retryLoading } = usePageRendition(page, layoutScale);
   const box = { x: 0, y: 0, width: page.width, height: page.height };
   const isLoading = page.sourceId !== null && !imagePath && !error;
 
@@ -123,7 +123,7 @@ export const PageSheet = memo(({ frame, camera, layoutScale, isSettled, crop }) 
           <Notice
             tone="warning"
             {...describeError(t, error)}
-            action={{ label: t('common.retry'), onPress: retry }}
+            action={{ label: t('common.retry'), onPress: retryLoading }}
           />
         </PageAnchor>
       )}

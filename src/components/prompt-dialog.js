@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { normalizeLine } from '../model/text-normalization';
 import { Button } from './button';
 import { ButtonRow } from './button-row';
 import { Dialog } from './dialog';
@@ -11,11 +12,13 @@ const MAX_TEXT_LENGTH = 120;
 export function PromptDialog({ title, message, label, initialValue = '', confirmLabel, onResult }) {
   const { t } = useTranslation();
   const [text, setText] = useState(initialValue);
-  const isEmpty = text.trim() === '';
+  const line = normalizeLine(text);
+  const isTooLong = line.length > MAX_TEXT_LENGTH;
+  const isValid = line !== '' && !isTooLong;
 
   function submitText() {
-    if (!isEmpty) {
-      onResult(text.trim().normalize('NFC'));
+    if (isValid) {
+      onResult(line);
     }
   }
 
@@ -26,7 +29,7 @@ export function PromptDialog({ title, message, label, initialValue = '', confirm
         value={text}
         onChangeText={setText}
         onSubmitEditing={submitText}
-        maxLength={MAX_TEXT_LENGTH}
+        error={isTooLong && t('common.tooLong', { maxLength: MAX_TEXT_LENGTH })}
         enterKeyHint="done"
         autoCorrect={false}
         autoFocus
@@ -36,7 +39,7 @@ export function PromptDialog({ title, message, label, initialValue = '', confirm
         <Button variant="secondary" label={t('common.cancel')} onPress={() => onResult(null)} />
         <Button
           label={confirmLabel ?? t('common.save')}
-          isDisabled={isEmpty}
+          isDisabled={!isValid}
           onPress={submitText}
         />
       </ButtonRow>

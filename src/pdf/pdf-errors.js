@@ -3,7 +3,7 @@ import { AppError } from '../services/app-error';
 const MEGABYTE = 1024 * 1024;
 const MAX_NESTING_DEPTH = 100;
 
-export const LIMITS = {
+const LIMITS = {
   fileSize: 150 * MEGABYTE,
   decodedSize: 200 * MEGABYTE,
   objectCount: 1_000_000,

@@ -1,12 +1,12 @@
 import { concatBytes } from '@noble/ciphers/utils.js';
 import { Inflate } from 'fflate';
-import { assertWithinLimit, tryParse } from '../pdf-errors';
+import { assertWithinLimit } from '../pdf-errors';
 
 const ZLIB_HEADER_BYTES = 2;
 // Inflating in slices lets the size limit apply before the memory is allocated.
 const INPUT_SLICE_BYTES = 16 * 1024;
 
-/** Decodes FlateDecode data. Truncated or damaged data gives the slices that could be decoded. */
+/** Decodes FlateDecode data. Truncated data gives its start, and damaged data throws. */
 export function inflateBytes(bytes) {
   const slices = [];
   let decodedSize = 0;
@@ -15,10 +15,8 @@ export function inflateBytes(bytes) {
     assertWithinLimit('decodedSize', decodedSize);
     slices.push(slice);
   });
-  tryParse(() => {
-    for (let start = ZLIB_HEADER_BYTES; start < bytes.length; start += INPUT_SLICE_BYTES) {
-      inflater.push(bytes.subarray(start, start + INPUT_SLICE_BYTES));
-    }
-  });
+  for (let start = ZLIB_HEADER_BYTES; start < bytes.length; start += INPUT_SLICE_BYTES) {
+    inflater.push(bytes.subarray(start, start + INPUT_SLICE_BYTES));
+  }
   return concatBytes(...slices);
 }
