@@ -13,7 +13,7 @@
       <h1>Inkfield preview</h1>
       <p>The phone app, with stand-ins for everything native. Double-click a page to zoom.</p>
       <h2>Send a sample to the phone</h2>
-      <div id="samples"></div>
+      <fieldset id="samples" disabled></fieldset>
       <h2>Device</h2>
       <div id="outcomes"></div>
     </aside>

@@ -8,6 +8,7 @@ export async function mountApp(rootElement) {
   const services = await createBrowserServices(storedOutcomes);
   // The panel and the end-to-end tests control the stand-ins through this object.
   window.preview = { services, outcomes: storedOutcomes };
+  window.frameElement?.dispatchEvent(new Event('previewready'));
   adaptViewportScrolling();
   createRoot(rootElement).render(<App services={services} />);
 }

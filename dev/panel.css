@@ -30,7 +30,13 @@ h2 {
   margin: 20px 0 8px;
   font-size: 14px;
 }
+button:disabled {
+  opacity: 0.5;
+}
 #samples {
+  margin: 0;
+  padding: 0;
+  border: 0;
   display: flex;
   flex-wrap: wrap;
   gap: 6px;

@@ -49,8 +49,14 @@ function addPhotoButton({ fileName, buildBytes }) {
   });
 }
 
+function enableSamples() {
+  document.getElementById('samples').disabled = !phoneFrame.contentWindow.preview;
+}
+
 const resizePhone = sizeName => Object.assign(phoneFrame, SCREEN_SIZES[sizeName]);
 
+phoneFrame.addEventListener('previewready', enableSamples);
+enableSamples();
 resizePhone('phone');
 addSelect({
   name: 'screen',

@@ -31,7 +31,7 @@
     </style>
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root"><p style="margin: auto; font-family: sans-serif">Starting Inkfield…</p></div>
     <script type="module" src="./phone.js"></script>
   </body>
 </html>

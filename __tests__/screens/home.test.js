@@ -103,6 +103,16 @@ it('renames a document', async () => {
   expect(listTitles()).toEqual(['Vendor registration', 'Service contract']);
 });
 
+it('says that a pasted name is too long instead of cutting it', async () => {
+  await renderHome();
+
+  await pressControl('Options for Service agreement');
+  await pressControl('Rename');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'a'.repeat(121));
+
+  expect(screen.getByText('Use 120 characters or fewer.')).toBeOnTheScreen();
+});
+
 it('lists a duplicate first', async () => {
   await renderHome();
 
