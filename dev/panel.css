@@ -1,8 +1,7 @@
 body {
   display: flex;
-  flex-wrap: wrap;
   align-items: flex-start;
-  justify-content: center;
+  justify-content: safe center;
   gap: 32px;
   margin: 0;
   padding: 16px 0;
@@ -13,6 +12,8 @@ body {
     sans-serif;
 }
 #phone {
+  position: sticky;
+  top: 16px;
   max-width: 100vw;
   max-height: calc(100vh - 32px);
   border: 0;
@@ -20,6 +21,7 @@ body {
   box-shadow: 0 0 0 6px #0b1424;
 }
 aside {
+  flex: none;
   width: 300px;
 }
 h1 {

@@ -1,5 +1,6 @@
+import { SIGNATURE_LINE_Y } from '../../dev/samples/agreement';
 import { openFile } from '../support/documents';
-import { tapTool } from '../support/editor';
+import { scrollToPagePoint, tapTool } from '../support/editor';
 import { test } from '../support/screenshot-test';
 import { drawOnPad } from '../support/signatures';
 
@@ -39,6 +40,7 @@ test('signature pad', async ({ phone, page, t, captureScreen }) => {
 
 test('signing', async ({ phone, page, t, captureScreen }) => {
   await openFile(phone, 'agreement', { t });
+  await scrollToPagePoint(phone, { x: 190, y: SIGNATURE_LINE_Y });
   await phone.tapControl(t('editor.tags.signature'));
   await drawOnPad(phone);
   await captureScreen('pad-drawn');

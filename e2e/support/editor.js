@@ -69,7 +69,12 @@ export async function scrollToPagePoint(phone, point, options = {}) {
     const target = await getScreenPoint(phone, point, options);
     const isInView =
       target.x === clamp(target.x, viewport.x, viewport.x + viewport.width) &&
-      target.y === clamp(target.y, top, viewport.y + viewport.height - BOTTOM_CLEARANCE);
+      target.y ===
+        clamp(
+          target.y,
+          top,
+          Math.max(center.y + 1, viewport.y + viewport.height - BOTTOM_CLEARANCE),
+        );
     if (isInView) {
       return target;
     }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { MIN_TOUCH_TARGET, SPACING } from '../theme/tokens';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_TARGET, SPACING } from '../theme/tokens';
 import { Card } from './card';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
@@ -18,6 +18,7 @@ export function SearchField({ label, value, onChangeText, style }) {
         value={value}
         onChangeText={onChangeText}
         autoCorrect={false}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         enterKeyHint="search"
         style={styles.input}
       />
