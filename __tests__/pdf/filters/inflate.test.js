@@ -13,6 +13,12 @@ it('gives back data that spans several slices', () => {
   expect(inflateText(deflateSync(LONG_TEXT))).toBe(LONG_TEXT);
 });
 
+it('gives back a small stream that inflates a thousandfold', () => {
+  const text = 'a'.repeat(1_000_000);
+
+  expect(inflateText(deflateSync(text))).toBe(text);
+});
+
 it('gives the start of truncated data', () => {
   const text = inflateText(deflateSync(LONG_TEXT).subarray(0, 1000));
 
