@@ -1,4 +1,4 @@
-import fontkit from '@pdf-lib/fontkit';
+import { parseFont } from './parse-font';
 import fontCatalog from './font-catalog.json';
 import { readFontBytes } from './font-files';
 
@@ -7,7 +7,7 @@ export function loadHandwritingFonts(assetReader) {
   return Promise.all(
     Object.entries(fontCatalog.handwriting).map(async ([id, { name }]) => ({
       id,
-      font: fontkit.create(await readFontBytes(assetReader, name)),
+      font: parseFont(await readFontBytes(assetReader, name)),
     })),
   );
 }

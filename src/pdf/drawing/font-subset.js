@@ -1,11 +1,11 @@
 // fontkit is slow to initialize. Metro's inline requires load this module on the first call to
 // createFontSubset, so an export whose text Helvetica can draw never loads it.
 import { concatBytes } from '@noble/ciphers/utils.js';
-import fontkit from '@pdf-lib/fontkit';
+import { parseFont } from '../../fonts/parse-font';
 
 /** Returns a TrueType font's `bytes` with only characters in it, and their `glyphIds` there. */
 export async function createFontSubset(fontBytes, characters, task) {
-  const font = fontkit.create(fontBytes);
+  const font = parseFont(fontBytes);
   const subset = font.createSubset();
   const glyphIds = [];
   await task.forEach(characters, character => {
