@@ -9,11 +9,10 @@ import { useServices } from '../services/services-context';
 import { selectDocumentId } from '../state/editor-selectors';
 import { getDisplayPdfPath, renderPageImage } from '../storage/page-renditions';
 import { createThemedStyles, useTheme } from '../theme/theme-context';
-import { SHADOWS, SPACING } from '../theme/tokens';
+import { BUSY_DELAY_MS, SHADOWS, SPACING } from '../theme/tokens';
 import { PageAnchor, ScaledBox } from './page-anchor';
 import { SharpCrop } from './sharp-crop';
 
-const SPINNER_DELAY_MS = 500;
 const MAX_IMAGE_SIDE_PIXELS = 2048;
 
 /** Returns `{ imagePath, pdfPath }`, `{ error }` or, while loading, `{}`; each with `retryLoading`. */
@@ -97,7 +96,7 @@ export const PageSheet = memo(({ frame, camera, layoutScale, isSettled, crop }) 
         testID={`page-sheet-${frame.index + 1}`}
       >
         {isLoading && (
-          <FadeInView delayMs={SPINNER_DELAY_MS}>
+          <FadeInView delayMs={BUSY_DELAY_MS}>
             <ActivityIndicator color={colors.paperAccent} />
           </FadeInView>
         )}

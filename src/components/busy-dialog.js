@@ -4,8 +4,7 @@ import { useTheme } from '../theme/theme-context';
 import { Button } from './button';
 import { Dialog } from './dialog';
 import { ProgressBar } from './progress-bar';
-
-const BUSY_DELAY_MS = 500;
+import { BUSY_DELAY_MS } from '../theme/tokens';
 
 /** Blocks touches at once, and becomes visible only if the work lasts. */
 export function BusyDialog({ title, progress, onCancel }) {

@@ -6,6 +6,7 @@ export const MIN_TOUCH_TARGET = 44;
 export const BUTTON_HEIGHT = 50;
 export const MAX_CONTENT_WIDTH = 640;
 export const MOTION_DURATION_MS = 200;
+export const BUSY_DELAY_MS = 500;
 
 /** Bars have a fixed share of the screen, so their text scales less than content does. */
 export const MAX_BAR_FONT_SCALE = 1.25;

@@ -15,8 +15,7 @@ import { closeDocument, openDocument } from '../../state/open-document';
 import { selectOpenDocument } from '../../state/open-document-slice';
 import { useTheme } from '../../theme/theme-context';
 import { EditorWorkspace } from './editor-workspace';
-
-const SPINNER_DELAY_MS = 500;
+import { BUSY_DELAY_MS } from '../../theme/tokens';
 
 /** Keeps documentId open while the screen is mounted, and returns its status. */
 function useOpenDocument(documentId) {
@@ -63,7 +62,7 @@ function OpeningIndicator() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <FadeInView delayMs={SPINNER_DELAY_MS} style={styles.indicator}>
+    <FadeInView delayMs={BUSY_DELAY_MS} style={styles.indicator}>
       <ActivityIndicator
         accessibilityLabel={t('editor.opening')}
         size="large"

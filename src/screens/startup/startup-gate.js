@@ -12,8 +12,7 @@ import { useTheme } from '../../theme/theme-context';
 import { WordmarkHeader } from '../home/wordmark-header';
 import { useEraseAllData } from '../settings/use-erase-all-data';
 import { FailureView } from './failure-view';
-
-const SPINNER_DELAY_MS = 500;
+import { BUSY_DELAY_MS } from '../../theme/tokens';
 
 /** Loads the stored data, and then shows children. */
 export function StartupGate({ children }) {
@@ -35,7 +34,7 @@ function StartupProgress() {
   return (
     <Screen>
       <WordmarkHeader />
-      <FadeInView delayMs={SPINNER_DELAY_MS} style={styles.spinner}>
+      <FadeInView delayMs={BUSY_DELAY_MS} style={styles.spinner}>
         <ActivityIndicator size="large" color={colors.accent} />
       </FadeInView>
     </Screen>
