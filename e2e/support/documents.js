@@ -1,8 +1,6 @@
-import { createI18n } from '../../src/i18n/create-i18n';
 import { readPdfPages } from '../../test-utils/pdfjs';
 import { resolveSampleFile } from '../../test-utils/sample-files';
-
-const translateToEnglish = createI18n('en').t;
+import { translateToEnglish } from './translation';
 
 /** From Home, opens a `{ name, bytes }` file, or the sample with that key, in the editor. */
 export async function openFile(phone, file, { t = translateToEnglish } = {}) {

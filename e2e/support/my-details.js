@@ -1,7 +1,5 @@
-import { createI18n } from '../../src/i18n/create-i18n';
 import { buildDetails } from '../../test-utils/builders';
-
-const translateToEnglish = createI18n('en').t;
+import { translateToEnglish } from './translation';
 
 /** From Home, opens My details and types details into it. */
 export async function enterMyDetails(

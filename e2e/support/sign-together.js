@@ -1,7 +1,5 @@
-import { createI18n } from '../../src/i18n/create-i18n';
 import { tapTool } from './editor';
-
-const translateToEnglish = createI18n('en').t;
+import { translateToEnglish } from './translation';
 
 export const SIGNER_NAMES = ['Ana Rivera', 'Sam Ortiz'];
 

@@ -1,10 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { findOfficialPdf } from '../../scripts/tax-forms/directories';
-import { createI18n } from '../../src/i18n/create-i18n';
 import { getTaxForm } from '../../src/tax-forms/catalog';
 import { buildSampleFormFile } from '../../test-utils/tax-forms';
-
-const translateToEnglish = createI18n('en').t;
+import { translateToEnglish } from './translation';
 
 /** Resolves with the official PDF as `{ name, bytes }` if it is on this computer, or else the sample. */
 export async function readFormFile(formId) {
