@@ -32,6 +32,15 @@ const GLOBALS_MISSING_ON_HERMES = [
   'window',
 ];
 
+// The import plugin's resolver knows neither Vite's ?url suffix nor the `exports` of a package.
+const UNRESOLVABLE_IMPORTS = [
+  '\\?url$',
+  '^@bacons/xcode/json$',
+  '^@react-native/metro-config$',
+  '^@react-native-vector-icons/material-design-icons/static$',
+  '^vite$',
+];
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -44,6 +53,8 @@ module.exports = {
     'import/named': 'error',
     'import/no-cycle': ['error', { ignoreExternal: true }],
     'import/no-duplicates': 'error',
+    'import/no-extraneous-dependencies': 'error',
+    'import/no-unresolved': ['error', { commonjs: true, ignore: UNRESOLVABLE_IMPORTS }],
     'import/no-restricted-paths': [
       'error',
       {
