@@ -1,4 +1,4 @@
-import { unzlibSync } from 'fflate';
+import { inflateSync } from 'node:zlib';
 import { readFileBytes } from '../../src/services/file-bytes';
 import {
   getStampDirectory,
@@ -36,7 +36,7 @@ const getFilePath = (stamp, name) => `${getStampDirectory(services, stamp.id)}/$
 it('has transparent paper and opaque ink', async () => {
   const path = getFilePath(await saveSampleStamp(), 'alpha.zlib');
 
-  const alpha = unzlibSync(await readFileBytes(services.fileSystem, path));
+  const alpha = inflateSync(await readFileBytes(services.fileSystem, path));
 
   expect([alpha[10 * 100 + 10], alpha[50 * 100 + 50]]).toEqual([0, 255]);
 });

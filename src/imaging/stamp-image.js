@@ -1,6 +1,6 @@
 // A stamp's design is `{ photo, removesBackground }`, where photo is as in photo-files.js.
 import { ImageFormat } from '@shopify/react-native-skia';
-import { zlibSync } from 'fflate';
+import { deflate } from 'pako';
 import { getDistance } from '../page-layout/distance';
 import { writeFileBytes } from '../services/file-bytes';
 import { correctLighting } from './lighting';
@@ -96,7 +96,7 @@ export async function writeStampImage(fileSystem, design, directory) {
   await fileSystem.writeBase64(`${directory}/preview.png`, pngBase64);
   await fileSystem.writeBase64(`${directory}/color.jpg`, jpegBase64);
   if (alpha.some(level => level < 255)) {
-    await writeFileBytes(fileSystem, `${directory}/alpha.zlib`, zlibSync(alpha, { level: 1 }));
+    await writeFileBytes(fileSystem, `${directory}/alpha.zlib`, deflate(alpha, { level: 1 }));
   }
   return size;
 }

@@ -1,8 +1,16 @@
+import { unstable_LowPriority, unstable_scheduleCallback } from 'scheduler';
 import { assertNotCancelled } from '../services/cancellation';
 
-// Each yield costs a frame on a phone, so the task yields by elapsed time and not by item count.
 const TIME_SLICE_MS = 12;
 const PROGRESS_INTERVAL_MS = 100;
+
+/**
+ * Resolves once pending events, timers and renders have run. React's scheduler continues at once if
+ * there are none, whereas on Android setTimeout waits for the next frame and stops in the background.
+ */
+function yieldToEventLoop() {
+  return new Promise(resolve => unstable_scheduleCallback(unstable_LowPriority, resolve));
+}
 
 /** Shares the JavaScript thread between long work and the interface, and carries its cancellation. */
 export function createTask({ signal, onProgress } = {}) {
@@ -11,7 +19,7 @@ export function createTask({ signal, onProgress } = {}) {
 
   async function yieldIfDue() {
     if (Date.now() >= sliceEndTime) {
-      await new Promise(resolve => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       sliceEndTime = Date.now() + TIME_SLICE_MS;
     }
     assertNotCancelled(signal);

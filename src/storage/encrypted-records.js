@@ -3,8 +3,8 @@
 import { utf8fromStringLoose, utf8toString } from '@exodus/bytes/utf8.js';
 import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
 import { managedNonce } from '@noble/ciphers/utils.js';
-import { deflateSync, inflateSync } from 'fflate';
 import memoize from 'lodash/memoize';
+import { deflateRaw, inflateRaw } from 'pako';
 import { AppError } from '../services/app-error';
 import { readFileBytes, writeFileBytes } from '../services/file-bytes';
 import { createTaskQueue } from '../services/task-queue';
@@ -18,13 +18,13 @@ const createCipher = managedNonce(xchacha20poly1305);
 const getRecordQueue = memoize(createTaskQueue);
 
 function encryptRecord(key, record) {
-  const compressedBytes = deflateSync(utf8fromStringLoose(encodeRecord(record)), { level: 1 });
+  const compressedBytes = deflateRaw(utf8fromStringLoose(encodeRecord(record)), { level: 1 });
   return createCipher(key).encrypt(compressedBytes);
 }
 
 function decryptJson(key, bytes, path) {
   try {
-    return utf8toString(inflateSync(createCipher(key).decrypt(bytes)));
+    return utf8toString(inflateRaw(createCipher(key).decrypt(bytes)));
   } catch (cause) {
     throw new AppError('damaged-record', `cannot decrypt '${path}': ${cause.message}`, { cause });
   }
