@@ -1,11 +1,16 @@
 import { PDFStream } from 'pdf-lib';
 import { convertTextToBytes } from './objects/latin1';
-import { getValues, resolveNode } from './objects/pdf-values';
+import { getEntry, getValues, resolveNode } from './objects/pdf-values';
 import { readStreamText } from './objects/stream-decoding';
+
+/** Returns the page's own or inherited /Resources as it is stored. */
+export function getResourcesEntry(page) {
+  return getEntry(page.dict, 'Resources') ?? page.parentResources;
+}
 
 /** Returns the page's own or inherited resource dictionary, if it has one. */
 export function getPageResources(page) {
-  return resolveNode(page.dict.context, page.resourcesEntry)?.dict;
+  return resolveNode(page.dict.context, getResourcesEntry(page))?.dict;
 }
 
 /** Returns the page's content streams, decoded and joined, as Latin-1 text. */

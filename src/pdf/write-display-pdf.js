@@ -47,7 +47,8 @@ async function dropUndrawnXObjects(page) {
   }
   const drawnRefs = await listContentResources(page);
   const drawnXObjects = filterDict(xObjects, ref => drawnRefs.has(ref));
-  return { ...page, resourcesEntry: copyDict(resources, { XObject: drawnXObjects }) };
+  const Resources = copyDict(resources, { XObject: drawnXObjects });
+  return { ...page, dict: copyDict(page.dict, { Resources }) };
 }
 
 async function writePage({ fileSystem, assetReader }, { pdf, pageIndex, outputPath }) {

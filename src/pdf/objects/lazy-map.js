@@ -1,32 +1,41 @@
-/** The part of Map that a PDFDict reads through. It calls createMap on first use. */
+/**
+ * The part of Map that a PDFDict reads through. An item that is a string is a token, which parser
+ * turns into an object on first use. Most entries, such as a page's resources, are never read.
+ */
 export class LazyMap {
-  constructor(createMap) {
-    this.createMap = createMap;
-    this.map = undefined;
-  }
-
-  getMap() {
-    this.map ??= this.createMap();
-    return this.map;
+  constructor(items, parser) {
+    this.items = items;
+    this.parser = parser;
   }
 
   get(key) {
-    return this.getMap().get(key);
+    const item = this.items.get(key);
+    if (typeof item !== 'string') {
+      return item;
+    }
+    const object = this.parser.parseToken(item);
+    this.items.set(key, object);
+    return object;
   }
 
   keys() {
-    return this.getMap().keys();
+    return this.items.keys();
   }
 
   values() {
-    return this.getMap().values();
+    return this.parseAll().values();
   }
 
   entries() {
-    return this.getMap().entries();
+    return this.parseAll().entries();
   }
 
   [Symbol.iterator]() {
     return this.entries();
+  }
+
+  parseAll() {
+    this.items.forEach((_, key) => this.get(key));
+    return this.items;
   }
 }

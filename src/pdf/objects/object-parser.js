@@ -3,7 +3,7 @@
 import { PDFArray, PDFDict, PDFString } from 'pdf-lib';
 import { assertNestingDepth, tryParse } from '../pdf-errors';
 import { LazyMap } from './lazy-map';
-import { ENTRY_PATTERN, parseScalar, TOKEN_PATTERN } from './tokens';
+import { ENTRY_PATTERN, parseScalar, SIMPLE_ITEM_PATTERN, TOKEN_PATTERN } from './tokens';
 
 const OBJECT_HEADER_PATTERN = /[\s\0]*(\d+)\s+\d+\s*obj/y;
 const STRING_DELIMITER_PATTERN = /\\[^]|[()]/g;
@@ -54,28 +54,36 @@ export class ObjectParser {
       case '(':
         return this.parseString();
       default:
-        return this.objectsByToken.get(token) ?? this.parseToken(token);
+        return this.parseToken(token);
     }
   }
 
-  /** pdf-lib's objects are slow to construct, and ours never change, so equal tokens share one. */
+  /**
+   * Parses a token that is a whole object. pdf-lib's objects are slow to construct, and ours never
+   * change, so equal tokens share one. Dictionaries do not, since their identity names a node.
+   */
   parseToken(token) {
-    const object = token[0] === '[' ? this.parseNumberArray(token) : parseScalar(token);
+    let object = this.objectsByToken.get(token);
+    if (object) {
+      return object;
+    }
+    if (token.startsWith('<<')) {
+      return this.parseSimpleDict(token);
+    }
+    object = token[0] === '[' ? this.parseSimpleArray(token) : parseScalar(token);
     this.objectsByToken.set(token, object);
     return object;
   }
 
-  parseNumberArray(token) {
+  parseSimpleArray(token) {
     const array = PDFArray.withContext(this.context);
-    token.match(/[-.\d]+/g)?.forEach(item => array.push(this.parseObject(item)));
+    token.match(SIMPLE_ITEM_PATTERN)?.forEach(item => array.push(this.parseToken(item)));
     return array;
   }
 
-  /** Parses text on first use. Most nested dictionaries, such as page resources, are never read. */
-  deferDict(text) {
-    const parseEntries = () =>
-      tryParse(() => new ObjectParser(text, this.context).parseObjectAt(0).asMap()) ?? new Map();
-    return PDFDict.fromMapWithContext(new LazyMap(parseEntries), this.context);
+  parseSimpleDict(token) {
+    const parser = new ObjectParser(token, this.context);
+    return tryParse(() => parser.parseObjectAt(0)) ?? PDFDict.withContext(this.context);
   }
 
   parseArray(depth) {
@@ -91,19 +99,14 @@ export class ObjectParser {
   /** As in a viewer, a stray token or a key with no value does not cost the other entries. */
   parseDict(depth) {
     assertNestingDepth('a dictionary', depth);
-    const entries = new Map();
+    const items = new Map();
     for (;;) {
-      const { 1: key, 2: token, 3: end } = this.readMatch(ENTRY_PATTERN);
-      if (end || token === '>>') {
-        return PDFDict.fromMapWithContext(entries, this.context);
+      const { 1: key, 2: token, 3: delimiter, 4: end } = this.readMatch(ENTRY_PATTERN);
+      if (end || delimiter === '>>') {
+        return PDFDict.fromMapWithContext(new LazyMap(items, this), this.context);
       }
       if (key) {
-        const name = this.objectsByToken.get(key) ?? this.parseToken(key);
-        const isSimpleDict = token.length > 2 && token.startsWith('<<');
-        entries.set(
-          name,
-          isSimpleDict ? this.deferDict(token) : this.parseObject(token, depth + 1),
-        );
+        items.set(this.parseToken(key), token ?? this.parseObject(delimiter, depth + 1));
       }
     }
   }

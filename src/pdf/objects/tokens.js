@@ -12,20 +12,24 @@ const REFERENCE = `\\d+${SPACE}+\\d+${SPACE}+R`;
 const NUMBER_OR_KEYWORD = `(?!endobj|stream)${REGULAR}+`;
 const DELIMITER = '<<|>>|[[\\](]';
 const HEX_STRING = '<[^<>]*>';
-// Each match is slow without a JIT, so these two are single tokens. A simple dictionary has no
-// string or comment, and at most one level of dictionaries inside it.
-const NUMBER_ARRAY = '\\[[-.\\d ]*\\]';
+// Each match is slow without a JIT, so these two are single tokens. A simple array has only numbers
+// and references. A simple dictionary has no string or comment, and at most one level of
+// dictionaries inside it.
+const SIMPLE_ARRAY = '\\[[-.\\dR \\r\\n]*\\]';
 const SIMPLE_DICT = '<<[^<>(%]*(?:<<[^<>(%]*>>[^<>(%]*)*>>';
-const TOKEN = [NAME, REFERENCE, NUMBER_ARRAY, DELIMITER, NUMBER_OR_KEYWORD, HEX_STRING].join('|');
+const WHOLE_OBJECT = [NAME, REFERENCE, SIMPLE_ARRAY, NUMBER_OR_KEYWORD, HEX_STRING].join('|');
+const ENTRY = `(${NAME})${SEPARATOR}(?:(${WHOLE_OBJECT}|${SIMPLE_DICT})|(${DELIMITER}))`;
 const STRAY_TOKEN = `${NUMBER_OR_KEYWORD}|[)\\]]`;
 
 /** Captures a token. */
-export const TOKEN_PATTERN = new RegExp(`${SEPARATOR}(${TOKEN})`, 'y');
-/** Captures a key and the first token of its value, or the end of a dictionary, or nothing. */
-export const ENTRY_PATTERN = new RegExp(
-  `${SEPARATOR}(?:(${NAME})${SEPARATOR}(${SIMPLE_DICT}|${TOKEN})|(>>)|${STRAY_TOKEN})`,
-  'y',
-);
+export const TOKEN_PATTERN = new RegExp(`${SEPARATOR}(${WHOLE_OBJECT}|${DELIMITER})`, 'y');
+/**
+ * Captures a key with its whole value or with the delimiter that follows it, or the end of a
+ * dictionary, or nothing.
+ */
+export const ENTRY_PATTERN = new RegExp(`${SEPARATOR}(?:${ENTRY}|(>>)|${STRAY_TOKEN})`, 'y');
+/** Matches each item of a simple array. */
+export const SIMPLE_ITEM_PATTERN = new RegExp(`${REFERENCE}|[-.\\d]+`, 'g');
 /** The keyword that follows a stream's dictionary, up to the first byte of data. */
 export const STREAM_START_PATTERN = new RegExp(`${SEPARATOR}stream(?: *\\r\\n| *\\n| *\\r)?`, 'y');
 

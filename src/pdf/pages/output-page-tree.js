@@ -1,4 +1,5 @@
 import { toCorners } from '../objects/rectangles';
+import { getResourcesEntry } from '../page-content';
 
 /** Returns the entries that a source page may have inherited, plus userRotation in degrees. */
 export function describePageEntries(page, userRotation = 0) {
@@ -6,7 +7,7 @@ export function describePageEntries(page, userRotation = 0) {
     MediaBox: toCorners(page.mediaBox),
     CropBox: page.visibleBox === page.mediaBox ? undefined : toCorners(page.visibleBox),
     Rotate: (page.rotation + userRotation) % 360 || undefined,
-    Resources: page.resourcesEntry ?? {},
+    Resources: getResourcesEntry(page) ?? {},
   };
 }
 

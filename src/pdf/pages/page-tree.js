@@ -26,7 +26,7 @@ function getUserToPageMatrix({ x, y, width, height }, rotation) {
 }
 
 /** Describes a page node. width and height are in page space; the boxes are in user space. */
-export function describePage({ ref, dict }, { mediaBox, cropBox, rotate, resourcesEntry }) {
+export function describePage({ ref, dict }, { mediaBox, cropBox, rotate, parentResources }) {
   const visibleBox = (cropBox && intersectRects(mediaBox, cropBox)) ?? mediaBox;
   const rotation = rotate % 90 === 0 ? ((rotate % 360) + 360) % 360 : 0;
   const size = getDisplaySize({ width: visibleBox.width, height: visibleBox.height, rotation });
@@ -36,7 +36,7 @@ export function describePage({ ref, dict }, { mediaBox, cropBox, rotate, resourc
     mediaBox,
     visibleBox,
     rotation,
-    resourcesEntry,
+    parentResources,
     annotationEntries: getEntries(dict, 'Annots'),
     width: size.width,
     height: size.height,
@@ -44,13 +44,14 @@ export function describePage({ ref, dict }, { mediaBox, cropBox, rotate, resourc
   };
 }
 
+/** A page's own /Resources is not read, since opening a file does not need it parsed. */
 function readAttributes(dict, inherited) {
   const mediaBox = getRect(dict, 'MediaBox');
   return {
     mediaBox: hasArea(mediaBox) ? mediaBox : inherited.mediaBox,
     cropBox: getRect(dict, 'CropBox') ?? inherited.cropBox,
     rotate: getNumber(dict, 'Rotate') ?? inherited.rotate,
-    resourcesEntry: getEntry(dict, 'Resources') ?? inherited.resourcesEntry,
+    parentResources: inherited.parentResources,
   };
 }
 
@@ -87,8 +88,10 @@ export async function readPageTree(catalog, task) {
       throw createDamagedError(`the page tree returns to node ${entry}`);
     }
     assertNestingDepth('the page tree', depth);
+    const parentResources = getEntry(node.dict, 'Resources') ?? inherited.parentResources;
+    const kidAttributes = { ...attributes, parentResources };
     return task.forEach(getEntries(node.dict, 'Kids'), kid =>
-      visitNode(kid, attributes, depth + 1),
+      visitNode(kid, kidAttributes, depth + 1),
     );
   }
 
