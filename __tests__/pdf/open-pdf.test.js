@@ -1,6 +1,7 @@
 import { truncateSync } from 'node:fs';
 import { deflateSync } from 'node:zlib';
 import range from 'lodash/range';
+import sum from 'lodash/sum';
 import { openPdf } from '../../src/pdf/open-pdf';
 import {
   buildFormPdf,
@@ -81,19 +82,43 @@ describe('file structure', () => {
     expect((await openBytes(bytes)).pageSizes).toEqual([{ width: 140, height: 280 }]);
   });
 
-  it('leaves the data of a large stream on disk', async () => {
-    const path = storeBytes(buildPdf({ pages: [{ content: ' '.repeat(2_000_000) }] }));
-    let readSize = 0;
+  it('reads all pages of a file with thousands of objects in streams', async () => {
+    const pages = range(1200).map(index => ({ entries: `/MediaBox [0 0 ${index + 1} 9]` }));
+
+    const { pageSizes } = await openBytes(await compressPdf(buildPdf({ pages })));
+
+    expect(pageSizes.map(({ width }) => width)).toEqual(range(1, 1201));
+  });
+
+  it('recovers from object numbers beyond the safe integers', async () => {
+    const compressedForm = await compressPdf(updatedForm);
+    const bytes = replaceInPdf(compressedForm, /\/Index \[ .*/, `/Index [${2 ** 53} 4]`);
+
+    expect((await readFirstField(bytes)).value).toBe('new');
+  });
+});
+
+describe('file access', () => {
+  /** Opens bytes, and returns the length of the base64 that each read gave. */
+  async function listReadSizes(bytes) {
+    const readSizes = [];
     async function readBase64(...args) {
       const base64 = await services.fileSystem.readBase64(...args);
-      readSize += base64.length;
+      readSizes.push(base64.length);
       return base64;
     }
+    await openPdf({ ...services.fileSystem, readBase64 }, storeBytes(bytes));
+    return readSizes;
+  }
 
-    const pdf = await openPdf({ ...services.fileSystem, readBase64 }, path);
+  it('reads a small file in one call', async () => {
+    expect(await listReadSizes(buildTextFieldPdf())).toHaveLength(1);
+  });
 
-    expect(pdf.pageSizes).toEqual([PAGE_SIZE]);
-    expect(readSize).toBeLessThan(20_000);
+  it('leaves the data of a large stream on disk', async () => {
+    const bytes = buildPdf({ pages: [{ content: ' '.repeat(2_000_000) }] });
+
+    expect(sum(await listReadSizes(bytes))).toBeLessThan(20_000);
   });
 });
 

@@ -24,6 +24,17 @@ async function readHybridSection(file, offset, task) {
   return { ...section, entries: section.entries.concat(entries) };
 }
 
+function addOlderSection(entries, section) {
+  section.entries.forEach(entry => {
+    if (!entries.has(entry.objectNumber)) {
+      entries.set(entry.objectNumber, entry);
+    }
+  });
+  section.freeNumbers
+    .filter(objectNumber => !entries.has(objectNumber))
+    .forEach(objectNumber => entries.set(objectNumber, undefined));
+}
+
 /**
  * Follows the chain of sections from the newest. Returns their `trailers` in that order, and
  * `entries`: the newest entry by object number, which is undefined for a freed object.
@@ -32,12 +43,6 @@ export async function readCrossReference(file, task) {
   const entries = new Map();
   const trailers = [];
   const visitedOffsets = new Set();
-  function addEntry(objectNumber, entry) {
-    if (!entries.has(objectNumber)) {
-      entries.set(objectNumber, entry);
-    }
-  }
-
   let offset = await readLastSectionOffset(file);
   while (offset) {
     if (visitedOffsets.has(offset)) {
@@ -45,8 +50,7 @@ export async function readCrossReference(file, task) {
     }
     visitedOffsets.add(offset);
     const section = await readHybridSection(file, offset, task);
-    section.entries.forEach(entry => addEntry(entry.objectNumber, entry));
-    section.freeNumbers.forEach(objectNumber => addEntry(objectNumber, undefined));
+    addOlderSection(entries, section);
     assertWithinLimit('objectCount', entries.size);
     trailers.push(section.trailer);
     offset = getNumber(section.trailer, 'Prev');

@@ -29,3 +29,12 @@ export async function openInputFile(fileSystem, path, origin = 0) {
     hasPosition: position => Number.isInteger(position) && position >= 0 && position < size,
   };
 }
+
+/** Each read is a round trip to native code, so a file that fits in one chunk is read only once. */
+export async function preloadSmallFile(file) {
+  if (file.size > CHUNK_BYTES) {
+    return file;
+  }
+  const text = await file.readText(0, file.size);
+  return { ...file, readText: (start, end) => text.slice(start, end) };
+}

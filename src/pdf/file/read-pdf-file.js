@@ -6,14 +6,14 @@ import { getDict, getEntry } from '../objects/pdf-values';
 import { assertWithinLimit, rethrowAppError } from '../pdf-errors';
 import { readCrossReference } from './cross-reference';
 import { addCompressedEntries, scanCrossReference } from './cross-reference-recovery';
-import { openInputFile } from './input-file';
+import { openInputFile, preloadSmallFile } from './input-file';
 import { loadObjects } from './object-loader';
 
 const HEADER_SEARCH_BYTES = 4096;
 
 /** Offsets in a PDF count from its header, which other bytes may precede. */
 async function openAtHeader(fileSystem, path) {
-  const file = await openInputFile(fileSystem, path);
+  const file = await preloadSmallFile(await openInputFile(fileSystem, path));
   const headerOffset = (await file.readText(0, HEADER_SEARCH_BYTES)).indexOf('%PDF-');
   if (headerOffset === -1) {
     throw new AppError('not-pdf', `no %PDF- header in the first ${HEADER_SEARCH_BYTES} bytes`);
