@@ -63,12 +63,12 @@ export async function exportPages(draft, { sources, mainSource }) {
     ? getEntry(mainSource.pdf.catalog, 'Pages')
     : await rebuildPageTree(mainSource, outputPages);
 
-  const placementsByPageId = groupBy(draft.placements, 'pageId');
+  const placementsByPageId = new Map(Object.entries(groupBy(draft.placements, 'pageId')));
   await mainSource.task.forEach(outputPages, ({ source, page, draftPage }) => {
     if (source.removesSignatures) {
       erasePersonalXObjects(source.revision, page);
     }
-    const placements = placementsByPageId[draftPage.id] ?? [];
+    const placements = placementsByPageId.get(draftPage.id) ?? [];
     const hasLayers = placements.length > 0 || page.annotationEntries.length > 0;
     return hasLayers && applyPageLayers(source, { page, placements, signatures: draft.signatures });
   });

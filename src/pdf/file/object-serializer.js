@@ -1,7 +1,7 @@
 // Both functions take formatRef, which maps a source object number to its text in the output.
 import { PDFArray, PDFDict, PDFRef } from 'pdf-lib';
 
-const REFERENCE_PATTERN = /\b(\d+)\s+\d+\s+R/g;
+const REFERENCE_PATTERN = /\b\d+\s+\d+\s+R/g;
 const DIRECT_LENGTH_PATTERN = /\/Length (\d+)\s*[/>]/;
 const STREAM_START_PATTERN = />>\s*stream\r?\n/;
 
@@ -30,7 +30,7 @@ function renumberReferences(text, formatRef) {
     return undefined;
   }
   return text.includes('R')
-    ? text.replace(REFERENCE_PATTERN, (_, objectNumber) => formatRef(Number(objectNumber)))
+    ? text.replace(REFERENCE_PATTERN, reference => formatRef(parseInt(reference, 10)))
     : text;
 }
 

@@ -1,5 +1,6 @@
 // The one writer. It walks the objects that the trailer reaches, so whatever an edit has
 // disconnected, such as a deleted page or a replaced value, is absent from the output.
+import chunk from 'lodash/chunk';
 import { PDFStream } from 'pdf-lib';
 import { FileStream } from '../objects/streams';
 import { copyDict } from '../objects/object-builders';
@@ -9,6 +10,9 @@ import { writeOutputFile } from './output-file';
 // The comment's high bytes tell transfer programs that the file is binary.
 const HEADER = '%PDF-1.7\n%\xe2\xe3\xcf\xd3\n';
 const STREAM_FOOTER = '\nendstream\nendobj\n';
+const CROSS_REFERENCE_LINES_PER_STEP = 1000;
+
+const formatCrossReferenceLine = offset => `${String(offset).padStart(10, '0')} 00000 n \n`;
 
 class PdfWriter {
   constructor(output, task) {
@@ -25,10 +29,12 @@ class PdfWriter {
     if (!this.formattersByRevision.has(revision)) {
       const textsByNumber = new Map();
       this.formattersByRevision.set(revision, objectNumber => {
-        if (!textsByNumber.has(objectNumber)) {
-          textsByNumber.set(objectNumber, this.queueObject(revision, objectNumber));
+        let text = textsByNumber.get(objectNumber);
+        if (!text) {
+          text = this.queueObject(revision, objectNumber);
+          textsByNumber.set(objectNumber, text);
         }
-        return textsByNumber.get(objectNumber);
+        return text;
       });
     }
     return this.formattersByRevision.get(revision);
@@ -79,8 +85,8 @@ class PdfWriter {
 
   async writeCrossReference() {
     this.output.writeText(`xref\n0 ${this.offsets.length + 1}\n0000000000 65535 f \n`);
-    await this.task.forEach(this.offsets, offset => {
-      this.output.writeText(`${String(offset).padStart(10, '0')} 00000 n \n`);
+    await this.task.forEach(chunk(this.offsets, CROSS_REFERENCE_LINES_PER_STEP), offsets => {
+      this.output.writeText(offsets.map(formatCrossReferenceLine).join(''));
       return this.flushIfFull();
     });
   }
