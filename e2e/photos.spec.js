@@ -38,6 +38,20 @@ test('a tilted, shadowed photo becomes a straight page that is filled, signed an
   expect(getDarkestLevel(image, shadowedMargin)).toBeGreaterThan(245);
 });
 
+test('a shot survives a relaunch and becomes a PDF', async ({ phone }) => {
+  const photo = drawPhoto({ width: 85, height: 110 }, context => context.fillRect(0, 0, 10, 10));
+  await phone.tapControl('Photos/Scan');
+  await phone.pickFiles('Take a photo', [photo]);
+  await phone.getControl('Create PDF').waitFor();
+
+  await phone.launchApp();
+  await phone.tapControl('Continue');
+  await phone.tapControl('Create PDF');
+  const image = await renderPdfPage((await exportDocument(phone)).bytes);
+
+  expect(getDarkestLevel(image, { x: 0, y: 0, width: 50, height: 50 })).toBeLessThan(50);
+});
+
 test('a dragged corner changes what the page shows', async ({ phone }) => {
   const photo = drawPhoto({ width: 85, height: 110 }, context => context.fillRect(0, 0, 10, 10));
   await phone.tapControl('Photos/Scan');

@@ -2,7 +2,7 @@ import range from 'lodash/range';
 import { DESKS } from '../../dev/samples/desk-photo';
 import { generateScene } from '../../dev/samples/random-scene';
 import { getCropAspectRatio, getDisplayPath, getOriginalPath } from '../../src/imaging/photo-files';
-import { writePageJpeg, writePagePreview } from '../../src/imaging/photo-pages';
+import { getPreviewPath, writePageJpeg, writePagePreview } from '../../src/imaging/photo-pages';
 import { createRectQuad, getBoundingRect, moveCorner } from '../../src/imaging/quad';
 import { getRegionPaperSize } from '../../src/model/paper-sizes';
 import { readFileBytes, writeFileBytes } from '../../src/services/file-bytes';
@@ -20,7 +20,7 @@ const importFile = file => importPhotoFile(fileSystem, file);
 const importCropped = file => importPhotoFile(fileSystem, file, { isCropped: true });
 
 async function readPreview(photo) {
-  return readImage(fileSystem, (await writePagePreview(fileSystem, photo, LETTER)).path);
+  return readImage(fileSystem, getPreviewPath(await writePagePreview(fileSystem, photo, LETTER)));
 }
 
 describe('finding the paper', () => {

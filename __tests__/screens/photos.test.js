@@ -152,7 +152,45 @@ describe('Photo to PDF', () => {
     await pressControl('Back');
     await pressControl('Discard');
 
-    await waitFor(() => expect(listStoredFiles(device, 'cache/')).toEqual([]));
+    await waitFor(() => expect(listStoredFiles(device)).toEqual([]));
+  });
+
+  it('leaves no photo behind once the PDF is made', async () => {
+    const device = await reviewPhotos([PHOTO]);
+
+    await pressControl('Create PDF');
+
+    await waitFor(() => expect(listStoredFiles(device, 'unfinished-photos')).toEqual([]));
+  });
+});
+
+describe('after the system ends the app', () => {
+  async function relaunchApp(device) {
+    screen.unmount();
+    await renderApp(device);
+  }
+
+  it('brings back the pages with their changes', async () => {
+    const device = await reviewPhotos([PHOTO, PHOTO]);
+    await pressControl('Black and white', 'radio');
+    await screen.findByRole('radio', { name: 'Black and white', checked: true });
+
+    await relaunchApp(device);
+    await pressControl('Continue');
+
+    expect(await screen.findAllByRole('button', { name: /^Page \d$/ })).toHaveLength(2);
+    expect(screen.getByRole('radio', { name: 'Black and white' })).toBeChecked();
+  });
+
+  it('stops offering the pages once they are discarded', async () => {
+    await relaunchApp(await reviewPhotos([PHOTO]));
+    await pressControl('Continue');
+
+    await pressControl('Back');
+    await pressControl('Discard');
+
+    await screen.findByText('No documents yet');
+    expect(screen.queryByText('1 photo is not in a PDF yet.')).toBeNull();
   });
 });
 

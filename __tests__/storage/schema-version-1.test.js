@@ -10,6 +10,7 @@ import { selectTemplates } from '../../src/state/templates-slice';
 import { findNextSigner } from '../../src/model/signing-session';
 import { readRecord } from '../../src/storage/key-value-records';
 import { readSignatures } from '../../src/storage/signature-repository';
+import { readUnfinishedPhotos } from '../../src/storage/unfinished-photos';
 import { readWizardProgress } from '../../src/storage/wizard-repository';
 import { launchStore } from '../../test-utils/launch-store';
 import { readFieldValues } from '../../test-utils/open-draft';
@@ -78,6 +79,12 @@ it('reads a saved stamp', () => {
 
   expect(stamp.size).toEqual({ width: 8, height: 8 });
   expect(listStoredFiles(device, `stamps/${stamp.id}`)).toHaveLength(3);
+});
+
+it('reads the unfinished photos', () => {
+  expect(readUnfinishedPhotos(services)).toMatchObject([
+    { id: 'photo-1', rotation: 90, filter: 'original', preview: { id: 'preview-1' } },
+  ]);
 });
 
 it('reads the wizard answers of a new form and of a document', async () => {

@@ -48,6 +48,10 @@ test('Photo to PDF', async ({ phone, t, captureScreen }) => {
 
   await phone.tapControl(t('common.back'));
   await captureScreen('photos-discard');
+
+  await phone.launchApp();
+  await phone.getText(t('home.unfinishedPhotos', { count: 2 })).waitFor();
+  await captureScreen('home-unfinished-photos');
 });
 
 test('Pages', async ({ phone, t, captureScreen }) => {

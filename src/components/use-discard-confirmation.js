@@ -5,9 +5,10 @@ import { useDialogs } from './dialog-provider';
 
 /**
  * Asks before the user leaves a screen while hasUnsavedWork. dialogProps replace the default title
- * and message. Returns allowLeaving(), to call once the work is saved and before navigating.
+ * and message, and onDiscard runs once the user has confirmed. Returns allowLeaving(), to call once
+ * the work is saved and before navigating.
  */
-export function useDiscardConfirmation(hasUnsavedWork, dialogProps) {
+export function useDiscardConfirmation(hasUnsavedWork, { onDiscard, ...dialogProps } = {}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { askConfirmation } = useDialogs();
@@ -25,7 +26,10 @@ export function useDiscardConfirmation(hasUnsavedWork, dialogProps) {
   }
 
   usePreventRemove(hasUnsavedWork, async ({ data }) => {
-    if (isLeavingAllowedRef.current || (await confirmDiscard())) {
+    if (isLeavingAllowedRef.current) {
+      navigation.dispatch(data.action);
+    } else if (await confirmDiscard()) {
+      onDiscard?.();
       navigation.dispatch(data.action);
     }
   });

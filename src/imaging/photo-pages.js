@@ -55,7 +55,11 @@ function encodePageJpeg(image) {
   return base64;
 }
 
-/** Writes the pictures that the screen shows. Returns `{ path, thumbnailPath, size }`. */
+export const getPreviewPath = ({ directory, preview }) => `${directory}/${preview.id}.jpg`;
+export const getPreviewThumbnailPath = ({ directory, preview }) =>
+  `${directory}/${preview.id}-thumbnail.jpg`;
+
+/** Writes the pictures that the screen shows. Returns photo with a new `preview`, `{ id, size }`. */
 export async function writePagePreview(fileSystem, photo, paperSize) {
   const { size, base64, thumbnailBase64 } = await processImageFile(
     fileSystem,
@@ -71,11 +75,10 @@ export async function writePagePreview(fileSystem, photo, paperSize) {
     },
   );
   // Image caches by path, so each preview has new names.
-  const path = `${photo.directory}/${createId()}.jpg`;
-  const thumbnailPath = `${photo.directory}/${createId()}.jpg`;
-  await fileSystem.writeBase64(path, base64);
-  await fileSystem.writeBase64(thumbnailPath, thumbnailBase64);
-  return { path, thumbnailPath, size };
+  const previewedPhoto = { ...photo, preview: { id: createId(), size } };
+  await fileSystem.writeBase64(getPreviewPath(previewedPhoto), base64);
+  await fileSystem.writeBase64(getPreviewThumbnailPath(previewedPhoto), thumbnailBase64);
+  return previewedPhoto;
 }
 
 /**

@@ -11,6 +11,7 @@ import { selectSettings } from '../../state/settings-slice';
 import { SPACING } from '../../theme/tokens';
 import { DocumentRow, DocumentTile } from './document-cards';
 import { ListControls } from './list-controls';
+import { UnfinishedPhotosNotice } from './unfinished-photos-notice';
 
 const CARD_GAP = 10;
 const MIN_TILE_WIDTH = 136;
@@ -54,6 +55,7 @@ export function DocumentList({ summaries, onOpen, onOpenMenu }) {
       ListHeaderComponent={
         <>
           <SaveErrorNotice />
+          <UnfinishedPhotosNotice />
           <ListControls query={query} onChangeQuery={setQuery} />
         </>
       }

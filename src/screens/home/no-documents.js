@@ -5,6 +5,7 @@ import { Button } from '../../components/button';
 import { EmptyState } from '../../components/empty-state';
 import { ScreenContent } from '../../components/screen';
 import { SignedPageIllustration } from './signed-page-illustration';
+import { UnfinishedPhotosNotice } from './unfinished-photos-notice';
 
 // In a shorter window the illustration would push the buttons out of view.
 const MIN_ILLUSTRATED_HEIGHT = 660;
@@ -15,6 +16,7 @@ export function NoDocuments({ onOpenFile }) {
   const hasRoom = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
   return (
     <ScreenContent testID="no-documents">
+      <UnfinishedPhotosNotice />
       <EmptyState
         illustration={hasRoom && <SignedPageIllustration size={172} />}
         title={t('home.empty.title')}

@@ -7,19 +7,19 @@ import { Screen, ScreenContent } from '../../components/screen';
 import { useSwipeBackDisabled } from '../../components/use-swipe-back-disabled';
 import { getRegionPaperSize } from '../../model/paper-sizes';
 import { useServices } from '../../services/services-context';
+import { getUnfinishedPhotoDirectory } from '../../storage/unfinished-photos';
 import { PhotoReview } from './photo-review';
 import { ScanIllustration } from './scan-illustration';
 import { SourceButtons } from './source-buttons';
 import { useCreatePdf } from './use-create-pdf';
-import { usePhotoDirectory } from './use-photo-directory';
 import { usePhotoList } from './use-photo-list';
 
 export function PhotosScreen({ route }) {
   const { addsToOpenDocument = false } = route.params ?? {};
   const { t } = useTranslation();
-  const { localeProvider } = useServices();
-  const [paperSize] = useState(() => getRegionPaperSize(localeProvider.getLocale()));
-  const directory = usePhotoDirectory();
+  const services = useServices();
+  const [paperSize] = useState(() => getRegionPaperSize(services.localeProvider.getLocale()));
+  const directory = getUnfinishedPhotoDirectory(services);
   const photoList = usePhotoList({ directory, paperSize });
   const { photos, addPhotos } = photoList;
   const createPdf = useCreatePdf({ photos, directory, paperSize, addsToOpenDocument });

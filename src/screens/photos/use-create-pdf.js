@@ -10,6 +10,7 @@ import { writePhotoPdf } from '../../pdf/write-photo-pdf';
 import { useServices } from '../../services/services-context';
 import { appendPdfPages } from '../../state/append-pdf-pages';
 import { importDocument } from '../../state/import-document';
+import { writeUnfinishedPhotos } from '../../storage/unfinished-photos';
 import { processInOrder } from './process-in-order';
 
 /**
@@ -23,15 +24,18 @@ export function useCreatePdf({ photos, directory, paperSize, addsToOpenDocument 
   const services = useServices();
   const { runBusyTask } = useDialogs();
   const showToast = useToast();
+  const clearPhotos = () => writeUnfinishedPhotos(services, []);
   const allowLeaving = useDiscardConfirmation(photos.length > 0, {
     title: t('photos.discard.title', { count: photos.length }),
     message: t('photos.discard.message'),
+    onDiscard: clearPhotos,
   });
   const path = `${directory}/photos.pdf`;
 
   async function addToOpenDocument(signal) {
     await dispatch(appendPdfPages({ path, signal }));
     showToast(t('pages.added', { count: photos.length }));
+    clearPhotos();
     allowLeaving();
     navigation.goBack();
   }
@@ -39,6 +43,7 @@ export function useCreatePdf({ photos, directory, paperSize, addsToOpenDocument 
   async function openAsNewDocument(signal) {
     const title = t('photos.documentTitle', { date: formatDate(getToday(), 'PP', i18n.language) });
     const documentId = await dispatch(importDocument({ path, name: `${title}.pdf`, signal }));
+    clearPhotos();
     allowLeaving();
     navigation.replace('Editor', { documentId });
   }

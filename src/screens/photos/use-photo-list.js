@@ -10,8 +10,9 @@ import { useServices } from '../../services/services-context';
 import { processInOrder } from './process-in-order';
 import { usePhotoImport } from './use-photo-import';
 import { usePhotoPicker } from './use-photo-picker';
+import { useUnfinishedPhotos } from './use-unfinished-photos';
 
-/** Holds the photos that will become pages. Each has a `preview`, the result of writePagePreview. */
+/** Holds the photos that will become pages. Each has a `preview`: see writePagePreview. */
 export function usePhotoList({ directory, paperSize }) {
   const { t } = useTranslation();
   const { fileSystem } = useServices();
@@ -19,15 +20,12 @@ export function usePhotoList({ directory, paperSize }) {
   const showToast = useToast();
   const pickPhotoFiles = usePhotoPicker();
   const importFiles = usePhotoImport();
-  const [photos, setPhotos] = useState([]);
+  const [photos, setPhotos] = useUnfinishedPhotos();
   const [selectedIndex, setSelectedIndex] = useState(0);
 
   const insertPhoto = (photo, index) => setPhotos(list => insertAtIndex(list, photo, index));
   const removeFromList = photo => setPhotos(list => list.filter(({ id }) => id !== photo.id));
-
-  async function addPreview(photo) {
-    return { ...photo, preview: await writePagePreview(fileSystem, photo, paperSize) };
-  }
+  const addPreview = photo => writePagePreview(fileSystem, photo, paperSize);
 
   /** Adds photos from source at the end, or in place of replacedPhoto. */
   async function addPhotos(source, replacedPhoto) {

@@ -6,8 +6,8 @@ import { importPhoto } from '../../imaging/photo-files';
 import { renderStampPreview } from '../../imaging/stamp-image';
 import { useServices } from '../../services/services-context';
 import { removeTemporaryPath } from '../../storage/directories';
-import { usePhotoDirectory } from '../photos/use-photo-directory';
 import { usePhotoPicker } from '../photos/use-photo-picker';
+import { usePhotoDirectory } from './use-photo-directory';
 
 /**
  * Holds the stamp being made, or null: a design (imaging/stamp-image.js) with `isCropping` and, after
