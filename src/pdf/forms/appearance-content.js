@@ -1,5 +1,6 @@
 // Judges a widget's own appearance by its content. A stream that is large enough to stay on disk is
 // not read, and is taken to show what it should.
+import memoize from 'lodash/memoize';
 import { getDict } from '../objects/pdf-values';
 import { decodeStreamText } from '../objects/stream-decoding';
 import { FileStream } from '../objects/streams';
@@ -29,9 +30,15 @@ export function showsMark({ stream }, acroForm) {
   return PAINT_OPERATOR_PATTERN.test(content) && !isFontMissing;
 }
 
-/** Returns the character code, as text, of an appearance that shows a single character. */
-export function findShownCharacter({ stream }) {
-  const content = stream instanceof FileStream ? '' : readContent(stream);
-  const [, character, hexCode] = SINGLE_CHARACTER_PATTERN.exec(content) ?? [];
-  return hexCode ? String.fromCharCode(parseInt(hexCode, 16)) : character;
-}
+/**
+ * Returns the character code, as text, of an appearance that shows a single character. A form
+ * repeats the same data for each of its boxes, so equal data is decoded once.
+ */
+export const findShownCharacter = memoize(
+  ({ stream }) => {
+    const content = stream instanceof FileStream ? '' : readContent(stream);
+    const [, character, hexCode] = SINGLE_CHARACTER_PATTERN.exec(content) ?? [];
+    return hexCode ? String.fromCharCode(parseInt(hexCode, 16)) : character;
+  },
+  ({ stream }) => stream.text,
+);
