@@ -26,7 +26,7 @@ function decryptJson(key, bytes, path) {
   try {
     return utf8toString(inflateRaw(createCipher(key).decrypt(bytes)));
   } catch (cause) {
-    throw new AppError('damaged-record', `cannot decrypt '${path}': ${cause.message}`, { cause });
+    throw new AppError('damaged-record', `cannot decrypt '${path}': ${cause}`, { cause });
   }
 }
 

@@ -6,6 +6,7 @@ const parseText = text => new ObjectParser(text).parseObjectAt(0);
 it.each([
   ['numbers and references', '[1 2 0 R 3 4 5 0 R -.5]', '[ 1 2 0 R 3 4 5 0 R -0.5 ]'],
   ['a line break in a reference', '[2\r\n0 R]', '[ 2 0 R ]'],
+  ['a stray keyword', '[2 0 R R 3 0 R]', '[ 2 0 R null 3 0 R ]'],
   ['a name among references', '[2 0 R/R 3 0 R]', '[ 2 0 R /R 3 0 R ]'],
 ])('parses an array with %s', (_, text, expected) => {
   expect(parseText(text).toString()).toBe(expected);

@@ -1,6 +1,6 @@
 /**
- * The part of Map that a PDFDict reads through. An item that is a string is a token, which parser
- * turns into an object on first use. Most entries, such as a page's resources, are never read.
+ * A read-only Map for a parsed PDFDict: change a copy (see copyDict). An item that is a string is a
+ * token, which parser turns into an object on first use. Most, such as a page's resources, never are.
  */
 export class LazyMap {
   constructor(items, parser) {

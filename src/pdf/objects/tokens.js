@@ -29,7 +29,7 @@ export const TOKEN_PATTERN = new RegExp(`${SEPARATOR}(${WHOLE_OBJECT}|${DELIMITE
  */
 export const ENTRY_PATTERN = new RegExp(`${SEPARATOR}(?:${ENTRY}|(>>)|${STRAY_TOKEN})`, 'y');
 /** Matches each item of a simple array. */
-export const SIMPLE_ITEM_PATTERN = new RegExp(`${REFERENCE}|[-.\\d]+`, 'g');
+export const SIMPLE_ITEM_PATTERN = new RegExp(`${REFERENCE}|[-.\\d]+|R`, 'g');
 /** The keyword that follows a stream's dictionary, up to the first byte of data. */
 export const STREAM_START_PATTERN = new RegExp(`${SEPARATOR}stream(?: *\\r\\n| *\\n| *\\r)?`, 'y');
 
