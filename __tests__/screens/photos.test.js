@@ -1,11 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { AppError } from '../../src/services/app-error';
+import { selectDocuments } from '../../src/state/documents-slice';
+import { launchStore } from '../../test-utils/launch-store';
 import { drawPhoto } from '../../test-utils/photos';
 import { pressControl, renderApp } from '../../test-utils/render-app';
 import { renderAppWithDocument } from '../../test-utils/render-document';
 import { resolveSampleFile } from '../../test-utils/sample-files';
-import { listStoredFiles } from '../../test-utils/stored-data';
+import { captureStoredData, listStoredFiles, restoreDevice } from '../../test-utils/stored-data';
 import { createTestDevice } from '../../test-utils/test-device';
 
 // A narrow photo makes a narrow picture, which is quick to render.
@@ -40,6 +42,13 @@ async function reviewPhotos(files) {
   const device = await openPhotos();
   await addPhotos(device, files);
   await layOutPreview();
+  return device;
+}
+
+async function openPages(existingDevice) {
+  const { device } = await renderAppWithDocument('vendorForm', existingDevice);
+  await pressControl('More');
+  await pressControl('Pages');
   return device;
 }
 
@@ -160,6 +169,7 @@ describe('Photo to PDF', () => {
 
     await pressControl('Create PDF');
 
+    await screen.findByRole('button', { name: 'Done', disabled: false });
     await waitFor(() => expect(listStoredFiles(device, 'unfinished-photos')).toEqual([]));
   });
 });
@@ -182,6 +192,27 @@ describe('after the system ends the app', () => {
     expect(screen.getByRole('radio', { name: 'Black and white' })).toBeChecked();
   });
 
+  it('brings back the pages without an error when the disk is full', async () => {
+    const device = await reviewPhotos([PHOTO]);
+    await relaunchApp(device);
+    device.outcomes.disk = 'full';
+
+    await pressControl('Continue');
+
+    await screen.findByRole('button', { name: 'Create PDF' });
+    expect(screen.queryByText('Not enough space to save')).toBeNull();
+  });
+
+  it('does not offer the pages to another document', async () => {
+    const device = await reviewPhotos([PHOTO]);
+    screen.unmount();
+    await openPages(device);
+
+    await pressControl('From photos');
+
+    expect(await screen.findByText('Turn paper into a PDF')).toBeOnTheScreen();
+  });
+
   it('stops offering the pages once they are discarded', async () => {
     await relaunchApp(await reviewPhotos([PHOTO]));
     await pressControl('Continue');
@@ -195,13 +226,6 @@ describe('after the system ends the app', () => {
 });
 
 describe('Pages', () => {
-  async function openPages() {
-    const { device } = await renderAppWithDocument('vendorForm');
-    await pressControl('More');
-    await pressControl('Pages');
-    return device;
-  }
-
   it('does not offer to delete the only page', async () => {
     await openPages();
 
@@ -216,6 +240,18 @@ describe('Pages', () => {
     await pressControl('Add to document');
 
     expect(await screen.findAllByTestId('page-row')).toHaveLength(3);
+  });
+
+  it('saves the added pages before it removes their photos', async () => {
+    const device = await openPages();
+    await pressControl('From photos');
+    await addPhotos(device, [PHOTO]);
+
+    await pressControl('Add to document');
+    await waitFor(() => expect(listStoredFiles(device, 'unfinished-photos')).toEqual([]));
+
+    const { store } = await launchStore(restoreDevice(captureStoredData(device)));
+    expect(selectDocuments(store.getState())).toMatchObject([{ pageCount: 2 }]);
   });
 
   it('explains why a protected PDF cannot be added', async () => {

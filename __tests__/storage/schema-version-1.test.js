@@ -10,7 +10,7 @@ import { selectTemplates } from '../../src/state/templates-slice';
 import { findNextSigner } from '../../src/model/signing-session';
 import { readRecord } from '../../src/storage/key-value-records';
 import { readSignatures } from '../../src/storage/signature-repository';
-import { readUnfinishedPhotos } from '../../src/storage/unfinished-photos';
+import { NEW_DOCUMENT, readUnfinishedPhotos } from '../../src/storage/unfinished-photos';
 import { readWizardProgress } from '../../src/storage/wizard-repository';
 import { launchStore } from '../../test-utils/launch-store';
 import { readFieldValues } from '../../test-utils/open-draft';
@@ -82,7 +82,7 @@ it('reads a saved stamp', () => {
 });
 
 it('reads the unfinished photos', () => {
-  expect(readUnfinishedPhotos(services)).toMatchObject([
+  expect(readUnfinishedPhotos(services, NEW_DOCUMENT)).toMatchObject([
     { id: 'photo-1', rotation: 90, filter: 'original', preview: { id: 'preview-1' } },
   ]);
 });

@@ -3,6 +3,7 @@ import { removeTemporaryPath } from '../storage/directories';
 import { DOCUMENTS, getDocumentCacheDirectory, getDocumentPaths } from '../storage/document-paths';
 import { removeItem } from '../storage/item-repository';
 import { writeSummary } from '../storage/item-summaries';
+import { removeUnusedPhotos } from '../storage/unfinished-photos';
 import { getAutosave, saveOpenDraft } from './autosave';
 import { documentRemoved, documentStored, selectDocument } from './documents-slice';
 import { copyToNewDocument } from './import-document';
@@ -52,6 +53,8 @@ export function deleteDocument(documentId) {
       dispatch(closeDocument(documentId));
     });
     await removeTemporaryPath(services.fileSystem, getDocumentCacheDirectory(services, documentId));
+    // After a failure, the next launch removes them.
+    await Promise.allSettled([removeUnusedPhotos(services)]);
     // The freed space may be what another document's draft was waiting for.
     await dispatch(saveOpenDraft());
   };

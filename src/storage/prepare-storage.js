@@ -1,7 +1,7 @@
 import { clearDirectory } from './directories';
 import { getCollectionDirectory, STAGING } from './document-paths';
 import { getEncryptionKey, hasUsedEncryptionKey } from './encryption-key';
-import { removeUnlistedPhotoFiles } from './unfinished-photos';
+import { removeUnusedPhotos } from './unfinished-photos';
 
 // On iOS, secure items outlive an uninstall.
 async function clearPreviousInstallation(services) {
@@ -20,7 +20,7 @@ export async function prepareStorage(services) {
   await Promise.allSettled([
     clearDirectory(fileSystem, fileSystem.cacheDirectory),
     clearDirectory(fileSystem, stagingDirectory),
-    removeUnlistedPhotoFiles(services),
+    removeUnusedPhotos(services),
   ]);
   await fileSystem.makeDirectory(stagingDirectory);
   await getEncryptionKey(services);

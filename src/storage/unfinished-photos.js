@@ -1,31 +1,60 @@
 // The photos (imaging/photo-files.js) that are not yet in a PDF. A shot or a scan exists nowhere
-// else, so they outlive the process until the user finishes or discards them.
+// else, so they outlive the process until the user finishes or discards them. Each list has a
+// destination: NEW_DOCUMENT, or the id of the document that the photos will be added to.
+import without from 'lodash/without';
 import { clearDirectory } from './directories';
+import { getDocumentPaths } from './document-paths';
 import { readRecord, writeRecord } from './key-value-records';
 
-const RECORD_KEY = 'unfinished-photos';
+export const NEW_DOCUMENT = 'new';
+const KEY_PREFIX = 'unfinished-photos/';
 
 export const getUnfinishedPhotoDirectory = ({ fileSystem }) =>
   `${fileSystem.appDirectory}/unfinished-photos`;
 
-export function readUnfinishedPhotos(services) {
+/** An unreadable list counts as empty: Home reads it, and must stay usable. */
+export function readUnfinishedPhotos(services, destination) {
   const parentDirectory = getUnfinishedPhotoDirectory(services);
-  const photos = readRecord(services, RECORD_KEY)?.photos ?? [];
-  return photos.map(photo => ({ ...photo, directory: `${parentDirectory}/${photo.id}` }));
-}
-
-/** An empty list needs no space, so it can be written when the disk is full. */
-export function writeUnfinishedPhotos(services, photos) {
-  if (photos.length === 0) {
-    services.keyValueStore.removeKey(RECORD_KEY);
-  } else {
-    // The app directory's path changes with each update on iOS.
-    writeRecord(services, RECORD_KEY, { photos: photos.map(({ directory, ...photo }) => photo) });
+  try {
+    const photos = readRecord(services, KEY_PREFIX + destination)?.photos ?? [];
+    return photos.map(photo => ({ ...photo, directory: `${parentDirectory}/${photo.id}` }));
+  } catch {
+    return [];
   }
 }
 
-/** Removes the files of photos that are no longer listed. Undo needs them while the screen is open. */
-export async function removeUnlistedPhotoFiles(services) {
-  const listedPaths = readUnfinishedPhotos(services).map(photo => photo.directory);
+/** An empty list needs no space, so it can be written when the disk is full. */
+export function writeUnfinishedPhotos(services, destination, photos) {
+  if (photos.length === 0) {
+    services.keyValueStore.removeKey(KEY_PREFIX + destination);
+  } else {
+    // The app directory's path changes with each update on iOS.
+    const storedPhotos = photos.map(({ directory, ...photo }) => photo);
+    writeRecord(services, KEY_PREFIX + destination, { photos: storedPhotos });
+  }
+}
+
+function listDestinations({ keyValueStore }) {
+  const keys = keyValueStore.listKeys().filter(key => key.startsWith(KEY_PREFIX));
+  return keys.map(key => key.slice(KEY_PREFIX.length));
+}
+
+async function removeListsOfDeletedDocuments(services) {
+  for (const documentId of without(listDestinations(services), NEW_DOCUMENT)) {
+    if (!(await services.fileSystem.hasPath(getDocumentPaths(services, documentId).directory))) {
+      writeUnfinishedPhotos(services, documentId, []);
+    }
+  }
+}
+
+/**
+ * Removes the photos of deleted documents, and the files that no list has. Undo needs the latter for
+ * as long as the Photos screen is open.
+ */
+export async function removeUnusedPhotos(services) {
+  await removeListsOfDeletedDocuments(services);
+  const listedPaths = listDestinations(services)
+    .flatMap(destination => readUnfinishedPhotos(services, destination))
+    .map(photo => photo.directory);
   await clearDirectory(services.fileSystem, getUnfinishedPhotoDirectory(services), listedPaths);
 }

@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/notice';
 import { useServices } from '../../services/services-context';
-import { readUnfinishedPhotos } from '../../storage/unfinished-photos';
+import { NEW_DOCUMENT, readUnfinishedPhotos } from '../../storage/unfinished-photos';
 
 /** Leads back to the photos that were not yet in a PDF when the system ended the app. */
 export function UnfinishedPhotosNotice() {
@@ -12,7 +12,10 @@ export function UnfinishedPhotosNotice() {
   const services = useServices();
   const [photoCount, setPhotoCount] = useState(0);
   useFocusEffect(
-    useCallback(() => setPhotoCount(readUnfinishedPhotos(services).length), [services]),
+    useCallback(
+      () => setPhotoCount(readUnfinishedPhotos(services, NEW_DOCUMENT).length),
+      [services],
+    ),
   );
   if (photoCount === 0) {
     return null;

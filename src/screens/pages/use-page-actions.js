@@ -9,6 +9,7 @@ import { appendBlankPage, movePage, removePage, rotatePage } from '../../model/p
 import { useServices } from '../../services/services-context';
 import { appendPdfPages } from '../../state/append-pdf-pages';
 import { editDraft, selectDraft, undoToDraft } from '../../state/draft-slice';
+import { selectOpenDocument } from '../../state/open-document-slice';
 import { removeTemporaryPath } from '../../storage/directories';
 import { useEnsureEditable } from '../sign-together/use-ensure-editable';
 
@@ -49,7 +50,8 @@ export function usePageActions() {
       dispatch(editDraft(appendBlankPage));
       showToast(t('pages.added', { count: 1 }));
     },
-    addPhotos: () => navigation.navigate('Photos', { addsToOpenDocument: true }),
+    addPhotos: () =>
+      navigation.navigate('Photos', { documentId: selectOpenDocument(getState()).documentId }),
     addPdf: () => documentPicker.pickPdf().then(file => file && appendPickedPdf(file), showError),
   };
 

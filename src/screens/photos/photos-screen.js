@@ -7,22 +7,24 @@ import { Screen, ScreenContent } from '../../components/screen';
 import { useSwipeBackDisabled } from '../../components/use-swipe-back-disabled';
 import { getRegionPaperSize } from '../../model/paper-sizes';
 import { useServices } from '../../services/services-context';
-import { getUnfinishedPhotoDirectory } from '../../storage/unfinished-photos';
+import { getUnfinishedPhotoDirectory, NEW_DOCUMENT } from '../../storage/unfinished-photos';
 import { PhotoReview } from './photo-review';
 import { ScanIllustration } from './scan-illustration';
 import { SourceButtons } from './source-buttons';
 import { useCreatePdf } from './use-create-pdf';
 import { usePhotoList } from './use-photo-list';
 
+/** The route's documentId, if any, is the open document, which gets the photos as pages. */
 export function PhotosScreen({ route }) {
-  const { addsToOpenDocument = false } = route.params ?? {};
+  const destination = route.params?.documentId ?? NEW_DOCUMENT;
+  const addsToOpenDocument = destination !== NEW_DOCUMENT;
   const { t } = useTranslation();
   const services = useServices();
   const [paperSize] = useState(() => getRegionPaperSize(services.localeProvider.getLocale()));
   const directory = getUnfinishedPhotoDirectory(services);
-  const photoList = usePhotoList({ directory, paperSize });
+  const photoList = usePhotoList({ destination, directory, paperSize });
   const { photos, addPhotos } = photoList;
-  const createPdf = useCreatePdf({ photos, directory, paperSize, addsToOpenDocument });
+  const createPdf = useCreatePdf({ photos, destination, directory, paperSize });
   const title = t(addsToOpenDocument ? 'photos.addPages' : 'photos.title');
   useSwipeBackDisabled();
 

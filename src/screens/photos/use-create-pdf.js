@@ -9,33 +9,38 @@ import { formatDate, getToday } from '../../model/date-formats';
 import { writePhotoPdf } from '../../pdf/write-photo-pdf';
 import { useServices } from '../../services/services-context';
 import { appendPdfPages } from '../../state/append-pdf-pages';
+import { saveOpenDraft } from '../../state/autosave';
 import { importDocument } from '../../state/import-document';
-import { writeUnfinishedPhotos } from '../../storage/unfinished-photos';
+import { NEW_DOCUMENT, writeUnfinishedPhotos } from '../../storage/unfinished-photos';
 import { processInOrder } from './process-in-order';
 
 /**
  * Returns createPdf(), which turns photos into a new document or into pages of the open one, and
  * leaves the screen. Leaving in any other way asks before the photos are discarded.
  */
-export function useCreatePdf({ photos, directory, paperSize, addsToOpenDocument }) {
+export function useCreatePdf({ photos, destination, directory, paperSize }) {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const services = useServices();
   const { runBusyTask } = useDialogs();
   const showToast = useToast();
-  const clearPhotos = () => writeUnfinishedPhotos(services, []);
+  const clearPhotos = () => writeUnfinishedPhotos(services, destination, []);
   const allowLeaving = useDiscardConfirmation(photos.length > 0, {
     title: t('photos.discard.title', { count: photos.length }),
     message: t('photos.discard.message'),
     onDiscard: clearPhotos,
   });
+  const addsToOpenDocument = destination !== NEW_DOCUMENT;
   const path = `${directory}/photos.pdf`;
 
   async function addToOpenDocument(signal) {
     await dispatch(appendPdfPages({ path, signal }));
+    // Until the draft is saved, the photos are the only stored copy of the new pages.
+    if (await dispatch(saveOpenDraft())) {
+      clearPhotos();
+    }
     showToast(t('pages.added', { count: photos.length }));
-    clearPhotos();
     allowLeaving();
     navigation.goBack();
   }

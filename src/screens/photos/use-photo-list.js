@@ -13,14 +13,14 @@ import { usePhotoPicker } from './use-photo-picker';
 import { useUnfinishedPhotos } from './use-unfinished-photos';
 
 /** Holds the photos that will become pages. Each has a `preview`: see writePagePreview. */
-export function usePhotoList({ directory, paperSize }) {
+export function usePhotoList({ destination, directory, paperSize }) {
   const { t } = useTranslation();
   const { fileSystem } = useServices();
   const { runBusyTask } = useDialogs();
   const showToast = useToast();
   const pickPhotoFiles = usePhotoPicker();
   const importFiles = usePhotoImport();
-  const [photos, setPhotos] = useUnfinishedPhotos();
+  const [photos, setPhotos] = useUnfinishedPhotos(destination);
   const [selectedIndex, setSelectedIndex] = useState(0);
 
   const insertPhoto = (photo, index) => setPhotos(list => insertAtIndex(list, photo, index));

@@ -4,30 +4,35 @@ import { releaseRenderSurface } from '../../imaging/render-surface';
 import { useServices } from '../../services/services-context';
 import {
   readUnfinishedPhotos,
-  removeUnlistedPhotoFiles,
+  removeUnusedPhotos,
   writeUnfinishedPhotos,
 } from '../../storage/unfinished-photos';
 
 /** Returns `[photos, setPhotos]`, which start as an interrupted visit left them and stay stored. */
-export function useUnfinishedPhotos() {
+export function useUnfinishedPhotos(destination) {
   const services = useServices();
   const { showError } = useDialogs();
-  const [photos, setPhotos] = useState(() => readUnfinishedPhotos(services));
+  const [restoredPhotos] = useState(() => readUnfinishedPhotos(services, destination));
+  const [photos, setPhotos] = useState(restoredPhotos);
 
   const storePhotos = useEffectEvent(changedPhotos => {
     try {
-      writeUnfinishedPhotos(services, changedPhotos);
+      writeUnfinishedPhotos(services, destination, changedPhotos);
     } catch (error) {
       showError(error);
     }
   });
-  useEffect(() => storePhotos(photos), [photos]);
+  useEffect(() => {
+    if (photos !== restoredPhotos) {
+      storePhotos(photos);
+    }
+  }, [photos, restoredPhotos]);
 
   useEffect(
     () => () => {
       releaseRenderSurface();
       // After a failure, the next launch removes them.
-      Promise.allSettled([removeUnlistedPhotoFiles(services)]);
+      Promise.allSettled([removeUnusedPhotos(services)]);
     },
     [services],
   );
