@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { version } from '../../package.json';
 import { readEntitlement } from '../../src/storage/entitlement-repository';
 import { readMyDetails } from '../../src/storage/my-details-repository';
 import { buildTheme } from '../../src/theme/build-theme';
@@ -178,7 +179,7 @@ describe('Contact support', () => {
     const { device } = await openScreen(['Settings', 'About', 'Contact support']);
 
     expect(device.deviceEvents.at(-1).value).toBe(
-      'mailto:support@inkfield.app?subject=Inkfield%20support&body=%0D%0A%0D%0AInkfield%201.0.0%20(1)%2C%20Preview',
+      `mailto:support@inkfield.app?subject=Inkfield%20support&body=%0D%0A%0D%0AInkfield%20${version}%20(1)%2C%20Preview`,
     );
   });
 
