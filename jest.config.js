@@ -22,6 +22,7 @@ module.exports = {
   // The default leaves one core idle, which is half of a small CI machine.
   maxWorkers: '100%',
   testTimeout: 60_000,
+  testSequencer: '<rootDir>/test-utils/test-sequencer.js',
   projects: [
     {
       ...commonConfig,
