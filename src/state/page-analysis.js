@@ -11,6 +11,7 @@ import { AppError } from '../services/app-error';
 import { createTaskQueue } from '../services/task-queue';
 import { readPageScan, readPageText } from '../storage/page-print';
 import { selectDraft } from './draft-slice';
+import { selectPage } from './editor-selectors';
 import { selectOpenDocument } from './open-document-slice';
 import { getAnalysisKey, pageAnalysisSlice } from './page-analysis-slice';
 
@@ -32,7 +33,7 @@ function readPageOnce(pageId, hasResult, readPage) {
     getTaskQueue(services)(async () => {
       const state = getState();
       const { documentId } = selectOpenDocument(state);
-      const page = selectDraft(state)?.pages.find(({ id }) => id === pageId);
+      const page = selectPage(state, pageId);
       const cache = state.pageAnalysis;
       if (!page?.sourceId || (cache.documentId === documentId && hasResult(cache, page))) {
         return;

@@ -1,11 +1,12 @@
 // Summaries in the key-value store are only an index: an item exists when its directory does.
 import attempt from 'lodash/attempt';
+import difference from 'lodash/difference';
 import isError from 'lodash/isError';
 import { createSummary } from '../model/summaries';
 import { listEntryNames } from './directories';
 import { getCollectionDirectory, getItemPaths } from './document-paths';
 import { readEncryptedRecord } from './encrypted-records';
-import { readRecord, writeRecord } from './key-value-records';
+import { listRecordIds, readRecord, writeRecord } from './key-value-records';
 
 const getSummaryKey = (collection, id) => `${collection}/${id}`;
 
@@ -34,12 +35,9 @@ async function recoverSummary(services, collection, id) {
   }
 }
 
-function removeOrphanedSummaries({ keyValueStore }, collection, ids) {
-  const usedKeys = new Set(ids.map(id => getSummaryKey(collection, id)));
-  keyValueStore
-    .listKeys()
-    .filter(key => key.startsWith(`${collection}/`) && !usedKeys.has(key))
-    .forEach(key => keyValueStore.removeKey(key));
+function removeOrphanedSummaries(services, collection, ids) {
+  const orphanedIds = difference(listRecordIds(services, `${collection}/`), ids);
+  orphanedIds.forEach(id => removeSummary(services, collection, id));
 }
 
 /** Returns the summary of each item, and repairs the index. An intact index reads no draft. */

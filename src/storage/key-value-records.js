@@ -9,3 +9,9 @@ export function readRecord({ keyValueStore }, key) {
 export function writeRecord({ keyValueStore }, key, record) {
   keyValueStore.setString(key, encodeRecord(record));
 }
+
+/** Returns what follows keyPrefix in each key that starts with it. */
+export function listRecordIds({ keyValueStore }, keyPrefix) {
+  const keys = keyValueStore.listKeys().filter(key => key.startsWith(keyPrefix));
+  return keys.map(key => key.slice(keyPrefix.length));
+}

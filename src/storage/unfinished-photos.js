@@ -4,7 +4,7 @@
 import without from 'lodash/without';
 import { clearDirectory } from './directories';
 import { getDocumentPaths } from './document-paths';
-import { readRecord, writeRecord } from './key-value-records';
+import { listRecordIds, readRecord, writeRecord } from './key-value-records';
 
 export const NEW_DOCUMENT = 'new';
 const KEY_PREFIX = 'unfinished-photos/';
@@ -34,10 +34,7 @@ export function writeUnfinishedPhotos(services, destination, photos) {
   }
 }
 
-function listDestinations({ keyValueStore }) {
-  const keys = keyValueStore.listKeys().filter(key => key.startsWith(KEY_PREFIX));
-  return keys.map(key => key.slice(KEY_PREFIX.length));
-}
+const listDestinations = services => listRecordIds(services, KEY_PREFIX);
 
 async function removeListsOfDeletedDocuments(services) {
   for (const documentId of without(listDestinations(services), NEW_DOCUMENT)) {

@@ -1,11 +1,9 @@
-import { transformRect } from '../../page-layout/matrix';
-import { getBoxToPageMatrix } from '../../page-layout/page-geometry';
+import { getBoxBounds } from '../../page-layout/box-geometry';
 import { intersectRects } from '../objects/rectangles';
 
 /** Returns the overlap of box and rect (in page space), as a fraction of the largest possible. */
 export function computeOverlapRatio(box, rect) {
-  const { width, height } = box;
-  const bounds = transformRect(getBoxToPageMatrix(box), { x: 0, y: 0, width, height });
+  const bounds = getBoxBounds(box);
   const overlap = intersectRects(rect, bounds);
   const maxArea = Math.min(rect.width, bounds.width) * Math.min(rect.height, bounds.height);
   return overlap ? (overlap.width * overlap.height) / maxArea : 0;
