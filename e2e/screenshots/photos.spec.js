@@ -1,6 +1,6 @@
 import { generateScene } from '../../dev/samples/random-scene';
 import { buildSamplePhoto } from '../../test-utils/photos';
-import { openFile } from '../support/documents';
+import { addDocuments, openFile } from '../support/documents';
 import { tapPagePoint, tapTool } from '../support/editor';
 import { holdAndDrag } from '../support/hold-and-drag';
 import { test } from '../support/screenshot-test';
@@ -52,6 +52,13 @@ test('Photo to PDF', async ({ phone, t, captureScreen }) => {
   await phone.launchApp();
   await phone.getText(t('home.unfinishedPhotos', { count: 2 })).waitFor();
   await captureScreen('home-unfinished-photos');
+
+  await addDocuments(phone, ['agreement'], { t });
+  await captureScreen('home-unfinished-photos-list');
+
+  await phone.tapControl(t('common.continue'));
+  await phone.getControl(t('photos.create')).waitFor();
+  await captureScreen('photos-restored');
 });
 
 test('Pages', async ({ phone, t, captureScreen }) => {
