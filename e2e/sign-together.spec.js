@@ -42,7 +42,7 @@ test("acceptance 8: the second signer cannot touch the first one's box", async (
   await openFile(phone, 'agreement');
   await enterSignerNames(phone);
   await page.getByTestId('confirm-signers').tap();
-  await assignLineOnPage(phone, 1);
+  await assignLineOnPage(phone, 1, { lineCount: 3 });
   await selectSigner(phone, SAM);
   await tapPagePoint(phone, { x: 200, y: SIGNATURE_LINE_Y + 70 });
   await phone.tapControl('Start signing');

@@ -18,7 +18,7 @@ test('Sign together', async ({ phone, page, t, captureScreen }) => {
   await captureScreen('together-names');
 
   await page.getByTestId('confirm-signers').tap();
-  await assignLineOnPage(phone, 1, { t });
+  await assignLineOnPage(phone, 1, { lineCount: 3, t });
   await selectSigner(phone, SAM);
   await phone.tapControl(t('together.boxes.lines'));
   await captureScreen('together-lines');

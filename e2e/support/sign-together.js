@@ -15,9 +15,11 @@ export function selectSigner(phone, name) {
   return phone.page.getByRole('radio', { name }).tap();
 }
 
-/** Gives the selected signer the signature line that was found on page pageNumber. */
-export async function assignLineOnPage(phone, pageNumber, { t = translateToEnglish } = {}) {
+/** Gives the selected signer the signature line on page pageNumber, of the document's lineCount. */
+export async function assignLineOnPage(phone, pageNumber, { lineCount, t = translateToEnglish }) {
   await phone.tapControl(t('together.boxes.lines'));
+  // The rows move for as long as the search adds to them.
+  await phone.getText(t('signatures.lines.found', { count: lineCount })).waitFor();
   await phone.page
     .getByRole('checkbox', { name: t('common.pageNumber', { number: pageNumber }) })
     .tap();
